@@ -1,0 +1,1 @@
+"""Harbor Logistics, a fictional company whose data is seeded relative to today."""

@@ -1,0 +1,1 @@
+"""The Staffroom server: API, company portal and background jobs."""

@@ -1,0 +1,41 @@
+import click
+
+from staffroom.accounts import service
+from staffroom.accounts.models import Role
+from staffroom.accounts.queries import get_user_by_email
+from staffroom.accounts.schemas import UserInput
+from staffroom.calendars.queries import get_calendar_by_name
+from staffroom.cli import ServiceCommandGroup
+
+group = ServiceCommandGroup("users", help="Manage user accounts.")
+
+
+@group.command("create")
+@click.argument("email")
+@click.option("--name", required=True)
+@click.option("--role", type=click.Choice(Role, case_sensitive=False), default=Role.EMPLOYEE)
+@click.option("--manager", "manager_email", metavar="EMAIL")
+@click.option("--department", metavar="NAME")
+@click.option("--calendar", "calendar_name", metavar="NAME")
+@click.option("--hire-date", metavar="YYYY-MM-DD")
+def create_user(
+    email: str,
+    name: str,
+    role: Role,
+    manager_email: str | None,
+    department: str | None,
+    calendar_name: str | None,
+    hire_date: str | None,
+) -> None:
+    """Create a user."""
+    user_input = UserInput(
+        email=email,
+        display_name=name,
+        role=role,
+        department=department,
+        manager_id=get_user_by_email(manager_email).id if manager_email else None,
+        calendar_id=get_calendar_by_name(calendar_name).id if calendar_name else None,
+        hire_date=hire_date,
+    )
+    user = service.create_user(user_input, actor=None)
+    click.echo(f"Created {user.display_name}.")

@@ -1,0 +1,40 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from staffroom.calendars.models import Calendar
+from staffroom.database import UNICODE_COLLATION, CreatedAt, Model, UuidPrimaryKey
+
+
+class Role(StrEnum):
+    EMPLOYEE = auto()
+    HR = auto()
+    ADMIN = auto()
+
+
+class User(Model):
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint("manager_id <> id", name="not_own_manager"),
+        Index(None, "display_name", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    # Stored in lowercase.
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str] = mapped_column(Text(collation=UNICODE_COLLATION))
+    role: Mapped[Role] = mapped_column(default=Role.EMPLOYEE, index=True)
+    job_title: Mapped[str | None]
+    department: Mapped[str | None] = mapped_column(index=True)
+    manager_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # None selects the company's default calendar.
+    calendar_id: Mapped[UUID | None] = mapped_column(ForeignKey("calendars.id"))
+    hire_date: Mapped[date | None]
+    is_active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[CreatedAt]
+
+    manager: Mapped["User | None"] = relationship(remote_side="User.id", foreign_keys=manager_id)
+    calendar: Mapped[Calendar | None] = relationship()

@@ -1,0 +1,1 @@
+"""Conventions that every API endpoint shares: schemas, pagination, errors and headers."""

@@ -1,0 +1,14 @@
+from pydantic_core import to_jsonable_python
+
+from staffroom.accounts.models import User
+from staffroom.audit.models import AuditEvent
+from staffroom.extensions import db
+
+
+def record_audit_event(
+    action: str, *, actor: User | None, subject: User | None = None, **details: object
+) -> None:
+    """Add an event to the caller's transaction, so that it is stored only if the change is."""
+    db.session.add(
+        AuditEvent(action=action, actor=actor, subject=subject, details=to_jsonable_python(details))
+    )

@@ -1,0 +1,1 @@
+"""Working weeks and their holidays."""

@@ -1,0 +1,1 @@
+"""The company that a server belongs to."""

@@ -1,0 +1,59 @@
+"""The declarative base, and the column types and SQL expressions that features share."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Numeric,
+    SQLColumnExpression,
+    Text,
+    func,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from staffroom.clock import get_utc_now
+
+# Sorts and lowercases every script, whatever locale the database was created with.
+UNICODE_COLLATION = "und-x-icu"
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreatedAt = Annotated[datetime, mapped_column(default=get_utc_now)]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(6, 2),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def contains_text(column: SQLColumnExpression[Any], text: str) -> ColumnElement[bool]:
+    """Build the condition that `column` contains `text`, ignoring case and accents."""
+    return func.strpos(normalize_text(column), normalize_text(text)) > 0
+
+
+def normalize_text(value: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
+    return func.lower(func.unaccent(value, type_=Text).collate(UNICODE_COLLATION))

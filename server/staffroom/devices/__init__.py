@@ -1,0 +1,1 @@
+"""Enrollment, request authentication and revocation of phones."""

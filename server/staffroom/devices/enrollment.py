@@ -1,0 +1,77 @@
+"""Single-use codes, and their exchange for a pending device."""
+
+import hmac
+import re
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from staffroom.accounts.models import User
+from staffroom.audit.service import record_audit_event
+from staffroom.clock import get_utc_now
+from staffroom.context import get_settings
+from staffroom.devices.models import Device, EnrollmentCode
+from staffroom.devices.schemas import EnrollmentInput
+from staffroom.devices.signatures import derive_verification_code
+from staffroom.errors import EnrollmentCodeInvalidError, ValidationFailedError
+from staffroom.extensions import db
+
+# Omits the look-alikes 0, O, 1, I and L.
+CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+CODE_LENGTH = 10
+CODE_LIFETIME = timedelta(minutes=15)
+
+
+@dataclass(frozen=True)
+class IssuedCode:
+    code: str
+    expires_at: datetime
+
+
+def issue_enrollment_code(
+    user: User, *, actor: User | None, lifetime: timedelta = CODE_LIFETIME
+) -> IssuedCode:
+    if not user.is_active:
+        raise ValidationFailedError(
+            f"email={user.email!r} is deactivated", field="userId", reason="user_deactivated"
+        )
+
+    code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    expires_at = get_utc_now() + lifetime
+    db.session.add(EnrollmentCode(code_hash=hash_code(code), user=user, expires_at=expires_at))
+    record_audit_event("enrollment_code.issued", actor=actor, subject=user)
+    db.session.commit()
+    return IssuedCode(code, expires_at)
+
+
+def enroll_device(enrollment: EnrollmentInput) -> Device:
+    """Exchange a code for a pending device. A repeat with the same key returns the same device."""
+    code = db.session.get(EnrollmentCode, hash_code(enrollment.code), with_for_update=True)
+    if code and code.device and is_repeated_enrollment(code.device, enrollment):
+        return code.device
+    if code is None or code.device or code.expires_at <= get_utc_now() or not code.user.is_active:
+        raise EnrollmentCodeInvalidError("code is unknown, expired or already used")
+
+    code.device = Device(
+        user=code.user,
+        public_key_pem=enrollment.public_key_pem,
+        verification_code=derive_verification_code(enrollment.public_key_pem),
+        name=enrollment.device_name,
+        platform=enrollment.platform,
+        security_level=enrollment.security_level,
+    )
+    record_audit_event(
+        "device.enrolled", actor=code.user, subject=code.user, device_name=code.device.name
+    )
+    db.session.commit()
+    return code.device
+
+
+def is_repeated_enrollment(device: Device, enrollment: EnrollmentInput) -> bool:
+    return device.public_key_pem == enrollment.public_key_pem and device.revoked_at is None
+
+
+def hash_code(code: str) -> str:
+    """Hash `code` without its case, spaces and hyphens. The key prevents offline guessing."""
+    normalized_code = re.sub(r"[\s-]", "", code).upper()
+    return hmac.digest(get_settings().secret_key.encode(), normalized_code.encode(), "sha256").hex()

@@ -1,0 +1,82 @@
+"""The status changes of a device."""
+
+import logging
+from uuid import UUID
+
+from staffroom.accounts.models import User
+from staffroom.audit.service import record_audit_event
+from staffroom.clock import get_utc_now
+from staffroom.devices.access_tokens import create_access_token
+from staffroom.devices.models import Device, DeviceStatus
+from staffroom.devices.schemas import DeviceRevokedEvent, SessionResponse
+from staffroom.errors import AlreadyDecidedError, NotFoundError
+from staffroom.extensions import db
+from staffroom.realtime.publisher import publish_to_devices
+
+logger = logging.getLogger(__name__)
+
+
+def approve_device(device_id: UUID, *, actor: User | None) -> Device:
+    device = get_pending_device_for_update(device_id)
+    device.status = DeviceStatus.ACTIVE
+    record_device_event("device.approved", device, actor)
+    db.session.commit()
+    return device
+
+
+def reject_device(device_id: UUID, *, actor: User | None) -> Device:
+    device = get_pending_device_for_update(device_id)
+    device.status = DeviceStatus.REJECTED
+    record_device_event("device.rejected", device, actor)
+    db.session.commit()
+    return device
+
+
+def revoke_device(device_id: UUID, *, actor: User | None) -> Device:
+    device = get_device_for_update(device_id)
+    if device.revoked_at is not None:
+        return device
+
+    device.status = DeviceStatus.REVOKED
+    device.revoked_at = get_utc_now()
+    record_device_event("device.revoked", device, actor)
+    db.session.commit()
+    # After a database restore, these log records identify the devices to revoke again.
+    logger.warning("Revoked device_id=%s", device.id)
+    publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device.id), [device.id])
+    return device
+
+
+def sign_out_device(device: Device) -> None:
+    device.status = DeviceStatus.SIGNED_OUT
+    device.revoked_at = get_utc_now()
+    record_device_event("device.signed_out", device, actor=device.user)
+    db.session.commit()
+
+
+def start_session(device: Device) -> SessionResponse:
+    device.last_seen_at = get_utc_now()
+    db.session.commit()
+    return create_access_token(device)
+
+
+def get_pending_device_for_update(device_id: UUID) -> Device:
+    device = get_device_for_update(device_id)
+    if device.status is not DeviceStatus.PENDING:
+        raise AlreadyDecidedError(f"device_id={device_id} has status={device.status}")
+    return device
+
+
+def get_device_for_update(device_id: UUID) -> Device:
+    device = db.session.get(
+        Device, device_id, with_for_update={"of": Device}, populate_existing=True
+    )
+    if device is None:
+        raise NotFoundError(f"No device has device_id={device_id}")
+    return device
+
+
+def record_device_event(action: str, device: Device, actor: User | None) -> None:
+    record_audit_event(
+        action, actor=actor, subject=device.user, device_id=device.id, device_name=device.name
+    )

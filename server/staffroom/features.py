@@ -1,0 +1,32 @@
+"""The routes, commands and socket handlers of every feature."""
+
+from apiflask import APIFlask
+
+from staffroom.accounts import commands as account_commands
+from staffroom.accounts import routes as account_routes
+from staffroom.company import commands as company_commands
+from staffroom.devices import commands as device_commands
+from staffroom.devices import routes as device_routes
+from staffroom.extensions import socketio
+from staffroom.health import routes as health_routes
+from staffroom.realtime.handlers import connect_device
+
+BLUEPRINTS = [
+    account_routes.blueprint,
+    device_routes.blueprint,
+    health_routes.blueprint,
+]
+
+COMMAND_GROUPS = [
+    account_commands.group,
+    company_commands.group,
+    device_commands.group,
+]
+
+
+def register_features(app: APIFlask) -> None:
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    for group in COMMAND_GROUPS:
+        app.cli.add_command(group)
+    socketio.on_event("connect", connect_device)

@@ -1,0 +1,32 @@
+"""Celery set-up. Each task runs in an application context of its own."""
+
+import logging
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+
+logger = logging.getLogger(__name__)
+
+
+def init_celery(app: Flask, celery_config: dict[str, Any]) -> None:
+    class AppContextTask(Task[Any, Any]):
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.config_from_object(celery_config)
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def enqueue_task(task: Task[Any, Any], *args: object) -> bool:
+    """Enqueue `task` and return whether the broker took it. A broker failure is only logged."""
+    try:
+        task.apply_async(args, retry=False)
+    except OperationalError as error:
+        logger.error("Could not enqueue task=%s: %s", task.name, error)
+        return False
+    return True

@@ -1,0 +1,19 @@
+from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from staffroom.api.schemas import ErrorResponse
+from staffroom.devices.authentication import authenticate_session
+from staffroom.devices.signatures import parse_signed_request
+from staffroom.errors import AuthenticationError
+from staffroom.realtime.publisher import get_device_room
+
+
+def connect_device(auth: object) -> None:
+    """Accept a socket whose `auth` holds the headers of a signed, empty `POST /socket.io/`."""
+    headers = auth if isinstance(auth, dict) else {}
+    try:
+        device = authenticate_session(parse_signed_request("POST", "/socket.io/", headers))
+    except AuthenticationError as error:
+        body = ErrorResponse.model_validate(error).model_dump(mode="json")
+        raise SocketRefusedError(error.message, body) from error
+    join_room(get_device_room(device.id))

@@ -1,0 +1,17 @@
+"""The Celery entry point, with the schedule of the periodic tasks."""
+
+from datetime import timedelta
+
+from celery import Celery
+
+from staffroom.app import create_app
+from staffroom.devices.tasks import prune_nonces
+
+PERIODIC_TASKS = [
+    (prune_nonces, timedelta(minutes=5)),
+]
+
+celery: Celery = create_app().extensions["celery"]
+celery.conf.beat_schedule = {
+    task.name: {"task": task.name, "schedule": schedule} for task, schedule in PERIODIC_TASKS
+}
