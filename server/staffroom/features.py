@@ -9,12 +9,14 @@ from staffroom.devices import commands as device_commands
 from staffroom.devices import routes as device_routes
 from staffroom.extensions import socketio
 from staffroom.health import routes as health_routes
+from staffroom.notifications import routes as notification_routes
 from staffroom.realtime.handlers import connect_device
 
 BLUEPRINTS = [
     account_routes.blueprint,
     device_routes.blueprint,
     health_routes.blueprint,
+    notification_routes.blueprint,
 ]
 
 COMMAND_GROUPS = [

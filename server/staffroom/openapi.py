@@ -10,6 +10,7 @@ from pydantic.json_schema import models_json_schema
 
 from staffroom.api.schemas import ErrorResponse
 from staffroom.devices.schemas import DeviceRevokedEvent
+from staffroom.notifications.schemas import NotificationEnvelope, NotificationPreview
 
 SCHEMA_REFERENCE = "#/components/schemas/{model}"
 ERROR_RESPONSE = {
@@ -24,6 +25,7 @@ class ServerEvents(BaseModel):
     """The payload of each Socket.IO event that the server sends, by event name."""
 
     device_revoked: DeviceRevokedEvent = Field(alias="device.revoked")
+    notification_created: NotificationEnvelope = Field(alias="notification.created")
 
 
 def configure_openapi(app: APIFlask) -> None:
@@ -40,7 +42,7 @@ def configure_openapi(app: APIFlask) -> None:
 def complete_document(document: dict[str, Any]) -> dict[str, Any]:
     document = merge_nested_schemas(document)
     _, definitions = models_json_schema(
-        [(model, "serialization") for model in (ErrorResponse, ServerEvents)],
+        [(model, "serialization") for model in (ErrorResponse, NotificationPreview, ServerEvents)],
         ref_template=SCHEMA_REFERENCE,
     )
     document["components"]["schemas"].update(definitions["$defs"])

@@ -6,9 +6,11 @@ from celery import Celery
 
 from staffroom.app import create_app
 from staffroom.devices.tasks import prune_nonces
+from staffroom.notifications.tasks import retry_notifications
 
 PERIODIC_TASKS = [
     (prune_nonces, timedelta(minutes=5)),
+    (retry_notifications, timedelta(seconds=15)),
 ]
 
 celery: Celery = create_app().extensions["celery"]

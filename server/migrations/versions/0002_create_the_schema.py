@@ -18,6 +18,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_calendars_name")),
     )
     op.create_table(
+        "pending_notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plaintext", sa.Text(), nullable=False),
+        sa.Column("device_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_notifications")),
+    )
+    op.create_table(
         "used_nonces",
         sa.Column("nonce", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -176,9 +185,26 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_enrollment_codes_user_id"), "enrollment_codes", ["user_id"], unique=False
     )
+    op.create_table(
+        "push_registrations",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("auth_secret", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_push_registrations_device_id")
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_push_registrations")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("push_registrations")
     op.drop_index(op.f("ix_enrollment_codes_user_id"), table_name="enrollment_codes")
     op.drop_table("enrollment_codes")
     op.drop_index(op.f("ix_devices_user_id_status"), table_name="devices")
@@ -196,4 +222,5 @@ def downgrade() -> None:
     op.drop_table("company")
     op.drop_table("calendar_exceptions")
     op.drop_table("used_nonces")
+    op.drop_table("pending_notifications")
     op.drop_table("calendars")

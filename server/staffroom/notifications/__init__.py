@@ -1,0 +1,1 @@
+"""Notification previews that only the recipient's phone can decrypt, and their delivery."""
