@@ -6,6 +6,7 @@ import pytest
 from dev.app import create_settings
 from dev.databases import create_temporary_database
 from dev.infrastructure import create_in_process_infrastructure
+from staffroom.accounts.models import Role
 from staffroom.app import create_app
 from staffroom.company.schemas import CompanyInput
 from staffroom.company.service import initialize_company
@@ -56,6 +57,16 @@ def run_command(app):
             return app.test_cli_runner().invoke(args=command_line, catch_exceptions=False)
 
     return run
+
+
+@pytest.fixture
+def admin():
+    return UserFactory(display_name="Noah Weber", role=Role.ADMIN)
+
+
+@pytest.fixture
+def hr_user():
+    return UserFactory(display_name="Aylin Demir", role=Role.HR)
 
 
 @pytest.fixture

@@ -39,3 +39,11 @@ def create_user(
     )
     user = service.create_user(user_input, actor=None)
     click.echo(f"Created {user.display_name}.")
+
+
+@group.command("deactivate")
+@click.argument("email")
+def deactivate_user(email: str) -> None:
+    """Deactivate a user, revoke their devices and end their portal sessions."""
+    user = service.deactivate_user(get_user_by_email(email).id, actor=None)
+    click.echo(f"Deactivated {user.display_name}.")

@@ -34,6 +34,10 @@ class User(Model):
     calendar_id: Mapped[UUID | None] = mapped_column(ForeignKey("calendars.id"))
     hire_date: Mapped[date | None]
     is_active: Mapped[bool] = mapped_column(default=True)
+    # None until the user follows an invitation.
+    password_hash: Mapped[str | None]
+    # Incrementing it ends the user's portal sessions and invalidates their password links.
+    credential_version: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[CreatedAt]
 
     manager: Mapped["User | None"] = relationship(remote_side="User.id", foreign_keys=manager_id)

@@ -1,19 +1,93 @@
-from staffroom.accounts.models import User
-from staffroom.accounts.queries import find_user_by_email
+from uuid import UUID
+
+from staffroom.accounts import permissions, validation
+from staffroom.accounts.models import Role, User
 from staffroom.accounts.schemas import UserInput
 from staffroom.audit.service import record_audit_event
-from staffroom.errors import ValidationFailedError
+from staffroom.devices.service import publish_revocation, revoke_user_devices
+from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
 
 
 def create_user(user_input: UserInput, *, actor: User | None) -> User:
-    if find_user_by_email(user_input.email):
-        raise ValidationFailedError(
-            f"A user with email={user_input.email!r} exists", field="email", reason="email_taken"
-        )
+    if user_input.role is not Role.EMPLOYEE and not permissions.has_admin_rights(actor):
+        raise ForbiddenError(f"Only an administrator grants role={user_input.role}")
+    validation.lock_accounts()
+    validation.check_email_available(user_input.email)
+    if user_input.manager_id:
+        validation.check_manager_active(user_input.manager_id)
 
     user = User(**dict(user_input))
     db.session.add(user)
     record_audit_event("user.created", actor=actor, subject=user, role=user.role)
     db.session.commit()
+    return user
+
+
+def update_user(user_id: UUID, user_input: UserInput, *, actor: User | None) -> User:
+    """Change the fields that are set in `user_input`."""
+    user = get_user_for_update(user_id)
+    changes = {
+        name: value
+        for name, value in user_input
+        if name in user_input.model_fields_set and value != getattr(user, name)
+    }
+    if restricted_fields := changes.keys() & permissions.get_restricted_fields(user, actor=actor):
+        raise ForbiddenError(f"Only an administrator changes fields={sorted(restricted_fields)}")
+    if "email" in changes:
+        validation.check_email_available(user_input.email)
+    if "role" in changes:
+        validation.check_not_last_admin(user)
+    if "manager_id" in changes and user_input.manager_id:
+        validation.check_manager_active(user_input.manager_id)
+        validation.check_no_manager_cycle(user, user_input.manager_id)
+
+    for name, value in changes.items():
+        setattr(user, name, value)
+    if "role" in changes:
+        record_audit_event("user.role_changed", actor=actor, subject=user, role=user.role)
+    if profile_fields := [name for name in changes if name != "role"]:
+        record_audit_event("user.updated", actor=actor, subject=user, fields=profile_fields)
+    db.session.commit()
+    return user
+
+
+def deactivate_user(user_id: UUID, *, actor: User | None) -> User:
+    """End the user's access from every device and browser. Their history stays."""
+    user = get_user_for_update(user_id)
+    permissions.check_account_control(user, actor=actor)
+    validation.check_not_last_admin(user)
+    if not user.is_active:
+        return user
+
+    user.is_active = False
+    user.credential_version += 1
+    revoked_devices = revoke_user_devices(user, actor=actor)
+    record_audit_event("user.deactivated", actor=actor, subject=user)
+    db.session.commit()
+    for device in revoked_devices:
+        publish_revocation(device)
+    return user
+
+
+def reactivate_user(user_id: UUID, *, actor: User | None) -> User:
+    """Restore the account. Its devices stay revoked."""
+    user = get_user_for_update(user_id)
+    permissions.check_account_control(user, actor=actor)
+    if user.is_active:
+        return user
+
+    user.is_active = True
+    record_audit_event("user.reactivated", actor=actor, subject=user)
+    db.session.commit()
+    return user
+
+
+def get_user_for_update(user_id: UUID) -> User:
+    validation.lock_accounts()
+    user = db.session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user is None:
+        raise NotFoundError(f"No user has user_id={user_id}")
     return user

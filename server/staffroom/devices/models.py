@@ -17,6 +17,9 @@ class DeviceStatus(StrEnum):
     SIGNED_OUT = auto()
 
 
+ENROLLED_STATUSES = [DeviceStatus.PENDING, DeviceStatus.ACTIVE]
+
+
 class DevicePlatform(StrEnum):
     IOS = auto()
     ANDROID = auto()

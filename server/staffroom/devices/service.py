@@ -1,13 +1,16 @@
 """The status changes of a device."""
 
 import logging
+from collections.abc import Sequence
 from uuid import UUID
+
+from sqlalchemy import delete, select
 
 from staffroom.accounts.models import User
 from staffroom.audit.service import record_audit_event
 from staffroom.clock import get_utc_now
 from staffroom.devices.access_tokens import create_access_token
-from staffroom.devices.models import Device, DeviceStatus
+from staffroom.devices.models import ENROLLED_STATUSES, Device, DeviceStatus, EnrollmentCode
 from staffroom.devices.schemas import DeviceRevokedEvent, SessionResponse
 from staffroom.errors import AlreadyDecidedError, NotFoundError
 from staffroom.extensions import db
@@ -37,14 +40,36 @@ def revoke_device(device_id: UUID, *, actor: User | None) -> Device:
     if device.revoked_at is not None:
         return device
 
+    mark_device_revoked(device, actor)
+    db.session.commit()
+    publish_revocation(device)
+    return device
+
+
+def revoke_user_devices(user: User, *, actor: User | None) -> Sequence[Device]:
+    """Revoke in the caller's transaction. The caller commits, then calls `publish_revocation`."""
+    # The delete waits for an enrollment in progress, so the select below includes its device.
+    db.session.execute(delete(EnrollmentCode).where(EnrollmentCode.user_id == user.id))
+    devices = db.session.scalars(
+        select(Device)
+        .where(Device.user_id == user.id, Device.status.in_(ENROLLED_STATUSES))
+        .with_for_update(of=Device)
+    ).all()
+    for device in devices:
+        mark_device_revoked(device, actor)
+    return devices
+
+
+def mark_device_revoked(device: Device, actor: User | None) -> None:
     device.status = DeviceStatus.REVOKED
     device.revoked_at = get_utc_now()
     record_device_event("device.revoked", device, actor)
-    db.session.commit()
+
+
+def publish_revocation(device: Device) -> None:
     # After a database restore, these log records identify the devices to revoke again.
     logger.warning("Revoked device_id=%s", device.id)
     publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device.id), [device.id])
-    return device
 
 
 def sign_out_device(device: Device) -> None:
