@@ -4,6 +4,7 @@ from apiflask import APIFlask
 
 from staffroom.accounts import commands as account_commands
 from staffroom.accounts import routes as account_routes
+from staffroom.attachments import routes as attachment_routes
 from staffroom.company import commands as company_commands
 from staffroom.devices import commands as device_commands
 from staffroom.devices import routes as device_routes
@@ -14,6 +15,8 @@ from staffroom.realtime.handlers import connect_device
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    attachment_routes.blueprint,
+    attachment_routes.upload_blueprint,
     device_routes.blueprint,
     health_routes.blueprint,
     notification_routes.blueprint,

@@ -101,6 +101,36 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_manager_id"), "users", ["manager_id"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "file", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("action", sa.Text(), nullable=False),
@@ -216,6 +246,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_events_actor_id_id"), table_name="audit_events")
     op.drop_index(op.f("ix_audit_events_action_id"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_index(
+        op.f("ix_attachments_created_at"),
+        table_name="attachments",
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_users_role"), table_name="users")
     op.drop_index(op.f("ix_users_manager_id"), table_name="users")
     op.drop_index(op.f("ix_users_display_name_id"), table_name="users")

@@ -1,0 +1,1 @@
+"""Uploaded photos and files, which messages and requests attach."""

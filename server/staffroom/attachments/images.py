@@ -1,0 +1,81 @@
+"""Verifies an uploaded image, turns it upright, strips its metadata and writes its thumbnail."""
+
+from pathlib import Path
+from threading import BoundedSemaphore
+from typing import NamedTuple, cast
+
+import gevent
+from gevent.util import wrap_errors
+from PIL import Image, ImageOps
+
+from staffroom.errors import ValidationFailedError
+
+MIMES_BY_FORMAT = {
+    "GIF": "image/gif",
+    "JPEG": "image/jpeg",
+    "PNG": "image/png",
+    "WEBP": "image/webp",
+}
+THUMBNAIL_FORMAT = "WEBP"
+MAX_PIXEL_COUNT = 50_000_000
+MAX_IMAGE_SIZE = (2048, 2048)
+MAX_THUMBNAIL_SIZE = (720, 720)
+
+# A decoded image takes up to 200 MB, so each worker decodes only a few at a time.
+decoder_semaphore = BoundedSemaphore(2)
+
+
+class ImageProperties(NamedTuple):
+    mime: str
+    width: int
+    height: int
+
+
+def normalize_image_in_thread(path: Path, thumbnail_path: Path) -> ImageProperties:
+    """Call `normalize_image` in a native thread, so that the gevent loop serves other requests."""
+    # The thread pool prints a traceback for a raised error; `wrap_errors` returns it instead.
+    function = wrap_errors((ValidationFailedError,), normalize_image)
+    with decoder_semaphore:
+        result = gevent.get_hub().threadpool.spawn(function, path, thumbnail_path).get()
+    if isinstance(result, ValidationFailedError):
+        raise result
+    return cast(ImageProperties, result)
+
+
+def normalize_image(path: Path, thumbnail_path: Path) -> ImageProperties:
+    image, image_format = decode_image(path)
+    icc_profile = image.info.get("icc_profile")
+    image.info.clear()
+    # A GIF has no EXIF data, and encoding it again would drop its animation.
+    if image_format != "GIF":
+        image.thumbnail(MAX_IMAGE_SIZE)
+        image.save(path, image_format, quality=85, icc_profile=icc_profile)
+    properties = ImageProperties(MIMES_BY_FORMAT[image_format], image.width, image.height)
+
+    image.thumbnail(MAX_THUMBNAIL_SIZE)
+    image.save(thumbnail_path, THUMBNAIL_FORMAT, icc_profile=icc_profile)
+    return properties
+
+
+def decode_image(path: Path) -> tuple[Image.Image, str]:
+    """Return the upright pixels of the file at `path`, and the format of its content."""
+    try:
+        with Image.open(path, formats=list(MIMES_BY_FORMAT)) as source:
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError(f"size={source.size}")
+            ImageOps.exif_transpose(source, in_place=True)
+            # Phone cameras write MPO, which is a JPEG followed by further frames.
+            return convert_to_rgb(source), "JPEG" if source.format == "MPO" else str(source.format)
+    except Image.DecompressionBombError as error:
+        message = f"The image has more than {MAX_PIXEL_COUNT} pixels"
+        raise ValidationFailedError(message, field="body", reason="image_too_large") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        message = f"The body is not a valid image in one of the formats {list(MIMES_BY_FORMAT)}"
+        raise ValidationFailedError(message, field="body", reason="image_corrupt") from error
+
+
+def convert_to_rgb(source: Image.Image) -> Image.Image:
+    if source.mode not in ("RGB", "RGBA", "P"):
+        # A grayscale or CMYK profile does not describe the converted pixels.
+        source.info.pop("icc_profile", None)
+    return source.convert("RGBA" if source.has_transparency_data else "RGB")

@@ -1,0 +1,46 @@
+"""The files of attachments in UPLOAD_DIRECTORY."""
+
+import logging
+from collections.abc import Iterable
+from pathlib import Path
+from uuid import uuid4
+
+from werkzeug.utils import secure_filename
+
+from staffroom.context import get_settings
+
+MAX_STORED_NAME_LENGTH = 100
+
+logger = logging.getLogger(__name__)
+
+
+def create_storage_key(file_name: str) -> str:
+    random_key = uuid4().hex
+    stored_name = secure_filename(file_name)[-MAX_STORED_NAME_LENGTH:]
+    # The prefix spreads the files over 256 directories.
+    return f"{random_key[:2]}/{random_key}-{stored_name}"
+
+
+def get_content_path(storage_key: str) -> Path:
+    return get_settings().upload_directory.absolute() / storage_key
+
+
+def get_thumbnail_path(storage_key: str) -> Path:
+    return get_content_path(f"{storage_key}.thumbnail")
+
+
+def write_content(storage_key: str, chunks: Iterable[bytes]) -> None:
+    path = get_content_path(storage_key)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("xb") as file:
+        file.writelines(chunks)
+
+
+def delete_files(storage_keys: Iterable[str]) -> None:
+    """Delete files that no row refers to. A failure is only logged: it cannot undo a commit."""
+    for storage_key in storage_keys:
+        try:
+            get_content_path(storage_key).unlink(missing_ok=True)
+            get_thumbnail_path(storage_key).unlink(missing_ok=True)
+        except OSError as error:
+            logger.error("Could not delete storage_key=%s: %s", storage_key, error.strerror)
