@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     public_url: HttpUrl
     upload_directory: Path
     push_gateway_url: HttpUrl | None = None
+    push_ios_bundle_id: str = "com.staffroom.mobile"
     mail_server: str | None = None
     mail_port: int = 587
     mail_use_tls: bool = True

@@ -62,11 +62,11 @@ def deactivate_user(user_id: UUID, *, actor: User | None) -> User:
 
     user.is_active = False
     user.credential_version += 1
-    revoked_devices = revoke_user_devices(user, actor=actor)
+    revocations = revoke_user_devices(user, actor=actor)
     record_audit_event("user.deactivated", actor=actor, subject=user)
     db.session.commit()
-    for device in revoked_devices:
-        publish_revocation(device)
+    for revocation in revocations:
+        publish_revocation(revocation)
     return user
 
 

@@ -1,7 +1,7 @@
 """The status changes of a device."""
 
 import logging
-from collections.abc import Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -14,9 +14,17 @@ from staffroom.devices.models import ENROLLED_STATUSES, Device, DeviceStatus, En
 from staffroom.devices.schemas import DeviceRevokedEvent, SessionResponse
 from staffroom.errors import AlreadyDecidedError, NotFoundError
 from staffroom.extensions import db
+from staffroom.notifications.models import PendingNotification
+from staffroom.notifications.service import dispatch_notification, queue_revocation
 from staffroom.realtime.publisher import publish_to_devices
 
 logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class Revocation:
+    device_id: UUID
+    notification: PendingNotification
 
 
 def approve_device(device_id: UUID, *, actor: User | None) -> Device:
@@ -40,13 +48,13 @@ def revoke_device(device_id: UUID, *, actor: User | None) -> Device:
     if device.revoked_at is not None:
         return device
 
-    mark_device_revoked(device, actor)
+    revocation = mark_device_revoked(device, actor)
     db.session.commit()
-    publish_revocation(device)
+    publish_revocation(revocation)
     return device
 
 
-def revoke_user_devices(user: User, *, actor: User | None) -> Sequence[Device]:
+def revoke_user_devices(user: User, *, actor: User | None) -> list[Revocation]:
     """Revoke in the caller's transaction. The caller commits, then calls `publish_revocation`."""
     # The delete waits for an enrollment in progress, so the select below includes its device.
     db.session.execute(delete(EnrollmentCode).where(EnrollmentCode.user_id == user.id))
@@ -55,21 +63,22 @@ def revoke_user_devices(user: User, *, actor: User | None) -> Sequence[Device]:
         .where(Device.user_id == user.id, Device.status.in_(ENROLLED_STATUSES))
         .with_for_update(of=Device)
     ).all()
-    for device in devices:
-        mark_device_revoked(device, actor)
-    return devices
+    return [mark_device_revoked(device, actor) for device in devices]
 
 
-def mark_device_revoked(device: Device, actor: User | None) -> None:
+def mark_device_revoked(device: Device, actor: User | None) -> Revocation:
     device.status = DeviceStatus.REVOKED
     device.revoked_at = get_utc_now()
     record_device_event("device.revoked", device, actor)
+    return Revocation(device.id, queue_revocation(device))
 
 
-def publish_revocation(device: Device) -> None:
+def publish_revocation(revocation: Revocation) -> None:
+    device_id = revocation.device_id
     # After a database restore, these log records identify the devices to revoke again.
-    logger.warning("Revoked device_id=%s", device.id)
-    publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device.id), [device.id])
+    logger.warning("Revoked device_id=%s", device_id)
+    publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device_id), [device_id])
+    dispatch_notification(revocation.notification)
 
 
 def sign_out_device(device: Device) -> None:

@@ -1,38 +1,51 @@
 """Delivers a pending notification in batches, each in a transaction that locks its row."""
 
-from collections.abc import Sequence
+import logging
 from datetime import timedelta
 from uuid import UUID
 
-from staffroom.devices.models import DeviceStatus
+from staffroom.clock import get_utc_now
 from staffroom.extensions import db
-from staffroom.notifications.encryption import encrypt_plaintext
-from staffroom.notifications.models import PendingNotification, PushRegistration
-from staffroom.notifications.queries import list_registrations, lock_notification
-from staffroom.notifications.schemas import NotificationEnvelope
-from staffroom.realtime.publisher import publish_to_devices
+from staffroom.notifications.models import PendingNotification
+from staffroom.notifications.queries import lock_notification
+from staffroom.notifications.routing import send_to_devices
 
+# The gateway's default limit for one request.
 BATCH_SIZE = 100
 MIN_RETRY_DELAY = timedelta(seconds=30)
+MAX_RETRY_DELAY = timedelta(minutes=15)
+MAX_RETRY_AGE = timedelta(hours=24)
+
+logger = logging.getLogger(__name__)
 
 
 def deliver_notification(notification_id: UUID) -> None:
     while pending := lock_notification(notification_id):
-        deliver_batch(pending, pending.device_ids[:BATCH_SIZE])
+        failed_device_ids = send_to_devices(pending.plaintext, pending.device_ids[:BATCH_SIZE])
+        if failed_device_ids:
+            schedule_retry(pending, failed_device_ids)
+
         pending.device_ids = pending.device_ids[BATCH_SIZE:]
         if not pending.device_ids:
             db.session.delete(pending)
         db.session.commit()
 
 
-def deliver_batch(pending: PendingNotification, device_ids: Sequence[UUID]) -> None:
-    for registration in list_registrations(device_ids, DeviceStatus.ACTIVE):
-        envelope = create_envelope(pending.plaintext, registration)
-        publish_to_devices("notification.created", envelope, [registration.device_id])
+def schedule_retry(pending: PendingNotification, device_ids: list[UUID]) -> None:
+    """Move `device_ids` to a row of their own, so that they do not delay the remaining batches."""
+    now = get_utc_now()
+    age = now - pending.created_at
+    if age >= MAX_RETRY_AGE:
+        logger.error("Dropped a notification for %d devices at age=%s", len(device_ids), age)
+        return
 
-
-def create_envelope(plaintext: str, registration: PushRegistration) -> NotificationEnvelope:
-    ciphertext = encrypt_plaintext(
-        plaintext, public_key=registration.public_key, auth_secret=registration.auth_secret
+    # A delay that equals the age doubles with each attempt.
+    delay = min(max(age, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
+    db.session.add(
+        PendingNotification(
+            plaintext=pending.plaintext,
+            device_ids=device_ids,
+            created_at=pending.created_at,
+            retry_at=now + delay,
+        )
     )
-    return NotificationEnvelope(device_id=registration.device_id, ciphertext=ciphertext)

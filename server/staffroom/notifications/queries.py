@@ -34,4 +34,6 @@ def list_registrations(
         select(PushRegistration)
         .join(Device)
         .where(Device.id.in_(device_ids), Device.status == device_status)
+        # Workers that clear the same tokens in the same order cannot deadlock.
+        .order_by(Device.id)
     ).all()

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.clock import get_utc_now
+from staffroom.company.queries import get_company
 from staffroom.devices.models import Device, DeviceStatus
 from staffroom.extensions import db
 from staffroom.jobs import enqueue_task
@@ -30,6 +31,15 @@ def queue_notification(
     return add_pending_notification(
         preview, Device.user_id.in_(recipient_ids) & (Device.status == DeviceStatus.ACTIVE)
     )
+
+
+def queue_revocation(device: Device) -> PendingNotification:
+    preview = NotificationPreview(
+        type="revocation",
+        title=get_company().name,
+        body="This device was removed by your administrator.",
+    )
+    return add_pending_notification(preview, Device.id == device.id)
 
 
 def dispatch_notification(pending: PendingNotification | None) -> None:

@@ -12,7 +12,6 @@ class PushClient:
     """Registers the phone of `device_client` for notifications, and decrypts what it receives."""
 
     def __init__(self, device_client, *, platform="android", token=None):
-        self.device_client = device_client
         self.private_key = generate_private_key()
         self.auth_secret = secrets.token_bytes(16)
         public_key = self.private_key.public_key().public_bytes(

@@ -1,0 +1,64 @@
+"""Sends a notification to each device by one route: the push gateway, or else its socket."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import update
+
+from staffroom.context import get_settings
+from staffroom.devices.models import DeviceStatus
+from staffroom.extensions import db
+from staffroom.notifications.encryption import encrypt_plaintext
+from staffroom.notifications.gateway import INVALID_TOKEN_ERRORS, Push, send_pushes
+from staffroom.notifications.models import PushRegistration
+from staffroom.notifications.queries import list_registrations
+from staffroom.notifications.schemas import NotificationEnvelope, NotificationPreview
+from staffroom.realtime.publisher import publish_to_devices
+
+
+def send_to_devices(plaintext: str, device_ids: Sequence[UUID]) -> list[UUID]:
+    """Encrypt and send `plaintext`, and return the IDs of the devices that need a retry."""
+    is_revocation = NotificationPreview.model_validate_json(plaintext).type == "revocation"
+    device_status = DeviceStatus.REVOKED if is_revocation else DeviceStatus.ACTIVE
+
+    pushes = []
+    for registration in list_registrations(device_ids, device_status):
+        envelope = create_envelope(plaintext, registration)
+        if get_settings().push_gateway_url and registration.token:
+            pushes.append(Push(registration.token, registration.platform, envelope, is_revocation))
+        else:
+            publish_envelope(envelope)
+    return send_through_gateway(pushes) if pushes else []
+
+
+def send_through_gateway(pushes: Sequence[Push]) -> list[UUID]:
+    errors = send_pushes(pushes)
+    failed_device_ids = []
+    for push in pushes:
+        error = errors.get(push.envelope.device_id)
+        if error in INVALID_TOKEN_ERRORS:
+            clear_token(push)
+            publish_envelope(push.envelope)
+        elif error is not None:
+            failed_device_ids.append(push.envelope.device_id)
+    return failed_device_ids
+
+
+def clear_token(push: Push) -> None:
+    """Clear the token of `push`, unless the device has registered another one since."""
+    db.session.execute(
+        update(PushRegistration)
+        .filter_by(device_id=push.envelope.device_id, token=push.token)
+        .values(token=None)
+    )
+
+
+def create_envelope(plaintext: str, registration: PushRegistration) -> NotificationEnvelope:
+    ciphertext = encrypt_plaintext(
+        plaintext, public_key=registration.public_key, auth_secret=registration.auth_secret
+    )
+    return NotificationEnvelope(device_id=registration.device_id, ciphertext=ciphertext)
+
+
+def publish_envelope(envelope: NotificationEnvelope) -> None:
+    publish_to_devices("notification.created", envelope, [envelope.device_id])
