@@ -4,22 +4,32 @@ from apiflask import APIFlask
 
 from staffroom.accounts import commands as account_commands
 from staffroom.accounts import routes as account_routes
+from staffroom.approvals import routes as approval_routes
 from staffroom.attachments import routes as attachment_routes
+from staffroom.balances import routes as balance_routes
+from staffroom.calendars import routes as calendar_routes
 from staffroom.company import commands as company_commands
 from staffroom.devices import commands as device_commands
 from staffroom.devices import routes as device_routes
+from staffroom.employee_requests import routes as employee_request_routes
 from staffroom.extensions import socketio
 from staffroom.health import routes as health_routes
 from staffroom.notifications import routes as notification_routes
 from staffroom.realtime.handlers import connect_device
+from staffroom.request_types import routes as request_type_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    approval_routes.blueprint,
     attachment_routes.blueprint,
     attachment_routes.upload_blueprint,
+    balance_routes.blueprint,
+    calendar_routes.blueprint,
     device_routes.blueprint,
+    employee_request_routes.blueprint,
     health_routes.blueprint,
     notification_routes.blueprint,
+    request_type_routes.blueprint,
 ]
 
 COMMAND_GROUPS = [

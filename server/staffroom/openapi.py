@@ -10,6 +10,7 @@ from pydantic.json_schema import models_json_schema
 
 from staffroom.api.schemas import ErrorResponse
 from staffroom.devices.schemas import DeviceRevokedEvent
+from staffroom.employee_requests.schemas import RequestUpdatedEvent
 from staffroom.notifications.schemas import NotificationEnvelope, NotificationPreview
 
 SCHEMA_REFERENCE = "#/components/schemas/{model}"
@@ -26,6 +27,7 @@ class ServerEvents(BaseModel):
 
     device_revoked: DeviceRevokedEvent = Field(alias="device.revoked")
     notification_created: NotificationEnvelope = Field(alias="notification.created")
+    request_updated: RequestUpdatedEvent = Field(alias="request.updated")
 
 
 def configure_openapi(app: APIFlask) -> None:

@@ -27,10 +27,70 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_notifications")),
     )
     op.create_table(
+        "request_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("leave", "duty", name="requestcategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "sun",
+                "clock",
+                "thermometer",
+                "pause-circle",
+                "heart",
+                "gift",
+                "home",
+                "book-open",
+                "calendar",
+                "briefcase",
+                "map-pin",
+                "monitor",
+                "truck",
+                "users",
+                name="requesttypeicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("allows_half_day", sa.Boolean(), nullable=False),
+        sa.Column("uses_balance", sa.Boolean(), nullable=False),
+        sa.Column("needs_destination", sa.Boolean(), nullable=False),
+        sa.Column("counts_calendar_days", sa.Boolean(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_types")),
+        sa.UniqueConstraint("code", name=op.f("uq_request_types_code")),
+    )
+    op.create_table(
         "used_nonces",
         sa.Column("nonce", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("nonce", name=op.f("pk_used_nonces")),
+    )
+    op.create_table(
+        "accrual_policies",
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("first_year", sa.Integer(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("yearly", "monthly", name="accrualmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("annual_days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("max_carry_over_days", sa.Numeric(precision=6, scale=2), nullable=True),
+        sa.Column("carry_over_expiry_month", sa.Integer(), nullable=True),
+        sa.Column("max_negative_days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_accrual_policies_type_id")
+        ),
+        sa.PrimaryKeyConstraint("type_id", "first_year", name=op.f("pk_accrual_policies")),
     )
     op.create_table(
         "calendar_exceptions",
@@ -101,36 +161,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_manager_id"), "users", ["manager_id"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
-        "attachments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("uploader_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("image", "file", name="attachmentkind", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("file_name", sa.Text(), nullable=False),
-        sa.Column("mime", sa.Text(), nullable=False),
-        sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("width", sa.Integer(), nullable=True),
-        sa.Column("height", sa.Integer(), nullable=True),
-        sa.Column("storage_key", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sort_index", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
-    )
-    op.create_index(
-        op.f("ix_attachments_created_at"),
-        "attachments",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("attached_at IS NULL"),
-    )
-    op.create_table(
         "audit_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("action", sa.Text(), nullable=False),
@@ -152,6 +182,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_events_subject_id_id"), "audit_events", ["subject_id", "id"], unique=False
+    )
+    op.create_table(
+        "balance_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_balance_adjustments_type_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_balance_adjustments_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_balance_adjustments")),
+    )
+    op.create_index(
+        op.f("ix_balance_adjustments_user_id_type_id"),
+        "balance_adjustments",
+        ["user_id", "type_id"],
+        unique=False,
     )
     op.create_table(
         "devices",
@@ -201,6 +255,263 @@ def upgrade() -> None:
         op.f("ix_devices_user_id_status"), "devices", ["user_id", "status"], unique=False
     )
     op.create_table(
+        "employee_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("leave", "duty", name="requestcategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start", sa.DateTime(), nullable=False),
+        sa.Column("end", sa.DateTime(), nullable=False),
+        sa.Column(
+            "half_day_part",
+            sa.Enum("morning", "afternoon", name="daypart", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("return_date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            '"end" >= start', name=op.f("ck_employee_requests_end_not_before_start")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_id"], ["users.id"], name=op.f("fk_employee_requests_cancelled_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_employee_requests_requester_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_employee_requests_type_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employee_requests")),
+        sa.UniqueConstraint(
+            "requester_id",
+            "idempotency_key",
+            name=op.f("uq_employee_requests_requester_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_employee_requests_created_at_id"),
+        "employee_requests",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_employee_requests_requester_id_created_at_id"),
+        "employee_requests",
+        ["requester_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_employee_requests_status_created_at_id"),
+        "employee_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "opening_carry_overs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_opening_carry_overs_type_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_opening_carry_overs_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type_id", "year", name=op.f("pk_opening_carry_overs")),
+    )
+    op.create_table(
+        "route_steps",
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "manager",
+                "second_manager",
+                "hr",
+                "admin",
+                "named_user",
+                name="approverrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(role = 'named_user') = (named_user_id IS NOT NULL)",
+            name=op.f("ck_route_steps_named_user"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"], ["users.id"], name=op.f("fk_route_steps_named_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_route_steps_type_id")
+        ),
+        sa.PrimaryKeyConstraint("type_id", "order", name=op.f("pk_route_steps")),
+    )
+    op.create_table(
+        "user_allowances",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("first_year", sa.Integer(), nullable=False),
+        sa.Column("annual_days", sa.Numeric(precision=6, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["type_id"], ["request_types.id"], name=op.f("fk_user_allowances_type_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_allowances_user_id")),
+        sa.PrimaryKeyConstraint(
+            "user_id", "type_id", "first_year", name=op.f("pk_user_allowances")
+        ),
+    )
+    op.create_table(
+        "approval_steps",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "route_role",
+            sa.Enum(
+                "manager",
+                "second_manager",
+                "hr",
+                "admin",
+                "named_user",
+                name="approverrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "manager",
+                "second_manager",
+                "hr",
+                "admin",
+                "named_user",
+                name="approverrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "waiting",
+                "pending",
+                "approved",
+                "rejected",
+                "skipped",
+                name="stepstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pending_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approver_id"], ["users.id"], name=op.f("fk_approval_steps_approver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"], ["users.id"], name=op.f("fk_approval_steps_named_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["employee_requests.id"], name=op.f("fk_approval_steps_request_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", "order", name=op.f("pk_approval_steps")),
+    )
+    op.create_index(
+        op.f("ix_approval_steps_approver_id_state_decided_at_request_id"),
+        "approval_steps",
+        ["approver_id", "state", "decided_at", "request_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_automatic"),
+    )
+    op.create_index(
+        op.f("ix_approval_steps_candidate_ids"),
+        "approval_steps",
+        ["candidate_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("state IN ('waiting', 'pending')"),
+    )
+    op.create_index(
+        op.f("ix_approval_steps_request_id"),
+        "approval_steps",
+        ["request_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "file", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["employee_requests.id"], name=op.f("fk_attachments_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
+    op.create_index(op.f("ix_attachments_request_id"), "attachments", ["request_id"], unique=False)
+    op.create_table(
         "enrollment_codes",
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -233,25 +544,73 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_push_registrations")),
     )
+    op.create_table(
+        "request_days",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "half_day_part",
+            sa.Enum("morning", "afternoon", name="daypart", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("days", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["employee_requests.id"], name=op.f("fk_request_days_request_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", "date", name=op.f("pk_request_days")),
+    )
+    op.create_index(op.f("ix_request_days_date"), "request_days", ["date"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_request_days_date"), table_name="request_days")
+    op.drop_table("request_days")
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_enrollment_codes_user_id"), table_name="enrollment_codes")
     op.drop_table("enrollment_codes")
-    op.drop_index(op.f("ix_devices_user_id_status"), table_name="devices")
-    op.drop_index(op.f("ix_devices_status_created_at_id"), table_name="devices")
-    op.drop_table("devices")
-    op.drop_index(op.f("ix_audit_events_subject_id_id"), table_name="audit_events")
-    op.drop_index(op.f("ix_audit_events_actor_id_id"), table_name="audit_events")
-    op.drop_index(op.f("ix_audit_events_action_id"), table_name="audit_events")
-    op.drop_table("audit_events")
+    op.drop_index(op.f("ix_attachments_request_id"), table_name="attachments")
     op.drop_index(
         op.f("ix_attachments_created_at"),
         table_name="attachments",
         postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.drop_table("attachments")
+    op.drop_index(
+        op.f("ix_approval_steps_request_id"),
+        table_name="approval_steps",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_index(
+        op.f("ix_approval_steps_candidate_ids"),
+        table_name="approval_steps",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("state IN ('waiting', 'pending')"),
+    )
+    op.drop_index(
+        op.f("ix_approval_steps_approver_id_state_decided_at_request_id"),
+        table_name="approval_steps",
+        postgresql_where=sa.text("NOT is_automatic"),
+    )
+    op.drop_table("approval_steps")
+    op.drop_table("user_allowances")
+    op.drop_table("route_steps")
+    op.drop_table("opening_carry_overs")
+    op.drop_index(op.f("ix_employee_requests_status_created_at_id"), table_name="employee_requests")
+    op.drop_index(
+        op.f("ix_employee_requests_requester_id_created_at_id"), table_name="employee_requests"
+    )
+    op.drop_index(op.f("ix_employee_requests_created_at_id"), table_name="employee_requests")
+    op.drop_table("employee_requests")
+    op.drop_index(op.f("ix_devices_user_id_status"), table_name="devices")
+    op.drop_index(op.f("ix_devices_status_created_at_id"), table_name="devices")
+    op.drop_table("devices")
+    op.drop_index(op.f("ix_balance_adjustments_user_id_type_id"), table_name="balance_adjustments")
+    op.drop_table("balance_adjustments")
+    op.drop_index(op.f("ix_audit_events_subject_id_id"), table_name="audit_events")
+    op.drop_index(op.f("ix_audit_events_actor_id_id"), table_name="audit_events")
+    op.drop_index(op.f("ix_audit_events_action_id"), table_name="audit_events")
+    op.drop_table("audit_events")
     op.drop_index(op.f("ix_users_role"), table_name="users")
     op.drop_index(op.f("ix_users_manager_id"), table_name="users")
     op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
@@ -259,6 +618,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("company")
     op.drop_table("calendar_exceptions")
+    op.drop_table("accrual_policies")
     op.drop_table("used_nonces")
+    op.drop_table("request_types")
     op.drop_table("pending_notifications")
     op.drop_table("calendars")

@@ -18,6 +18,7 @@ group = ServiceCommandGroup("users", help="Manage user accounts.")
 @click.option("--department", metavar="NAME")
 @click.option("--calendar", "calendar_name", metavar="NAME")
 @click.option("--hire-date", metavar="YYYY-MM-DD")
+@click.option("--annual-days", metavar="N", help="Replaces the company's annual leave allowance.")
 def create_user(
     email: str,
     name: str,
@@ -26,6 +27,7 @@ def create_user(
     department: str | None,
     calendar_name: str | None,
     hire_date: str | None,
+    annual_days: str | None,
 ) -> None:
     """Create a user."""
     user_input = UserInput(
@@ -36,6 +38,7 @@ def create_user(
         manager_id=get_user_by_email(manager_email).id if manager_email else None,
         calendar_id=get_calendar_by_name(calendar_name).id if calendar_name else None,
         hire_date=hire_date,
+        annual_days=annual_days,
     )
     user = service.create_user(user_input, actor=None)
     click.echo(f"Created {user.display_name}.")

@@ -1,5 +1,8 @@
 """What HR may not change in an account. An administrator and the command line may change all."""
 
+from collections.abc import Container
+from uuid import UUID
+
 from staffroom.accounts.models import Role, User
 from staffroom.errors import ForbiddenError
 
@@ -31,3 +34,9 @@ def get_restricted_fields(user: User | None, *, actor: User | None) -> set[str]:
 def check_account_control(user: User, *, actor: User | None) -> None:
     if not can_control_account(user, actor=actor):
         raise ForbiddenError(f"Only an administrator changes the status of role={user.role}")
+
+
+def check_not_own_leave(user_ids: Container[UUID], *, actor: User | None) -> None:
+    """Refuse a change to the balances or requests of `user_ids` if they include the actor."""
+    if actor and actor.id in user_ids and not has_admin_rights(actor):
+        raise ForbiddenError("Only an administrator changes their own balances and approvals")

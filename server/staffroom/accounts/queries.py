@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
-from staffroom.accounts.models import Role, User
+from staffroom.accounts.models import User
 from staffroom.accounts.schemas import ColleagueQuery, CurrentUserResponse, UserPage
 from staffroom.api.pagination import fetch_page
+from staffroom.approvals.permissions import is_approver
 from staffroom.company.queries import get_company
 from staffroom.database import contains_text
 from staffroom.errors import NotFoundError
@@ -52,10 +53,3 @@ def get_profile(user: User) -> CurrentUserResponse:
         server_name=company.name,
         time_zone=company.time_zone,
     )
-
-
-def is_approver(user: User) -> bool:
-    if user.role is not Role.EMPLOYEE:
-        return True
-    has_direct_report = exists().where(User.manager_id == user.id, User.is_active)
-    return db.session.execute(select(has_direct_report)).scalar_one()

@@ -6,6 +6,7 @@ from pydantic import Field, StringConstraints
 
 from staffroom.accounts.models import Role
 from staffroom.api.schemas import ApiInput, ApiModel, Page, PageQuery
+from staffroom.request_types.schemas import AllowanceDays
 
 MAX_NAME_LENGTH = 100
 
@@ -25,6 +26,8 @@ class UserInput(ApiInput):
     manager_id: UUID | None = None
     calendar_id: UUID | None = None
     hire_date: date | None = None
+    # The user's own annual leave allowance. None selects the type's.
+    annual_days: AllowanceDays | None = None
 
 
 class ColleagueQuery(PageQuery):

@@ -1,10 +1,15 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from staffroom.accounts import permissions, validation
 from staffroom.accounts.models import Role, User
 from staffroom.accounts.schemas import UserInput
+from staffroom.approvals.reassignment import reassign_open_steps
 from staffroom.audit.service import record_audit_event
+from staffroom.balances.queries import get_annual_allowances
+from staffroom.balances.service import store_annual_allowances
 from staffroom.devices.service import publish_revocation, revoke_user_devices
+from staffroom.employee_requests.recounting import recount_requests
+from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
 
@@ -17,10 +22,14 @@ def create_user(user_input: UserInput, *, actor: User | None) -> User:
     if user_input.manager_id:
         validation.check_manager_active(user_input.manager_id)
 
-    user = User(**dict(user_input))
+    user = User(id=uuid4(), **user_input.model_dump(by_alias=False, exclude={"annual_days"}))
     db.session.add(user)
     record_audit_event("user.created", actor=actor, subject=user, role=user.role)
+    if user_input.annual_days is not None:
+        store_annual_allowances({user.id: user_input.annual_days}, actor=actor)
+    request_updates = [] if user.role is Role.EMPLOYEE else reassign_open_steps(actor=actor)
     db.session.commit()
+    publish_updates(request_updates)
     return user
 
 
@@ -30,7 +39,7 @@ def update_user(user_id: UUID, user_input: UserInput, *, actor: User | None) -> 
     changes = {
         name: value
         for name, value in user_input
-        if name in user_input.model_fields_set and value != getattr(user, name)
+        if name in user_input.model_fields_set and value != get_field_value(user, name)
     }
     if restricted_fields := changes.keys() & permissions.get_restricted_fields(user, actor=actor):
         raise ForbiddenError(f"Only an administrator changes fields={sorted(restricted_fields)}")
@@ -43,12 +52,19 @@ def update_user(user_id: UUID, user_input: UserInput, *, actor: User | None) -> 
         validation.check_no_manager_cycle(user, user_input.manager_id)
 
     for name, value in changes.items():
-        setattr(user, name, value)
+        if name == "annual_days":
+            store_annual_allowances({user.id: value}, actor=actor)
+        else:
+            setattr(user, name, value)
     if "role" in changes:
         record_audit_event("user.role_changed", actor=actor, subject=user, role=user.role)
     if profile_fields := [name for name in changes if name != "role"]:
         record_audit_event("user.updated", actor=actor, subject=user, fields=profile_fields)
+    request_updates = recount_requests([user.id]) if "calendar_id" in changes else []
+    if changes.keys() & {"manager_id", "role"}:
+        request_updates += reassign_open_steps(actor=actor)
     db.session.commit()
+    publish_updates(request_updates)
     return user
 
 
@@ -64,7 +80,9 @@ def deactivate_user(user_id: UUID, *, actor: User | None) -> User:
     user.credential_version += 1
     revocations = revoke_user_devices(user, actor=actor)
     record_audit_event("user.deactivated", actor=actor, subject=user)
+    request_updates = reassign_open_steps(actor=actor)
     db.session.commit()
+    publish_updates(request_updates)
     for revocation in revocations:
         publish_revocation(revocation)
     return user
@@ -79,8 +97,17 @@ def reactivate_user(user_id: UUID, *, actor: User | None) -> User:
 
     user.is_active = True
     record_audit_event("user.reactivated", actor=actor, subject=user)
+    request_updates = reassign_open_steps(actor=actor)
     db.session.commit()
+    publish_updates(request_updates)
     return user
+
+
+def get_field_value(user: User, name: str) -> object:
+    """Return the stored value of the `UserInput` field `name`."""
+    if name == "annual_days":
+        return get_annual_allowances([user.id])[user.id]
+    return getattr(user, name)
 
 
 def get_user_for_update(user_id: UUID) -> User:

@@ -20,6 +20,7 @@ class Attachment(Model):
 
     id: Mapped[UuidPrimaryKey]
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    request_id: Mapped[UUID | None] = mapped_column(ForeignKey("employee_requests.id"), index=True)
     kind: Mapped[AttachmentKind]
     file_name: Mapped[str]
     mime: Mapped[str]

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from staffroom.accounts.models import User
+from staffroom.approvals.permissions import can_view_request
 from staffroom.attachments.models import Attachment
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
@@ -14,4 +15,6 @@ def get_attachment(attachment_id: UUID, *, user: User) -> Attachment:
 
 
 def can_download(attachment: Attachment, user: User) -> bool:
+    if attachment.request_id:
+        return can_view_request(attachment.request_id, user)
     return attachment.uploader_id == user.id

@@ -4,6 +4,7 @@ from staffroom.company.models import COMPANY_ID, Company
 from staffroom.company.schemas import CompanyInput
 from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
+from staffroom.request_types.service import add_default_request_types
 
 
 def initialize_company(company_input: CompanyInput) -> Company:
@@ -16,6 +17,7 @@ def initialize_company(company_input: CompanyInput) -> Company:
         default_calendar=Calendar(name="Default", working_weekdays=[1, 2, 3, 4, 5]),
     )
     db.session.add(company)
+    add_default_request_types()
     record_audit_event("company.created", actor=None, name=company.name)
     db.session.commit()
     return company

@@ -1,0 +1,1 @@
+"""The steps of a request, who decides them, and their decisions."""

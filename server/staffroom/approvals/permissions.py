@@ -1,0 +1,81 @@
+"""Who may decide a step, and who may see a request."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, or_, select, true
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import aliased
+
+from staffroom.accounts.models import Role, User
+from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
+from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.extensions import db
+from staffroom.request_types.models import RequestType, RouteStep
+
+UserId = UUID | ColumnElement[UUID]
+
+
+def is_decidable_by(user_id: UserId) -> ColumnElement[bool]:
+    """Build the condition that the user may decide an `ApprovalStep` now."""
+    return (ApprovalStep.state == StepState.PENDING) & has_candidate(user_id)
+
+
+def list_decider_ids(employee_request: EmployeeRequest) -> set[UUID]:
+    """List the users for whom `is_decidable_by` holds on a step of the request."""
+    step = employee_request.pending_step
+    return set(step.candidate_ids) if step else set()
+
+
+def is_decided_by(user_id: UserId) -> ColumnElement[bool]:
+    return (ApprovalStep.approver_id == user_id) & ~ApprovalStep.is_automatic
+
+
+def has_candidate(user_id: UserId) -> ColumnElement[bool]:
+    return ApprovalStep.candidate_ids.contains(array([user_id]))
+
+
+def is_visible_to(user: User) -> ColumnElement[bool]:
+    """Build the condition that the user may see an `EmployeeRequest`."""
+    if user.role is Role.HR:
+        return true()
+    is_approver_step = has_candidate(user.id) | is_decided_by(user.id)
+    return (EmployeeRequest.requester_id == user.id) | EmployeeRequest.steps.any(is_approver_step)
+
+
+def list_participant_ids(employee_request: EmployeeRequest) -> set[UUID]:
+    """List the users for whom `is_visible_to` holds, apart from HR."""
+    return {
+        employee_request.requester_id,
+        *(user_id for step in employee_request.steps for user_id in step.candidate_ids),
+        *employee_request.approver_ids,
+    }
+
+
+def can_view_request(request_id: UUID, user: User) -> bool:
+    is_visible = exists().where(EmployeeRequest.id == request_id, is_visible_to(user))
+    return db.session.execute(select(is_visible)).scalar_one()
+
+
+def has_approval_duty(user_id: UserId) -> ColumnElement[bool]:
+    report = aliased(User)
+    has_active_report = exists().where(report.manager_id == User.id, report.is_active)
+    return or_(
+        exists().where(User.manager_id == user_id, User.is_active | has_active_report),
+        exists().where(~RequestType.is_archived, RequestType.route.any(is_named(user_id))),
+        exists().where(ApprovalStep.state.in_(OPEN_STATES), has_candidate(user_id)),
+        exists().where(is_decided_by(user_id)),
+    )
+
+
+def is_named(user_id: UserId) -> ColumnElement[bool]:
+    return RouteStep.named_user_id == user_id
+
+
+HAS_APPROVAL_DUTY = select(has_approval_duty(bindparam("user_id", type_=Uuid)))
+
+
+def is_approver(user: User) -> bool:
+    """Whether the user has a step, decided one, or can be given one."""
+    if user.role is not Role.EMPLOYEE:
+        return True
+    return db.session.execute(HAS_APPROVAL_DUTY, {"user_id": user.id}).scalar_one()

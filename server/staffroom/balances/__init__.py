@@ -1,0 +1,1 @@
+"""Leave balances. They are computed on each read from policies, adjustments and day rows."""

@@ -1,0 +1,95 @@
+"""Keeps the day counts and return dates of requests in line with the calendars."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from staffroom.calendars.day_counting import (
+    NO_PARTS,
+    DayParts,
+    WorkSchedule,
+    count_days,
+    find_return_date,
+)
+from staffroom.calendars.queries import get_work_schedules
+from staffroom.company.queries import get_company_today
+from staffroom.employee_requests.locking import UserIds, load_requests, lock_users
+from staffroom.employee_requests.models import (
+    ACTIVE_STATUSES,
+    EmployeeRequest,
+    RequestDay,
+    RequestStatus,
+)
+from staffroom.employee_requests.updates import RequestUpdate, build_update
+from staffroom.employee_requests.validation import get_earliest_date
+from staffroom.request_types.models import RequestCategory
+
+
+def recount_requests(user_ids: UserIds) -> list[RequestUpdate]:
+    """Recount the users' pending requests, and their approved dates from today on.
+
+    The caller commits, and then passes the result to `publish_updates`.
+    """
+    today = get_company_today()
+    is_pending = EmployeeRequest.status == RequestStatus.PENDING
+    is_future = (EmployeeRequest.status == RequestStatus.APPROVED) & (
+        EmployeeRequest.return_date >= today
+    )
+    lock_users(user_ids)
+    employee_requests = load_requests(
+        EmployeeRequest.requester_id.in_(user_ids) & (is_pending | is_future)
+    )
+    previous_values = {item: (item.days, item.return_date) for item in employee_requests}
+
+    schedules = get_work_schedules({item.requester_id for item in employee_requests})
+    for item in employee_requests:
+        start_date = date.min if item.status is RequestStatus.PENDING else today
+        count_request_days(item, schedules[item.requester_id], start_date)
+    update_return_dates(schedules.keys())
+    return [
+        build_update(item)
+        for item in employee_requests
+        if (item.days, item.return_date) != previous_values[item]
+    ]
+
+
+def count_request_days(
+    employee_request: EmployeeRequest, schedule: WorkSchedule, start_date: date = date.min
+) -> None:
+    """Count the day rows from `start_date` on, and set the request's total."""
+    counts_calendar_days = employee_request.type.counts_calendar_days
+    for row in employee_request.day_rows:
+        if row.date >= start_date:
+            row.days = count_days(
+                row.date, row.covered_parts, schedule, counts_calendar_days=counts_calendar_days
+            )
+    employee_request.days = sum((row.days for row in employee_request.day_rows), Decimal(0))
+
+
+def update_return_dates(user_ids: Collection[UUID]) -> None:
+    """Set the return date of the users' recent and future requests, which depend on each other."""
+    employee_requests = load_requests(
+        EmployeeRequest.requester_id.in_(user_ids)
+        & EmployeeRequest.status.in_(ACTIVE_STATUSES)
+        & (EmployeeRequest.return_date >= get_earliest_date())
+    )
+    leave_rows: dict[UUID, list[RequestDay]] = defaultdict(list)
+    for item in employee_requests:
+        if item.category is RequestCategory.LEAVE and item.status is RequestStatus.APPROVED:
+            leave_rows[item.requester_id] += item.day_rows
+
+    schedules = get_work_schedules(user_ids)
+    for item in employee_requests:
+        absent_parts = merge_covered_parts([*item.day_rows, *leave_rows[item.requester_id]])
+        item.return_date = find_return_date(
+            item.end.date(), absent_parts, schedules[item.requester_id]
+        )
+
+
+def merge_covered_parts(rows: Iterable[RequestDay]) -> dict[date, DayParts]:
+    parts_by_date: dict[date, DayParts] = {}
+    for row in rows:
+        parts_by_date[row.date] = parts_by_date.get(row.date, NO_PARTS) | row.covered_parts
+    return parts_by_date

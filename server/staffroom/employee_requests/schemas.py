@@ -1,0 +1,119 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, NaiveDatetime, WithJsonSchema
+
+from staffroom.accounts.schemas import UserSummary
+from staffroom.api.schemas import ApiInput, ApiModel, Days, Page, PageQuery
+from staffroom.approvals.schemas import ApprovalStepResponse, OwnStepResponse, RouteStepResponse
+from staffroom.attachments.schemas import AttachmentIds, AttachmentResponse
+from staffroom.balances.schemas import BalanceResponse
+from staffroom.calendars.day_counting import DayPart
+from staffroom.calendars.schemas import CalendarResponse
+from staffroom.employee_requests.models import RequestStatus
+from staffroom.request_types.models import RequestCategory
+from staffroom.request_types.schemas import RequestTypeResponse
+
+# OpenAPI's `date-time` format requires an offset.
+LocalDateTime = Annotated[
+    NaiveDatetime, WithJsonSchema({"type": "string", "examples": ["2027-03-23T09:00:00"]})
+]
+
+
+class EmployeeRequestInput(ApiInput):
+    idempotency_key: UUID
+    type_id: UUID
+    start: LocalDateTime
+    end: LocalDateTime
+    half_day: bool = False
+    half_day_part: DayPart | None = Field(
+        default=None,
+        description="`morning` (the default) of the last date, or `afternoon` of the first date.",
+    )
+    reason: str = Field(default="", description="At most 500 characters.")
+    destination: str | None = Field(default=None, description="At most 200 characters.")
+    attachment_ids: AttachmentIds = Field(default_factory=list)
+
+
+class EmployeeRequestQuery(PageQuery):
+    status: RequestStatus | None = None
+
+
+class BalanceAfterResponse(ApiModel):
+    """What remains, with the days that will have accrued by the request's last date."""
+
+    year: int
+    remaining: Days
+
+
+class EmployeeRequestResponse(ApiModel):
+    id: UUID
+    requester_id: UUID
+    requester: UserSummary
+    type_id: UUID
+    type: RequestTypeResponse
+    category: RequestCategory
+    start: LocalDateTime
+    end: LocalDateTime
+    half_day: bool
+    half_day_part: DayPart | None
+    days: Days
+    return_date: date = Field(description="Skips weekends, holidays and adjoining approved leave.")
+    reason: str
+    destination: str | None
+    status: RequestStatus
+    created_at: datetime
+    cancelled_at: datetime | None
+    cancelled_by: UserSummary | None
+    cancellation_reason: str | None
+    attachments: list[AttachmentResponse]
+    steps: list[ApprovalStepResponse]
+    own_step: OwnStepResponse | None
+    balances_after: list[BalanceAfterResponse] = Field(
+        default=[], description="One for each year of a pending request that uses a balance."
+    )
+
+
+class EmployeeRequestPage(Page[EmployeeRequestResponse]):
+    pass
+
+
+class ApprovalPage(Page[EmployeeRequestResponse]):
+    total_count: int
+
+
+class RequestUpdatedEvent(ApiModel):
+    """A request was created or changed. Its content depends on the viewer, who fetches it."""
+
+    request_id: UUID
+    requester_id: UUID
+    status: RequestStatus
+
+
+class RequestFormType(RequestTypeResponse):
+    route: list[RouteStepResponse] = Field(description="Empty when no approval is needed.")
+
+
+class BookedRequest(ApiModel):
+    """One of the user's pending or approved requests."""
+
+    id: UUID
+    label: str
+    category: RequestCategory
+    status: RequestStatus
+    start: LocalDateTime
+    end: LocalDateTime
+    half_day_part: DayPart | None
+
+
+class RequestFormResponse(ApiModel):
+    """Everything that the form needs to compute its figures with no further call."""
+
+    calendar: CalendarResponse
+    earliest_date: date
+    latest_date: date
+    max_span_days: int = Field(description="Counts both the first and the last date.")
+    types: list[RequestFormType]
+    balances: list[BalanceResponse] = Field(description="For each year that can be requested.")
+    booked_requests: list[BookedRequest]

@@ -1,0 +1,38 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from staffroom.errors import NotFoundError
+from staffroom.extensions import db
+from staffroom.request_types.models import RequestType
+from staffroom.request_types.schemas import RequestTypePage
+
+ACTIVE_TYPES = select(RequestType).where(~RequestType.is_archived).order_by(RequestType.sort_index)
+BALANCE_TYPES = ACTIVE_TYPES.where(RequestType.uses_balance)
+
+
+def get_request_type(type_id: UUID) -> RequestType:
+    request_type = db.session.get(RequestType, type_id)
+    if request_type is None:
+        raise NotFoundError(f"No request type has type_id={type_id}")
+    return request_type
+
+
+def find_request_type_by_code(code: str) -> RequestType | None:
+    return db.session.scalar(select(RequestType).where(RequestType.code == code))
+
+
+def get_request_type_by_code(code: str) -> RequestType:
+    request_type = find_request_type_by_code(code)
+    if request_type is None:
+        raise NotFoundError(f"No request type has code={code!r}")
+    return request_type
+
+
+def list_request_types() -> RequestTypePage:
+    return RequestTypePage(items=db.session.scalars(ACTIVE_TYPES).all(), next_cursor=None)
+
+
+def list_balance_types() -> Sequence[RequestType]:
+    return db.session.scalars(BALANCE_TYPES).all()
