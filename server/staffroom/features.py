@@ -14,6 +14,12 @@ from staffroom.devices import routes as device_routes
 from staffroom.employee_requests import routes as employee_request_routes
 from staffroom.extensions import socketio
 from staffroom.health import routes as health_routes
+from staffroom.messaging.channels import routes as channel_routes
+from staffroom.messaging.conversations import routes as conversation_routes
+from staffroom.messaging.messages import routes as message_routes
+from staffroom.messaging.reactions import routes as reaction_routes
+from staffroom.messaging.threads import routes as thread_routes
+from staffroom.messaging.typing_indicators.handlers import relay_typing
 from staffroom.notifications import routes as notification_routes
 from staffroom.realtime.handlers import connect_device
 from staffroom.request_types import routes as request_type_routes
@@ -25,11 +31,16 @@ BLUEPRINTS = [
     attachment_routes.upload_blueprint,
     balance_routes.blueprint,
     calendar_routes.blueprint,
+    channel_routes.blueprint,
+    conversation_routes.blueprint,
     device_routes.blueprint,
     employee_request_routes.blueprint,
     health_routes.blueprint,
+    message_routes.blueprint,
     notification_routes.blueprint,
     request_type_routes.blueprint,
+    reaction_routes.blueprint,
+    thread_routes.blueprint,
 ]
 
 COMMAND_GROUPS = [
@@ -45,3 +56,4 @@ def register_features(app: APIFlask) -> None:
     for group in COMMAND_GROUPS:
         app.cli.add_command(group)
     socketio.on_event("connect", connect_device)
+    socketio.on_event("typing", relay_typing)

@@ -11,6 +11,9 @@ from pydantic.json_schema import models_json_schema
 from staffroom.api.schemas import ErrorResponse
 from staffroom.devices.schemas import DeviceRevokedEvent
 from staffroom.employee_requests.schemas import RequestUpdatedEvent
+from staffroom.messaging.conversations.schemas import ConversationUpdatedEvent
+from staffroom.messaging.messages.schemas import MessageResponse
+from staffroom.messaging.typing_indicators.schemas import TypingEvent
 from staffroom.notifications.schemas import NotificationEnvelope, NotificationPreview
 
 SCHEMA_REFERENCE = "#/components/schemas/{model}"
@@ -25,6 +28,11 @@ ERROR_RESPONSE = {
 class ServerEvents(BaseModel):
     """The payload of each Socket.IO event that the server sends, by event name."""
 
+    conversation_updated: ConversationUpdatedEvent = Field(alias="conversation.updated")
+    message_created: MessageResponse = Field(alias="message.created")
+    message_updated: MessageResponse = Field(alias="message.updated")
+    reaction_changed: MessageResponse = Field(alias="reaction.changed")
+    typing: TypingEvent
     device_revoked: DeviceRevokedEvent = Field(alias="device.revoked")
     notification_created: NotificationEnvelope = Field(alias="notification.created")
     request_updated: RequestUpdatedEvent = Field(alias="request.updated")

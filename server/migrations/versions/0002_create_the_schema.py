@@ -208,6 +208,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("channel", "dm", name="conversationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(collation="und-x-icu"), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("is_announcement", sa.Boolean(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("dm_first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("dm_second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'channel') = (title IS NOT NULL)",
+            name=op.f("ck_conversations_channel_has_title"),
+        ),
+        sa.CheckConstraint(
+            "(kind = 'dm') = (dm_first_user_id IS NOT NULL)",
+            name=op.f("ck_conversations_dm_has_users"),
+        ),
+        sa.CheckConstraint(
+            "dm_first_user_id < dm_second_user_id", name=op.f("ck_conversations_dm_users_sorted")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_conversations_creator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dm_first_user_id"], ["users.id"], name=op.f("fk_conversations_dm_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dm_second_user_id"], ["users.id"], name=op.f("fk_conversations_dm_second_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "dm_first_user_id",
+            "dm_second_user_id",
+            name=op.f("uq_conversations_dm_first_user_id_dm_second_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_title"),
+        "conversations",
+        ["title"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_private"),
+    )
+    op.create_index(
+        "uq_conversations_title", "conversations", [sa.literal_column("lower(title)")], unique=True
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -477,41 +536,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_table(
-        "attachments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("uploader_id", sa.Uuid(), nullable=False),
-        sa.Column("request_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "kind",
-            sa.Enum("image", "file", name="attachmentkind", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("file_name", sa.Text(), nullable=False),
-        sa.Column("mime", sa.Text(), nullable=False),
-        sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("width", sa.Integer(), nullable=True),
-        sa.Column("height", sa.Integer(), nullable=True),
-        sa.Column("storage_key", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sort_index", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["request_id"], ["employee_requests.id"], name=op.f("fk_attachments_request_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
-    )
-    op.create_index(
-        op.f("ix_attachments_created_at"),
-        "attachments",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("attached_at IS NULL"),
-    )
-    op.create_index(op.f("ix_attachments_request_id"), "attachments", ["request_id"], unique=False)
-    op.create_table(
         "enrollment_codes",
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -527,6 +551,95 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_enrollment_codes_user_id"), "enrollment_codes", ["user_id"], unique=False
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "notification_level",
+            sa.Enum(
+                "all", "mentions", "none", name="notificationlevel", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_memberships_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_root_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("mentions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_tsvector('simple_unaccent'::regconfig, body)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recent_replier_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_root_id"], ["messages.id"], name=op.f("fk_messages_thread_root_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_messages_author_id_idempotency_key")
+        ),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_revision"),
+        "messages",
+        ["conversation_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_search_vector"),
+        "messages",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_messages_sent_at_id"), "messages", ["sent_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_thread_root_id_sequence_number"),
+        "messages",
+        ["thread_root_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("thread_root_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_undeleted_top_level",
+        "messages",
+        ["conversation_id", "sequence_number"],
+        unique=False,
+        postgresql_include=["author_id"],
+        postgresql_where=sa.text("thread_root_id IS NULL AND deleted_at IS NULL"),
     )
     op.create_table(
         "push_registrations",
@@ -560,21 +673,126 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("request_id", "date", name=op.f("pk_request_days")),
     )
     op.create_index(op.f("ix_request_days_date"), "request_days", ["date"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "file", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_attachments_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["employee_requests.id"], name=op.f("fk_attachments_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_attachments_message_id_sort_index"),
+        "attachments",
+        ["message_id", "sort_index"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_attachments_request_id"), "attachments", ["request_id"], unique=False)
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_reactions_message_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "emoji", "user_id", name=op.f("pk_reactions")),
+    )
+    op.create_table(
+        "thread_subscriptions",
+        sa.Column("thread_root_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "user_id"],
+            ["memberships.conversation_id", "memberships.user_id"],
+            name=op.f("fk_thread_subscriptions_conversation_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_root_id"], ["messages.id"], name=op.f("fk_thread_subscriptions_thread_root_id")
+        ),
+        sa.PrimaryKeyConstraint("thread_root_id", "user_id", name=op.f("pk_thread_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_thread_subscriptions_conversation_id_user_id_unread_count"),
+        "thread_subscriptions",
+        ["conversation_id", "user_id", "unread_count"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_request_days_date"), table_name="request_days")
-    op.drop_table("request_days")
-    op.drop_table("push_registrations")
-    op.drop_index(op.f("ix_enrollment_codes_user_id"), table_name="enrollment_codes")
-    op.drop_table("enrollment_codes")
+    op.drop_index(
+        op.f("ix_thread_subscriptions_conversation_id_user_id_unread_count"),
+        table_name="thread_subscriptions",
+    )
+    op.drop_table("thread_subscriptions")
+    op.drop_table("reactions")
     op.drop_index(op.f("ix_attachments_request_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id_sort_index"), table_name="attachments")
     op.drop_index(
         op.f("ix_attachments_created_at"),
         table_name="attachments",
         postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_request_days_date"), table_name="request_days")
+    op.drop_table("request_days")
+    op.drop_table("push_registrations")
+    op.drop_index(
+        "ix_messages_undeleted_top_level",
+        table_name="messages",
+        postgresql_include=["author_id"],
+        postgresql_where=sa.text("thread_root_id IS NULL AND deleted_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_thread_root_id_sequence_number"),
+        table_name="messages",
+        postgresql_where=sa.text("thread_root_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_sent_at_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_search_vector"), table_name="messages", postgresql_using="gin")
+    op.drop_index(op.f("ix_messages_conversation_id_revision"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_enrollment_codes_user_id"), table_name="enrollment_codes")
+    op.drop_table("enrollment_codes")
     op.drop_index(
         op.f("ix_approval_steps_request_id"),
         table_name="approval_steps",
@@ -605,6 +823,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_devices_user_id_status"), table_name="devices")
     op.drop_index(op.f("ix_devices_status_created_at_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index("uq_conversations_title", table_name="conversations")
+    op.drop_index(
+        op.f("ix_conversations_title"),
+        table_name="conversations",
+        postgresql_where=sa.text("NOT is_private"),
+    )
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_balance_adjustments_user_id_type_id"), table_name="balance_adjustments")
     op.drop_table("balance_adjustments")
     op.drop_index(op.f("ix_audit_events_subject_id_id"), table_name="audit_events")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from staffroom.accounts.models import User
 from staffroom.accounts.schemas import ColleagueQuery, CurrentUserResponse, UserPage
@@ -31,8 +31,12 @@ def get_user_by_email(email: str) -> User:
 
 
 def list_colleagues(query: ColleagueQuery, *, user: User) -> UserPage:
+    return list_active_users(query, User.id != user.id)
+
+
+def list_active_users(query: ColleagueQuery, condition: ColumnElement[bool]) -> UserPage:
     statement = select(User.id, User.display_name, User.job_title, User.department).where(
-        User.is_active, User.id != user.id
+        User.is_active, condition
     )
     if query.query:
         statement = statement.where(contains_text(User.display_name, query.query))

@@ -12,6 +12,7 @@ from staffroom.employee_requests.recounting import recount_requests
 from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
+from staffroom.messaging.memberships import join_default_channels, recount_conversations_of_user
 
 
 def create_user(user_input: UserInput, *, actor: User | None) -> User:
@@ -24,6 +25,8 @@ def create_user(user_input: UserInput, *, actor: User | None) -> User:
 
     user = User(id=uuid4(), **user_input.model_dump(by_alias=False, exclude={"annual_days"}))
     db.session.add(user)
+    db.session.flush()
+    join_default_channels([user.id])
     record_audit_event("user.created", actor=actor, subject=user, role=user.role)
     if user_input.annual_days is not None:
         store_annual_allowances({user.id: user_input.annual_days}, actor=actor)
@@ -77,6 +80,7 @@ def deactivate_user(user_id: UUID, *, actor: User | None) -> User:
         return user
 
     user.is_active = False
+    recount_conversations_of_user(user.id)
     user.credential_version += 1
     revocations = revoke_user_devices(user, actor=actor)
     record_audit_event("user.deactivated", actor=actor, subject=user)
@@ -96,6 +100,7 @@ def reactivate_user(user_id: UUID, *, actor: User | None) -> User:
         return user
 
     user.is_active = True
+    recount_conversations_of_user(user.id)
     record_audit_event("user.reactivated", actor=actor, subject=user)
     request_updates = reassign_open_steps(actor=actor)
     db.session.commit()

@@ -16,11 +16,15 @@ class AttachmentKind(StrEnum):
 
 class Attachment(Model):
     __tablename__ = "attachments"
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("attached_at IS NULL")),)
+    __table_args__ = (
+        Index(None, "created_at", postgresql_where=text("attached_at IS NULL")),
+        Index(None, "message_id", "sort_index"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     request_id: Mapped[UUID | None] = mapped_column(ForeignKey("employee_requests.id"), index=True)
+    message_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"))
     kind: Mapped[AttachmentKind]
     file_name: Mapped[str]
     mime: Mapped[str]

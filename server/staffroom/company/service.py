@@ -4,6 +4,7 @@ from staffroom.company.models import COMPANY_ID, Company
 from staffroom.company.schemas import CompanyInput
 from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
+from staffroom.messaging.channels.administration import add_general_channel
 from staffroom.request_types.service import add_default_request_types
 
 
@@ -18,6 +19,7 @@ def initialize_company(company_input: CompanyInput) -> Company:
     )
     db.session.add(company)
     add_default_request_types()
+    add_general_channel()
     record_audit_event("company.created", actor=None, name=company.name)
     db.session.commit()
     return company

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.clock import get_utc_now
@@ -23,10 +23,10 @@ MAX_BODY_LENGTH = 200
 
 
 def queue_notification(
-    preview: NotificationPreview, recipient_ids: Collection[UUID]
+    preview: NotificationPreview, recipient_ids: Collection[UUID] | Select[UUID]
 ) -> PendingNotification | None:
     """Add one row, for the phones of the users `recipient_ids`, to the caller's transaction."""
-    if not recipient_ids:
+    if isinstance(recipient_ids, Collection) and not recipient_ids:
         return None
     return add_pending_notification(
         preview, Device.user_id.in_(recipient_ids) & (Device.status == DeviceStatus.ACTIVE)

@@ -1,3 +1,4 @@
+from flask import session
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
@@ -16,4 +17,6 @@ def connect_device(auth: object) -> None:
     except AuthenticationError as error:
         body = ErrorResponse.model_validate(error).model_dump(mode="json")
         raise SocketRefusedError(error.message, body) from error
+    # Flask-SocketIO keeps one `session` per socket, for the handlers of inbound events.
+    session["device_id"] = device.id
     join_room(get_device_room(device.id))

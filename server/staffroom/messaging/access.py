@@ -1,0 +1,83 @@
+"""Loads a conversation or a message for one of its members, and says what that member may do."""
+
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, Select, select
+
+from staffroom.accounts.models import Role, User
+from staffroom.errors import ForbiddenError, NotFoundError
+from staffroom.extensions import db
+from staffroom.messaging.models import Conversation, ConversationKind, Membership, Message
+
+
+def get_joined_conversation(
+    conversation_id: UUID, user: User, *, for_update: bool = False
+) -> Conversation:
+    conversation = find_joined_conversation(conversation_id, user, for_update=for_update)
+    if conversation is None:
+        raise NotFoundError(f"No conversation has conversation_id={conversation_id}")
+    return conversation
+
+
+def get_conversation_of_message(
+    message_id: UUID, user: User, *, for_update: bool = False
+) -> Conversation:
+    conversation_id = select_conversation_id(message_id)
+    conversation = find_joined_conversation(conversation_id, user, for_update=for_update)
+    if conversation is None:
+        raise NotFoundError(f"No message has message_id={message_id}")
+    return conversation
+
+
+def get_message_for_update(message_id: UUID, user: User) -> tuple[Conversation, Message]:
+    conversation = get_conversation_of_message(message_id, user, for_update=True)
+    check_not_archived(conversation)
+    return conversation, db.session.get_one(Message, message_id, populate_existing=True)
+
+
+def find_joined_conversation(
+    conversation_id: UUID | ScalarSelect[UUID], user: User, *, for_update: bool = False
+) -> Conversation | None:
+    statement = (
+        select(Conversation)
+        .join(Membership)
+        .where(Conversation.id == conversation_id, Membership.user_id == user.id)
+        .execution_options(populate_existing=True)
+    )
+    if for_update:
+        statement = statement.with_for_update(of=Conversation, key_share=True)
+    return db.session.scalar(statement)
+
+
+def select_member_ids(conversation_id: UUID) -> Select[UUID]:
+    return select(Membership.user_id).where(Membership.conversation_id == conversation_id)
+
+
+def select_conversation_id(message_id: UUID) -> ScalarSelect[UUID]:
+    return select(Message.conversation_id).where(Message.id == message_id).scalar_subquery()
+
+
+def can_read_message(message_id: UUID, user: User) -> bool:
+    return find_joined_conversation(select_conversation_id(message_id), user) is not None
+
+
+def can_post(role: Role, *, is_announcement: bool) -> bool:
+    """Return whether a member with `role` may send a message outside a thread."""
+    return not is_announcement or role is not Role.EMPLOYEE
+
+
+def can_leave(kind: ConversationKind, *, is_announcement: bool, is_default: bool) -> bool:
+    """Return whether a member may leave. A default announcement channel must reach everyone."""
+    return kind is ConversationKind.CHANNEL and not (is_announcement and is_default)
+
+
+def check_not_deleted(message: Message) -> None:
+    if message.deleted_at:
+        raise NotFoundError(f"message_id={message.id} is deleted")
+
+
+def check_not_archived(conversation: Conversation) -> None:
+    if conversation.is_archived:
+        raise ForbiddenError(
+            f"conversation_id={conversation.id} is archived", {"reason": "channel_archived"}
+        )

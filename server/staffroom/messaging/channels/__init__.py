@@ -1,0 +1,1 @@
+"""Browsing, joining and administering channels, and their members."""

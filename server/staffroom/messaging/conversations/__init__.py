@@ -1,0 +1,1 @@
+"""A user's own channels and DMs, with their read state and notification level."""

@@ -1,0 +1,1 @@
+"""Sending, editing, deleting, listing and searching messages."""

@@ -1,0 +1,113 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from staffroom.accounts.models import User
+from staffroom.attachments.service import claim_uploads
+from staffroom.clock import get_utc_now
+from staffroom.errors import ForbiddenError, ValidationFailedError
+from staffroom.extensions import db
+from staffroom.messaging.access import can_post, check_not_archived, get_joined_conversation
+from staffroom.messaging.messages.events import publish_message
+from staffroom.messaging.messages.mentions import find_mentions
+from staffroom.messaging.messages.notifications import queue_message_notification
+from staffroom.messaging.messages.queries import load_message_response
+from staffroom.messaging.messages.schemas import MessageInput, MessageResponse
+from staffroom.messaging.models import Conversation, Message
+from staffroom.messaging.threads.events import publish_thread_change
+from staffroom.messaging.threads.service import get_thread_root, record_reply
+from staffroom.notifications.service import dispatch_notification
+
+
+def send_message(
+    conversation_id: UUID, message_input: MessageInput, *, author: User
+) -> MessageResponse:
+    check_not_empty(message_input.body, has_attachments=bool(message_input.attachment_ids))
+    conversation = get_joined_conversation(conversation_id, author, for_update=True)
+    root_id = message_input.thread_root_id
+    thread_root = get_thread_root(conversation, root_id) if root_id else None
+
+    message = insert_message(conversation, message_input, author)
+    if message is None:
+        db.session.rollback()
+        return get_stored_message(conversation_id, message_input.idempotency_key, author)
+    # After the insert, so that a retry gets its stored message even if the channel has closed.
+    check_can_send(conversation, message, author)
+
+    attachments = claim_uploads(message_input.attachment_ids, uploader=author)
+    for attachment in attachments:
+        attachment.message_id = message.id
+    if thread_root:
+        record_reply(conversation, thread_root, message)
+    pending_notification = queue_message_notification(conversation, message, attachments, author)
+    db.session.commit()
+
+    response = publish_message("message.created", message)
+    if thread_root:
+        publish_thread_change(thread_root)
+    dispatch_notification(pending_notification)
+    return response
+
+
+def insert_message(
+    conversation: Conversation, message_input: MessageInput, author: User
+) -> Message | None:
+    """Append a message to the locked `conversation`. Return None for a used idempotency key."""
+    mentions = find_mentions(conversation.id, message_input.body)
+    sent_at = get_utc_now()
+    if message_input.thread_root_id is None:
+        conversation.last_message_at = sent_at
+    return db.session.scalar(
+        insert(Message)
+        .values(
+            conversation_id=conversation.id,
+            thread_root_id=message_input.thread_root_id,
+            author_id=author.id,
+            idempotency_key=message_input.idempotency_key,
+            sequence_number=conversation.allocate_sequence_number(),
+            revision=conversation.allocate_revision(),
+            body=message_input.body,
+            mentions=mentions,
+            sent_at=sent_at,
+        )
+        .on_conflict_do_nothing(index_elements=[Message.author_id, Message.idempotency_key])
+        .returning(Message)
+    )
+
+
+def get_stored_message(
+    conversation_id: UUID, idempotency_key: UUID, author: User
+) -> MessageResponse:
+    message_id = db.session.scalar(
+        select(Message.id).filter_by(
+            conversation_id=conversation_id, author_id=author.id, idempotency_key=idempotency_key
+        )
+    )
+    if message_id is None:
+        raise ValidationFailedError(
+            f"idempotencyKey={idempotency_key} was used in another conversation",
+            field="idempotencyKey",
+            reason="idempotency_key_reused",
+        )
+    return load_message_response(message_id)
+
+
+def check_can_send(conversation: Conversation, message: Message, author: User) -> None:
+    check_not_archived(conversation)
+    if message.thread_root_id is None and not can_post(
+        author.role, is_announcement=conversation.is_announcement
+    ):
+        raise ForbiddenError(
+            f"role={author.role} cannot post in an announcement channel",
+            {"reason": "announcement_channel"},
+        )
+
+
+def check_not_empty(body: str, *, has_attachments: bool) -> None:
+    if not body and not has_attachments:
+        raise ValidationFailedError(
+            "body must not be empty in a message without attachments",
+            field="body",
+            reason="message_empty",
+        )

@@ -1,0 +1,1 @@
+"""Emoji reactions to messages."""

@@ -1,0 +1,1 @@
+"""Replies to a message, and their read state for each participant."""

@@ -1,0 +1,1 @@
+"""Relays the `typing` socket event to the other members of a conversation."""
