@@ -13,7 +13,7 @@ from gevent.pywsgi import WSGIServer
 
 from dev.app import create_app, create_settings
 from dev.databases import create_missing_database, create_temporary_database, get_database_url
-from dev.demo.people import ADMIN_EMAIL
+from dev.demo.people import ADMIN_EMAIL, DEMO_PASSWORD
 from dev.demo.seed import seed_demo_company
 from staffroom.config import Settings
 from staffroom.request_logging import configure_logging
@@ -64,5 +64,6 @@ def run_server(settings: Settings, server_name: str, address: tuple[str, int]) -
     server = WSGIServer(address, app, log=None)
     server.start()
     click.echo(f"The {server_name} server is ready at {settings.base_url}")
-    click.echo(f"Portal: {settings.base_url}/portal  Login: {ADMIN_EMAIL}")
+    click.echo(f"Portal: {settings.base_url}/portal")
+    click.echo(f"Login: {ADMIN_EMAIL}  Password: {DEMO_PASSWORD}")
     server.serve_forever()

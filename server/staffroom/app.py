@@ -13,6 +13,7 @@ from staffroom.features import register_features
 from staffroom.infrastructure import Infrastructure, create_infrastructure
 from staffroom.jobs import init_celery
 from staffroom.openapi import configure_openapi
+from staffroom.portal.registration import register_portal
 from staffroom.request_logging import register_request_logging
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -40,6 +41,7 @@ def create_app(
     init_extensions(app, infrastructure)
     register_error_handlers(app)
     register_features(app)
+    register_portal(app, settings)
     configure_openapi(app)
     app.after_request(add_default_headers)
     return app

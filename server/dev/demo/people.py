@@ -1,12 +1,18 @@
 from datetime import timedelta
 from typing import NamedTuple
 
+from argon2 import PasswordHasher, profiles
+
 from staffroom.accounts.models import Role, User
 from staffroom.accounts.schemas import UserInput
 from staffroom.accounts.service import create_user
 from staffroom.company.queries import get_company_today
+from staffroom.extensions import db
 
 ADMIN_EMAIL = "noah@harbor.example"
+DEMO_PASSWORD = "harbor-demo-password"
+# The cheapest parameters keep each start fast. The first sign-in stores a full-strength hash.
+DEMO_PASSWORD_HASH = PasswordHasher.from_parameters(profiles.CHEAPEST).hash(DEMO_PASSWORD)
 
 
 class Person(NamedTuple):
@@ -61,4 +67,6 @@ def seed_people(*, is_live: bool) -> dict[str, User]:
             hire_date=get_company_today() - timedelta(days=person.employed_days),
         )
         users[person.username] = create_user(user_input, actor=None)
+        users[person.username].password_hash = DEMO_PASSWORD_HASH
+    db.session.commit()
     return users

@@ -1,6 +1,7 @@
 import click
 
 from staffroom.accounts import service
+from staffroom.accounts.invitations import issue_password_links
 from staffroom.accounts.models import Role
 from staffroom.accounts.queries import get_user_by_email
 from staffroom.accounts.schemas import UserInput
@@ -41,7 +42,15 @@ def create_user(
         annual_days=annual_days,
     )
     user = service.create_user(user_input, actor=None)
-    click.echo(f"Created {user.display_name}.")
+    click.echo(f"Created {user.display_name}. This link sets their portal password:")
+    click.echo(issue_password_links([user], actor=None)[0].url)
+
+
+@group.command("reset-password")
+@click.argument("email")
+def reset_password(email: str) -> None:
+    """Print a link that sets the user's portal password."""
+    click.echo(issue_password_links([get_user_by_email(email)], actor=None)[0].url)
 
 
 @group.command("deactivate")

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -36,6 +36,7 @@ class User(Model):
     is_active: Mapped[bool] = mapped_column(default=True)
     # None until the user follows an invitation.
     password_hash: Mapped[str | None]
+    invitation_expires_at: Mapped[datetime | None]
     # Incrementing it ends the user's portal sessions and invalidates their password links.
     credential_version: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[CreatedAt]

@@ -9,12 +9,16 @@ from staffroom.api.schemas import ApiInput, ApiModel, Page, PageQuery
 from staffroom.request_types.schemas import AllowanceDays
 
 MAX_NAME_LENGTH = 100
+MIN_PASSWORD_LENGTH = 12
 
 # Not `EmailStr`, which refuses the internal domains that companies use, such as `.local`.
 Email = Annotated[
     str,
     StringConstraints(to_lower=True, max_length=254, pattern=r"^[^@\s,;<>]+@[\w-]+(\.[\w-]+)+$"),
 ]
+
+
+Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=200)]
 
 
 class UserInput(ApiInput):
@@ -32,6 +36,28 @@ class UserInput(ApiInput):
 
 class ColleagueQuery(PageQuery):
     query: str = Field(default="", max_length=MAX_NAME_LENGTH)
+
+
+class DirectoryQuery(ColleagueQuery):
+    department: str | None = None
+    role: Role | None = None
+    is_active: bool = True
+
+
+class EmailInput(ApiInput):
+    email: Email
+
+
+class SignInInput(EmailInput):
+    password: Password
+
+
+class NewPasswordInput(ApiInput):
+    new_password: Password = Field(min_length=MIN_PASSWORD_LENGTH)
+
+
+class PasswordChangeInput(NewPasswordInput):
+    current_password: Password
 
 
 class UserSummary(ApiModel):

@@ -19,6 +19,10 @@ WORKING_PARTS_BY_KIND = {
 }
 
 
+def list_calendars() -> list[Calendar]:
+    return list(db.session.scalars(select(Calendar).order_by(Calendar.name)))
+
+
 def get_calendar(calendar_id: UUID) -> Calendar:
     calendar = db.session.get(Calendar, calendar_id)
     if calendar is None:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from staffroom.api.schemas import ApiInput, ApiModel
+from staffroom.api.schemas import ApiInput, ApiModel, PageQuery
 from staffroom.devices.models import DevicePlatform, SecurityLevel
 
 EnrollmentStatus = Literal["pending", "active", "rejected"]
@@ -16,6 +16,19 @@ class EnrollmentInput(ApiInput):
     device_name: str | None = Field(default=None, max_length=100)
     platform: DevicePlatform | None = None
     security_level: SecurityLevel | None = None
+
+
+class DeviceQuery(PageQuery):
+    query: str = Field(default="", max_length=100)
+    status: Literal["pending", "active", "removed"] | None = None
+    platform: DevicePlatform | None = None
+    security_level: SecurityLevel | None = None
+
+
+class CodeDistributionInput(ApiInput):
+    audience: Literal["without_device", "selected"]
+    user_ids: list[UUID] = Field(default_factory=list)
+    delivery: Literal["mail", "print"]
 
 
 class EnrollmentResponse(ApiModel):

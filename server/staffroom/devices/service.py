@@ -1,6 +1,7 @@
 """The status changes of a device."""
 
 import logging
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -29,10 +30,22 @@ class Revocation:
 
 def approve_device(device_id: UUID, *, actor: User | None) -> Device:
     device = get_pending_device_for_update(device_id)
-    device.status = DeviceStatus.ACTIVE
-    record_device_event("device.approved", device, actor)
+    mark_device_approved(device, actor)
     db.session.commit()
     return device
+
+
+def approve_pending_devices(device_ids: Sequence[UUID], *, actor: User) -> Sequence[Device]:
+    """Approve those of `device_ids` that are still pending."""
+    devices = db.session.scalars(
+        select(Device)
+        .where(Device.id.in_(device_ids), Device.status == DeviceStatus.PENDING)
+        .with_for_update(of=Device)
+    ).all()
+    for device in devices:
+        mark_device_approved(device, actor)
+    db.session.commit()
+    return devices
 
 
 def reject_device(device_id: UUID, *, actor: User | None) -> Device:
@@ -64,6 +77,11 @@ def revoke_user_devices(user: User, *, actor: User | None) -> list[Revocation]:
         .with_for_update(of=Device)
     ).all()
     return [mark_device_revoked(device, actor) for device in devices]
+
+
+def mark_device_approved(device: Device, actor: User | None) -> None:
+    device.status = DeviceStatus.ACTIVE
+    record_device_event("device.approved", device, actor)
 
 
 def mark_device_revoked(device: Device, actor: User | None) -> Revocation:

@@ -1,0 +1,55 @@
+"""Portal passwords, stored as Argon2id hashes."""
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+
+from staffroom.accounts.models import User
+from staffroom.accounts.queries import find_user_by_email
+from staffroom.accounts.schemas import NewPasswordInput, PasswordChangeInput, SignInInput
+from staffroom.audit.service import record_audit_event
+from staffroom.errors import ValidationFailedError
+from staffroom.extensions import db
+
+hasher = PasswordHasher()
+
+
+def authenticate_user(credentials: SignInInput) -> User:
+    user = find_user_by_email(credentials.email)
+    password_hash = user.password_hash if user and user.is_active else None
+    is_match = verify_password(password_hash, credentials.password)
+    if not (user and password_hash and is_match):
+        raise ValidationFailedError(
+            "email and password match no active user", field="password", reason="sign_in_failed"
+        )
+
+    if hasher.check_needs_rehash(password_hash):
+        user.password_hash = hasher.hash(credentials.password)
+        db.session.commit()
+    return user
+
+
+def set_password(user: User, password_input: NewPasswordInput) -> None:
+    """Store the password, which ends the user's portal sessions and invalidates their links."""
+    user.password_hash = hasher.hash(password_input.new_password)
+    user.credential_version += 1
+    record_audit_event("user.password_set", actor=user, subject=user)
+    db.session.commit()
+
+
+def change_password(user: User, password_input: PasswordChangeInput) -> None:
+    if not verify_password(user.password_hash, password_input.current_password):
+        raise ValidationFailedError(
+            "current_password does not match", field="currentPassword", reason="password_incorrect"
+        )
+    set_password(user, password_input)
+
+
+def verify_password(password_hash: str | None, password: str) -> bool:
+    if password_hash is None:
+        # Takes as long as a verification, so that the response time does not reveal accounts.
+        hasher.hash(password)
+        return False
+    try:
+        return hasher.verify(password_hash, password)
+    except VerifyMismatchError:
+        return False

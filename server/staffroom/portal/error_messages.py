@@ -1,0 +1,54 @@
+"""The user's words for each refused input."""
+
+from pydantic_core import ErrorDetails
+
+from staffroom.errors import ErrorCode, ServiceError, ValidationFailedError
+
+DEFAULT_MESSAGE = "Check this value and try again."
+
+# By the `reason` of a `ValidationFailedError`, and by the `code` of any other `ServiceError`.
+SERVICE_ERROR_MESSAGES: dict[str, str] = {
+    ErrorCode.ALREADY_DECIDED: "Already decided by someone else.",
+    "email_taken": "Someone already has this email address.",
+    "last_admin": "Make someone else an administrator first. The company needs at least one.",
+    "manager_cycle": "Choose someone else: people can’t report to themselves or their own team.",
+    "no_recipients": "Choose at least one person.",
+    "password_incorrect": "This isn’t your current password.",
+    "sign_in_failed": "The email or password is incorrect.",
+    "user_deactivated": "This person’s account is deactivated.",
+}
+
+# By Pydantic's error type, optionally with a field name. Placeholders read the error's context.
+INPUT_ERROR_MESSAGES = {
+    "missing": "Fill in this field.",
+    "string_too_short": "Use at least {min_length} characters.",
+    "string_too_long": "Use at most {max_length} characters.",
+    "too_short": "Choose at least {min_length}.",
+    "too_long": "Choose at most {max_length}.",
+    "greater_than_equal": "Enter {ge} or more.",
+    "less_than_equal": "Enter {le} or less.",
+    "decimal_parsing": "Enter a number, such as 20 or 22.5.",
+    "decimal_max_places": "Use at most {decimal_places} decimal places.",
+    "int_parsing": "Enter a whole number.",
+    "date_from_datetime_parsing": "Enter a valid date.",
+    "enum": "Choose one of the options.",
+    "literal_error": "Choose one of the options.",
+    "email.string_pattern_mismatch": "Enter an email address, such as name@company.com.",
+    "time_zone.value_error": "Choose a time zone from the list.",
+}
+
+
+def is_correctable(error: ServiceError) -> bool:
+    """Whether `error` refuses the submitted values, as opposed to the user or the page."""
+    return error.status_code in (409, 422)
+
+
+def describe_service_error(error: ServiceError) -> str:
+    key = error.reason if isinstance(error, ValidationFailedError) else error.code
+    return SERVICE_ERROR_MESSAGES.get(key, DEFAULT_MESSAGE)
+
+
+def describe_input_error(field_name: str, error: ErrorDetails) -> str:
+    general_message = INPUT_ERROR_MESSAGES.get(error["type"], DEFAULT_MESSAGE)
+    message = INPUT_ERROR_MESSAGES.get(f"{field_name}.{error['type']}", general_message)
+    return message.format_map(error.get("ctx", {}))

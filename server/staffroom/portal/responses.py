@@ -1,0 +1,26 @@
+import re
+
+from flask import flash, redirect, render_template, request, url_for
+from flask.typing import ResponseReturnValue
+from wtforms import Form
+
+# Printable ASCII only, because browsers drop tabs and line breaks from a URL.
+PORTAL_PATH_PATTERN = re.compile(r"/portal/[!-~]*")
+
+
+def render_form_page(template_name: str, form: Form, **context: object) -> ResponseReturnValue:
+    return render_template(template_name, form=form, **context), 422 if form.errors else 200
+
+
+def get_next_path() -> str:
+    """Return the request's `next` value if it is a portal path, and the home page otherwise."""
+    next_path = request.values.get("next", "")
+    if PORTAL_PATH_PATTERN.fullmatch(next_path):
+        return next_path
+    return url_for("portal.home.open_start_page")
+
+
+def redirect_with_message(message: str, location: str | None = None) -> ResponseReturnValue:
+    """Confirm an action at `location`, by default on the page that holds its button."""
+    flash(message, "success")
+    return redirect(location or get_next_path())

@@ -1,0 +1,40 @@
+const { TomSelect } = window;
+const { peopleUrl } = document.querySelector('main').dataset;
+
+async function fetchPeople(query) {
+  const response = await fetch(`${peopleUrl}?${new URLSearchParams({ query })}`);
+  return response.json();
+}
+
+function createPersonPicker(select) {
+  let emptyMessage = '';
+  const picker = new TomSelect(select, {
+    placeholder: 'Search people',
+    hidePlaceholder: !select.multiple,
+    plugins: [select.multiple ? 'remove_button' : 'clear_button'],
+    searchField: ['text', 'email'],
+    preload: 'focus',
+    loadThrottle: 150,
+    closeAfterSelect: true,
+    onItemAdd: () => picker.setTextboxValue(''),
+    load: async (query, addOptions) => {
+      try {
+        emptyMessage = 'Nobody matches.';
+        addOptions(await fetchPeople(query));
+      } catch {
+        emptyMessage = 'Couldn’t search. Reload the page and try again.';
+        addOptions([]);
+      }
+    },
+    render: {
+      option: ({ text, email = '' }, escape) =>
+        `<div class="text-stack"><span>${escape(text)}</span><small>${escape(email)}</small></div>`,
+      no_results: () => `<div class="no-results">${emptyMessage}</div>`,
+    },
+  });
+}
+
+document.querySelectorAll('[data-person-picker]').forEach(createPersonPicker);
+document
+  .querySelectorAll('[data-searchable]')
+  .forEach((select) => new TomSelect(select, { maxOptions: null }));

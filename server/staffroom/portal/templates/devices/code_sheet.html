@@ -1,0 +1,19 @@
+{% extends "layouts/portal.html" %}
+{% import "macros/devices.html" as device_parts %}
+{% import "macros/ui.html" as ui %}
+
+{% block back_link %}{{ ui.back_link("All devices", url_for("portal.devices.list_devices")) }}{% endblock %}
+{% block title %}{{ issued_codes | length | format_count("enrollment code") }}{% endblock %}
+{% block subtitle %}Shown only once. Give each person their own code.{% endblock %}
+{% block actions %}<button class="btn btn-primary" data-print>{{ ui.icon("printer") }}Print</button>{% endblock %}
+
+{% block content %}
+  <div class="code-sheet">
+    {% for issued in issued_codes %}
+      <div class="card card-body">
+        {{ ui.person(issued.user, issued.user.email, is_linked=false) }}
+        {{ device_parts.enrollment_code(issued) }}
+      </div>
+    {% endfor %}
+  </div>
+{% endblock %}

@@ -1,0 +1,60 @@
+{% import "macros/ui.html" as ui %}
+
+{# The body of a `call` block is the rows. The heading "Actions" is for screen readers only. #}
+{% macro table(headings) %}
+  <table class="data-table">
+    <thead>
+      <tr>
+        {% for heading in headings %}
+          <th scope="col"><span {% if heading == "Actions" %}class="visually-hidden"{% endif %}>{{ heading }}</span></th>
+        {% endfor %}
+      </tr>
+    </thead>
+    <tbody>{{ caller() }}</tbody>
+  </table>
+{% endmacro %}
+
+{# Links that set the query parameter `name`. `options` maps each value to its label. #}
+{% macro tabs(name, options) %}
+  <nav class="tabs" aria-label="{{ name | capitalize }}">
+    {% for value, label in options.items() %}
+      <a href="{{ build_page_url(cursor=none, **{name: value}) }}" {% if request.args.get(name, "") == value %}aria-current="true"{% endif %}>{{ label }}</a>
+    {% endfor %}
+  </nav>
+{% endmacro %}
+
+{% macro filter_bar(filters) %}
+  <form class="filter-bar" role="search">
+    {% for field in filters if field.name != "cursor" %}
+      {% if field.type == "HiddenField" %}
+        {{ field() }}
+      {% elif field.type == "SearchField" %}
+        <div class="search-box">
+          {{ ui.icon("search") }}
+          {{ field(class="form-control", placeholder=field.label.text, aria_label=field.label.text, maxlength=100) }}
+        </div>
+      {% elif field.type == "SelectField" %}
+        {{ field.label(class="visually-hidden") }}
+        {{ field(class="form-select") }}
+      {% else %}
+        <div class="inline-field">{{ field.label }}{{ field(class="form-control") }}</div>
+      {% endif %}
+    {% endfor %}
+    <button class="btn btn-secondary">Search</button>
+  </form>
+{% endmacro %}
+
+{% macro no_matches() %}
+  {% call ui.empty_state("search", "No matches", "Check the spelling, or try fewer filters.") %}
+    {{ ui.link_button("Clear filters", request.path) }}
+  {% endcall %}
+{% endmacro %}
+
+{% macro pagination(page) %}
+  {% if page.next_cursor or request.args.cursor %}
+    <nav class="card-footer button-row justify-content-end" aria-label="Pages">
+      {{ ui.link_button("First page", build_page_url(cursor=none)) if request.args.cursor }}
+      {{ ui.link_button("Next page", build_page_url(cursor=page.next_cursor)) if page.next_cursor }}
+    </nav>
+  {% endif %}
+{% endmacro %}

@@ -1,0 +1,27 @@
+{% import "macros/forms.html" as forms %}
+{% import "macros/people.html" as people %}
+{% import "macros/ui.html" as ui %}
+
+<section class="card">
+  {% call ui.card_header("Portal access") %}{{ people.portal_status(portal_status) }}{% endcall %}
+  <div class="card-body card-summary">
+    <p>
+      {% if portal_status == "registered" %}Has a password and can sign in.
+      {% elif portal_status == "invited" %}The invitation expires {{ user.invitation_expires_at | format_instant }}.
+      {% elif portal_status == "uninvited" %}An invitation lets them choose a password and add their own phone.
+      {% else %}Can’t sign in or add a phone.
+      {% endif %}
+    </p>
+    {% if user.is_active %}
+      {% set link_name = "password reset link" if portal_status == "registered" else "invitation" %}
+      {% set url = url_for("portal.invitations.send_password_link", user_id=user.id) %}
+      {% if is_mail_configured() %}
+        {{ forms.action_button("Email " ~ link_name, url, icon_name="send") }}
+      {% elif get_portal_user().role == "admin" %}
+        {{ forms.action_button("Show " ~ link_name, url, icon_name="link") }}
+      {% else %}
+        <p>This server doesn’t send email. An administrator can hand over the {{ link_name }}.</p>
+      {% endif %}
+    {% endif %}
+  </div>
+</section>

@@ -1,0 +1,1 @@
+"""One blueprint per group of pages that the same roles may open."""

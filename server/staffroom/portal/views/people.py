@@ -1,0 +1,81 @@
+from uuid import UUID
+
+from flask import render_template, request, url_for
+from flask.typing import ResponseReturnValue
+
+from staffroom.accounts import directory, service
+from staffroom.accounts.permissions import can_control_account
+from staffroom.accounts.queries import get_user
+from staffroom.accounts.schemas import ColleagueQuery
+from staffroom.devices.queries import list_user_devices
+from staffroom.portal.access import HR_ROLES, PortalBlueprint, get_portal_user
+from staffroom.portal.forms.people import PeopleFilterForm, PersonForm
+from staffroom.portal.responses import redirect_with_message, render_form_page
+
+blueprint = PortalBlueprint("people", __name__, roles=HR_ROLES)
+
+
+@blueprint.get("/people")
+def list_people() -> ResponseReturnValue:
+    filters = PeopleFilterForm()
+    return render_template(
+        "people/list.html",
+        filters=filters,
+        page=directory.list_users(filters.parse_input()),
+        active_count=directory.count_active_users(),
+        uninvited_count=directory.count_uninvited_users(),
+    )
+
+
+@blueprint.get("/people/suggestions")
+def suggest_people() -> ResponseReturnValue:
+    """List the options of a person picker."""
+    text = ColleagueQuery.model_validate(request.args.to_dict()).query
+    return [
+        {"value": user.id, "text": user.display_name, "email": user.email}
+        for user in directory.suggest_users(text)
+    ]
+
+
+@blueprint.route("/people/new", methods=["GET", "POST"])
+def create_person() -> ResponseReturnValue:
+    form = PersonForm(None, actor=get_portal_user())
+    if form.is_submitted():
+        with form.capture_errors():
+            user = service.create_user(form.parse_input(), actor=get_portal_user())
+            location = url_for(".edit_person", user_id=user.id)
+            return redirect_with_message(f"Added {user.display_name}.", location)
+    return render_form_page("people/new.html", form, departments=directory.list_departments())
+
+
+@blueprint.route("/people/<uuid:user_id>", methods=["GET", "POST"])
+def edit_person(user_id: UUID) -> ResponseReturnValue:
+    user, actor = get_user(user_id), get_portal_user()
+    form = PersonForm(user, actor=actor)
+    if form.is_submitted():
+        with form.capture_errors():
+            service.update_user(user_id, form.parse_input(), actor=actor)
+            # An administrator who gave up their own role can no longer open this page.
+            location = request.path if actor.role in HR_ROLES else None
+            return redirect_with_message("Changes saved.", location)
+    return render_form_page(
+        "people/edit.html",
+        form,
+        user=user,
+        departments=directory.list_departments(),
+        devices=list_user_devices(user),
+        portal_status=directory.get_portal_status(user),
+        can_change_status=can_control_account(user, actor=actor),
+    )
+
+
+@blueprint.post("/people/<uuid:user_id>/deactivate")
+def deactivate_person(user_id: UUID) -> ResponseReturnValue:
+    user = service.deactivate_user(user_id, actor=get_portal_user())
+    return redirect_with_message(f"Deactivated {user.display_name}.")
+
+
+@blueprint.post("/people/<uuid:user_id>/reactivate")
+def reactivate_person(user_id: UUID) -> ResponseReturnValue:
+    user = service.reactivate_user(user_id, actor=get_portal_user())
+    return redirect_with_message(f"Reactivated {user.display_name}.")

@@ -1,0 +1,48 @@
+import re
+
+import time_machine
+
+from staffroom.accounts.service import deactivate_user
+from tests.support.factories import UserFactory
+from tests.support.statements import count_statements
+
+
+def list_event_labels(portal, query_string):
+    table = portal.get(f"/portal/audit-log?{query_string}").text.partition("<tbody>")[2]
+    return re.findall(r'<span class="row-title">(.+?)</span>', table)
+
+
+def test_person_filter_lists_their_events_newest_first(admin_portal, admin, manager):
+    deactivate_user(manager.id, actor=admin)
+
+    labels = list_event_labels(admin_portal, f"user_id={manager.id}")
+
+    assert labels == ["Person deactivated", "Person added"]
+
+
+def test_action_filter_omits_other_events(admin_portal):
+    assert list_event_labels(admin_portal, "action=company.created") == ["Company created"]
+
+
+def test_date_filter_uses_the_company_time_zone(admin_portal):
+    with time_machine.travel("2020-06-01T23:30:00Z"):
+        UserFactory()
+
+    labels = list_event_labels(admin_portal, "start_date=2020-06-02&end_date=2020-06-02")
+
+    assert labels == ["Person added"]
+
+
+def test_changed_fields_are_named_in_plain_words(admin_portal, employee):
+    values = {"job_title": "Driver", "manager_id": ""}
+
+    admin_portal.post(f"/portal/people/{employee.id}", values)
+
+    assert "Job title, manager" in admin_portal.get("/portal/audit-log").text
+
+
+def test_log_uses_a_constant_number_of_statements(admin_portal):
+    expected_count = count_statements(lambda: admin_portal.get("/portal/audit-log"))
+    UserFactory.create_batch(5)
+
+    assert count_statements(lambda: admin_portal.get("/portal/audit-log")) == expected_count

@@ -1,0 +1,59 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from staffroom import mailing
+from staffroom.accounts.directory import get_portal_status
+from staffroom.accounts.service import deactivate_user
+from tests.support.portal import find_password_path
+
+
+def test_one_action_invites_each_active_user_without_a_password(
+    hr_portal, employee, manager, sent_mail
+):
+    deactivate_user(manager.id, actor=None)
+
+    hr_portal.post("/portal/people/invitations")
+
+    assert [message.recipients for message in sent_mail] == [[employee.email]]
+
+
+def test_repeated_action_invites_nobody_twice(hr_portal, manager, sent_mail):
+    hr_portal.post("/portal/people/invitations")
+    hr_portal.post("/portal/people/invitations")
+
+    assert len(sent_mail) == 1
+
+
+def test_user_with_an_expired_invitation_is_uninvited(hr_portal, manager):
+    hr_portal.post("/portal/people/invitations")
+
+    with time_machine.travel(timedelta(days=8)):
+        assert get_portal_status(manager) == "uninvited"
+
+
+def test_broker_failure_marks_nobody_as_invited(hr_portal, manager, monkeypatch):
+    monkeypatch.setattr(mailing, "enqueue_task", lambda *_: False)
+
+    response = hr_portal.post("/portal/people/invitations")
+
+    assert (response.status_code, get_portal_status(manager)) == (503, "uninvited")
+
+
+def test_link_is_not_shown_when_mail_is_configured(admin_portal, employee):
+    path = f"/portal/people/{employee.id}/password-link"
+
+    assert "/portal/set-password/" not in admin_portal.post(path, follow_redirects=True).text
+
+
+@pytest.mark.usefixtures("unconfigured_mail")
+def test_admin_sees_a_working_link_without_mail(admin_portal, anonymous_portal, employee):
+    page = admin_portal.post(f"/portal/people/{employee.id}/password-link").text
+
+    assert employee.email in anonymous_portal.get(find_password_path(page)).text
+
+
+@pytest.mark.usefixtures("unconfigured_mail")
+def test_hr_sees_no_link_without_mail(hr_portal, employee):
+    assert hr_portal.post(f"/portal/people/{employee.id}/password-link").status_code == 403
