@@ -5,12 +5,16 @@ from dataclasses import dataclass
 from typing import Any
 
 from flask_mail import Message
+from redis.backoff import ConstantBackoff
+from redis.retry import Retry
 from socketio import Manager, RedisManager
 
 from staffroom.config import Settings
 from staffroom.extensions import mail
 
 REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
+# Socket.IO's own reconnection delay grows to 60 s, and what is published meanwhile is lost.
+SUBSCRIBER_RETRY = Retry(ConstantBackoff(0.1), retries=-1)
 
 
 @dataclass(frozen=True)
@@ -25,7 +29,7 @@ class Infrastructure:
 
 def create_infrastructure(settings: Settings) -> Infrastructure:
     return Infrastructure(
-        socket_manager=RedisManager(settings.redis_url),
+        socket_manager=RedisManager(settings.redis_url, redis_options={"retry": SUBSCRIBER_RETRY}),
         # A separate connection, because a socket timeout would also end the idle subscriber's read.
         event_publisher=RedisManager(
             settings.redis_url, write_only=True, redis_options=REDIS_TIMEOUTS
