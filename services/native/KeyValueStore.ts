@@ -1,0 +1,7 @@
+/** Unencrypted persistent storage. Server data goes through `EncryptedStorage` instead. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}

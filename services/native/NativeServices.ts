@@ -1,0 +1,14 @@
+import type { DeviceKeys } from './DeviceKeys';
+import type { KeyValueStore } from './KeyValueStore';
+import type { Network } from './Network';
+import type { QrScanner } from './QrScanner';
+import type { SecureStore } from './SecureStore';
+
+/** Every capability that needs a phone. The entry point hands the implementations to `<App>`. */
+export interface NativeServices {
+  deviceKeys: DeviceKeys;
+  keyValueStore: KeyValueStore;
+  network: Network;
+  qrScanner: QrScanner;
+  secureStore: SecureStore;
+}

@@ -1,0 +1,48 @@
+import { io } from 'socket.io-client';
+
+import type { RealtimeConnection, RealtimeOptions } from './RealtimeConnection';
+
+const MAX_BACKOFF_MS = 30_000;
+const REFUSAL_RETRY_DELAY_MS = 3000;
+
+export function connectSocket(options: RealtimeOptions): RealtimeConnection {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const socket = io(options.host, {
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: MAX_BACKOFF_MS,
+    // When signing fails, the unsigned handshake is refused and takes the retry path below.
+    auth: (sendAuth) => options.createAuth().then(sendAuth, () => sendAuth({})),
+  });
+
+  function handleFailure() {
+    options.onFailure();
+    // Socket.IO retries after a transport failure, but not after the server refuses a handshake.
+    if (!socket.active) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+    }
+  }
+
+  socket.on('connect', options.onConnect);
+  socket.on('connect_error', handleFailure);
+  socket.on('disconnect', handleFailure);
+
+  return {
+    on(eventName, listener) {
+      socket.on<string>(eventName, listener);
+      return () => socket.off<string>(eventName, listener);
+    },
+    emit(eventName, payload) {
+      if (socket.connected) socket.emit(eventName, payload);
+    },
+    reconnect() {
+      if (!socket.connected) socket.disconnect().connect();
+    },
+    close() {
+      clearTimeout(retryTimer);
+      socket.off().disconnect();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
+import { hasErrorCode } from '@/services/api/errors';
+import { digestText } from '@/services/api/RequestSigner';
+import { restoreAndPersistCache } from '@/services/cache/cachePersistence';
+import { refreshQueries } from '@/services/cache/cacheUpdates';
+import { createQueryClient } from '@/services/cache/createQueryClient';
+import type { NativeServices } from '@/services/native/NativeServices';
+import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
+import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { onForeground } from '@/utils/appState';
+
+import { ConnectionMonitor } from './ConnectionMonitor';
+import type { ServerProfile } from './profileStore';
+
+const SOCKET_HANDSHAKE = { method: 'POST', target: '/socket.io/', bodyDigest: digestText('') };
+
+/**
+ * Everything that belongs to the active server. A switch disposes the session and opens another,
+ * so a late response can never reach a different server's cache.
+ */
+export interface ServerSession {
+  serverId: string;
+  userId: string;
+  api: ApiClient;
+  connection: ConnectionMonitor;
+  queryClient: QueryClient;
+  realtime: RealtimeConnection;
+  /** Aborts the calls, closes the socket, and resolves once no further write can be stored. */
+  dispose(): Promise<void>;
+}
+
+export async function openServerSession(
+  profile: ServerProfile,
+  nativeServices: NativeServices,
+  onRevoked: () => void,
+): Promise<ServerSession> {
+  const storage = await EncryptedStorage.open(profile.id, nativeServices);
+  const queryClient = createQueryClient();
+  const stopPersistingCache = await restoreAndPersistCache(queryClient, storage);
+
+  const abortController = new AbortController();
+  const connection: ConnectionMonitor = new ConnectionMonitor(() => api.GET('/me'));
+  const api = createApiClient(profile, nativeServices, {
+    signal: abortController.signal,
+    onError: (error) =>
+      hasErrorCode(error, 'device_revoked') ? onRevoked() : connection.recordError(error),
+  });
+
+  const realtime = nativeServices.network.connectRealtime({
+    host: profile.host,
+    createAuth: () => api.createHeaders(SOCKET_HANDSHAKE),
+    // Events are not replayed, so whatever happened while disconnected is fetched.
+    onConnect: () => refreshQueries(queryClient),
+    // An API call finds the cause: it corrects the clock and the token, or reports a revocation.
+    onFailure: () => connection.probeServer(),
+  });
+
+  function resynchronize() {
+    realtime.reconnect();
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+
+  const subscriptions = [
+    stopPersistingCache,
+    realtime.on('device.revoked', onRevoked),
+    connection.onReconnect(resynchronize),
+    onForeground(resynchronize),
+    nativeServices.network.onChange(() => connection.probeServer()),
+  ];
+
+  return {
+    serverId: profile.id,
+    userId: profile.userId,
+    api,
+    connection,
+    queryClient,
+    realtime,
+    async dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      connection.stop();
+      realtime.close();
+      abortController.abort();
+      queryClient.clear();
+      await storage.close();
+    },
+  };
+}

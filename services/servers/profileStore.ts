@@ -1,0 +1,39 @@
+import type { DevicePublicKey } from '@/services/native/DeviceKeys';
+import type { KeyValueStore } from '@/services/native/KeyValueStore';
+import { loadPersistedStore, type PersistedStore } from '@/services/storage/PersistedStore';
+
+/** A saved server. It holds no secret. */
+export interface ServerProfile {
+  id: string;
+  name: string;
+  /** An origin, such as `https://work.example.com`. */
+  host: string;
+  deviceId: string;
+  userId: string;
+  isActive: boolean;
+  enrolledAt: string;
+  /** `revoked` marks a profile whose wipe has started. */
+  status: 'pending' | 'active' | 'revoked';
+  deviceKey: DevicePublicKey;
+  verificationCode: string;
+}
+
+export type ProfileStore = PersistedStore<ServerProfile[]>;
+
+export function loadProfileStore(keyValueStore: KeyValueStore): Promise<ProfileStore> {
+  return loadPersistedStore<ServerProfile[]>(keyValueStore, 'servers', []);
+}
+
+export function findProfile(store: ProfileStore, serverId: string): ServerProfile | undefined {
+  return store.getState().find((profile) => profile.id === serverId);
+}
+
+export function updateProfile(
+  store: ProfileStore,
+  serverId: string,
+  changes: Partial<ServerProfile>,
+): Promise<void> {
+  return store.updateState((profiles) =>
+    profiles.map((profile) => (profile.id === serverId ? { ...profile, ...changes } : profile)),
+  );
+}

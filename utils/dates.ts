@@ -1,0 +1,18 @@
+import dayjs, { type ConfigType } from 'dayjs';
+import { getCalendars } from 'expo-localization';
+
+/** Formats a time of day by the phone's 12 or 24 hour setting. */
+export function formatTime(value: ConfigType): string {
+  return dayjs(value).format(getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm A');
+}
+
+/** Formats a date as "4 Jan", with its year when that is not the current one. */
+export function formatDate(value: ConfigType): string {
+  const date = dayjs(value);
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** Formats a date as "Mon 4 Jan". */
+export function formatWeekdayDate(value: ConfigType): string {
+  return `${dayjs(value).format('ddd')} ${formatDate(value)}`;
+}
