@@ -1,0 +1,10 @@
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { Screen } from '@/components/ui';
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <HomeHeader />
+    </Screen>
+  );
+}

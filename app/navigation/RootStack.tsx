@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { EnrollmentStatusScreen } from '@/app/onboarding/EnrollmentStatusScreen';
+import { EnrollScreen } from '@/app/onboarding/EnrollScreen';
+import { ServerListScreen } from '@/app/onboarding/ServerListScreen';
+import { useOptionalSession } from '@/context/SessionContext';
+
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+// Not `presentation: 'modal'`: on iOS a modal screen would cover the sheets, dialogs and toasts.
+const FLOW_START_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack() {
+  const hasSession = useOptionalSession() !== null;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasSession && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="ServerList" component={ServerListScreen} />
+      <Stack.Screen name="Enroll" component={EnrollScreen} options={FLOW_START_OPTIONS} />
+      <Stack.Screen name="EnrollmentStatus" component={EnrollmentStatusScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Messages: undefined;
+  Requests: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+
+  ServerList: undefined;
+  Enroll: undefined;
+  EnrollmentStatus: { serverId: string };
+
+  Conversation: { conversationId: string };
+  Thread: { conversationId: string; threadRootId: string };
+
+  RequestDetail: { requestId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

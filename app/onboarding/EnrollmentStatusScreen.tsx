@@ -1,0 +1,24 @@
+import { EnrollmentStatus } from '@/components/onboarding/EnrollmentStatus';
+import { Screen, StackHeader } from '@/components/ui';
+import { useServerProfiles } from '@/hooks/servers/useServerProfiles';
+import { useSignOut } from '@/hooks/servers/useSignOut';
+
+import type { ScreenProps } from '../navigation/types';
+
+export function EnrollmentStatusScreen({ navigation, route }: ScreenProps<'EnrollmentStatus'>) {
+  const profile = useServerProfiles().find(({ id }) => id === route.params.serverId);
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      <StackHeader title="Add server" backAction="close" />
+      {profile && (
+        <EnrollmentStatus
+          profile={profile}
+          isRemoving={signOut.isPending}
+          onRemove={() => signOut.mutate(profile, { onSuccess: () => navigation.goBack() })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ServerRows } from '@/components/servers/ServerRows';
+import { AppearanceRow } from '@/components/settings/AppearanceRow';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import {
+  Card,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Section,
+  TabHeader,
+} from '@/components/ui';
+import { useActiveProfile } from '@/hooks/servers/useActiveProfile';
+import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import { queryKeys } from '@/services/cache/queryKeys';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const profile = useActiveProfile();
+  useRefetchOnFocus(queryKeys.currentUser);
+
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScrollContent>
+        <ProfileCard />
+        <Section title="Servers">
+          <ServerRows>
+            <ListRow
+              icon="plus"
+              color="accent"
+              title="Add server"
+              onPress={() => navigation.navigate('Enroll')}
+            />
+          </ServerRows>
+        </Section>
+        <Section title="This phone">
+          <RowGroup>
+            <AppearanceRow />
+          </RowGroup>
+        </Section>
+        <Card>{profile && <SignOutRow profile={profile} />}</Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

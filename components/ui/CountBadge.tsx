@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii } from '@/theme';
+
+import { Text } from './Text';
+
+export function CountBadge({ count }: { count: number }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="caption" weight="semibold" color="onAccent" maxFontSizeMultiplier={1.2}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  },
+}));

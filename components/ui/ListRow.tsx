@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, rowPadding, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** The icon of an action or a setting. */
+  icon?: IconName;
+  /** The avatar or tile of a person or thing, whose title is then semibold. */
+  leading?: ReactNode;
+  /** A setting's current value, shown with a chevron. */
+  value?: string;
+  trailing?: ReactNode;
+  color?: ColorName;
+  /** Makes the row one option of a single choice. */
+  isSelected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  color,
+  isSelected,
+  disabled,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View style={styles.text}>
+        <Text variant={leading ? 'headline' : 'body'} color={color} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="footnote" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && <RowValue value={value} />}
+      {trailing}
+      {isSelected && <Icon name="check" color="accent" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function RowValue({ value }: { value: string }) {
+  return (
+    <View style={styles.value}>
+      <Text variant="preview" color="secondary" numberOfLines={1} style={styles.valueText}>
+        {value}
+      </Text>
+      <Icon name="chevron-right" size={18} color="secondary" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...rowPadding,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  valueText: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useMemo } from 'react';
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+
+import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { spacing, useTheme } from '@/theme';
+
+import { Button } from './Button';
+import { ErrorState } from './ErrorState';
+import { ScrollContent } from './ScrollContent';
+
+// A row that moves to the top must come into view, not stay above the scroll position.
+const UNANCHORED_POSITION = { disabled: true };
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  /** An infinite query that selects its items with `flattenPages`. */
+  query: UseInfiniteQueryResult<Item[]>;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A list with its loading, error and empty states, pull to refresh, and paging on scroll. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  skeleton,
+  emptyState,
+  ...listProps
+}: PagedListProps<Item>) {
+  const paddingBottom = useContentBottomPadding();
+  const contentContainerStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+  const refreshControlProps = usePullToRefresh(query.refetch);
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  if (query.isPending) return skeleton;
+  if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.data.length === 0) {
+    return <ScrollContent onRefresh={query.refetch}>{emptyState}</ScrollContent>;
+  }
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={getItemId}
+      onEndReached={fetchNextPage}
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      maintainVisibleContentPosition={UNANCHORED_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentContainerStyle}
+      {...listProps}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown> }) {
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator color={colors.secondary} style={styles.spinner} />;
+  }
+  if (query.isFetchNextPageError) {
+    return <Button label="Load more" variant="ghost" onPress={query.fetchNextPage} />;
+  }
+  return null;
+}
+
+function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: spacing.lg },
+});

@@ -1,0 +1,82 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@/hooks/ui/useBackHandler';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { Text } from './Text';
+
+interface SheetProps extends PropsWithChildren {
+  title?: string;
+  onClose: () => void;
+}
+
+/** A bottom sheet that opens when it is mounted and slides away when it is unmounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useBackHandler(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  function handleDismiss() {
+    // After an unmount the ref is null, and `onClose` would close the sheet that replaced this one.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      onDismiss={handleDismiss}
+      topInset={insets.top + spacing.lg}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {title !== undefined && (
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        )}
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    backgroundColor: colors.background,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  handle: { width: 36, backgroundColor: colors.secondary, opacity: 0.4 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+}));

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { cameraQrScanner } from '@/components/native/cameraQrScanner';
+import { DeviceKeysModule } from '@/modules/device-keys';
+import { asyncKeyValueStore } from '@/services/native/expo/asyncKeyValueStore';
+import { expoSecureStore } from '@/services/native/expo/expoSecureStore';
+import { platformNetwork } from '@/services/native/expo/platformNetwork';
+import type { NativeServices } from '@/services/native/NativeServices';
+
+const nativeServices: NativeServices = {
+  deviceKeys: DeviceKeysModule,
+  keyValueStore: asyncKeyValueStore,
+  network: platformNetwork,
+  qrScanner: cameraQrScanner,
+  secureStore: expoSecureStore,
+};
+
+registerRootComponent(() => createElement(App, { nativeServices }));
