@@ -1,11 +1,12 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+
 import {
   AndroidConfig,
   type ConfigPlugin,
   withAndroidManifest,
   withDangerousMod,
 } from 'expo/config-plugins';
-import { cp } from 'node:fs/promises';
-import path from 'node:path';
 
 // A network security configuration overrides `usesCleartextTraffic`, so the debug source sets need
 // their own to reach Metro and the development servers.

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
+
 import plist from 'plist';
 
 import { findAutolinkedModule, generateNativeProjects } from './prebuild.mjs';

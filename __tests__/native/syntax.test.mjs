@@ -1,10 +1,11 @@
-import kotlin from '@ast-grep/lang-kotlin';
-import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
+
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 
 const LANGUAGES = [
   { language: 'swift', extension: '.swift', invalidSource: 'func run() { print(1 }' },

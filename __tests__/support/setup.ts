@@ -1,0 +1,44 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+configure({ asyncUtilTimeout: 10_000 });
+AppState.currentState = 'active';
+// TanStack Query notifies components from a timer, outside any `act` scope of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetModalProvider: jest.requireActual('@gorhom/portal').PortalProvider,
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+}));
+
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+}));
+
+// expo-crypto's browser implementation runs on Node's Web Crypto, so tests really encrypt.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
+  jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'),
+);
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes),
+  randomUUID: () => crypto.randomUUID(),
+}));
