@@ -15,6 +15,16 @@ def get_conversation(client, conversation_id):
     return client.get(f"/conversations/{conversation_id}").json
 
 
+def mark_read(client, conversation_id, sequence_number):
+    body = {"sequenceNumber": sequence_number}
+    return client.post(f"/conversations/{conversation_id}/read", json=body)
+
+
+def set_notification_level(client, conversation_id, level):
+    body = {"notificationLevel": level}
+    return client.put(f"/conversations/{conversation_id}/notification-level", json=body)
+
+
 def send_message(client, conversation_id, body="Dock 4 is open", **fields):
     message = {"idempotencyKey": uuid4(), "body": body, **fields}
     return client.post(f"/conversations/{conversation_id}/messages", json=message)
