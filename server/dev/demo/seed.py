@@ -1,3 +1,4 @@
+from dev.demo.messaging.seed import seed_messaging
 from dev.demo.people import seed_people
 from staffroom.company.models import COMPANY_ID, Company
 from staffroom.company.schemas import CompanyInput
@@ -13,4 +14,5 @@ def seed_demo_company(server_name: str) -> None:
     is_live = server_name == "live"
     company_name = f"Harbor Logistics · {server_name.title()}"
     initialize_company(CompanyInput(name=company_name, time_zone="Europe/Berlin"))
-    seed_people(is_live=is_live)
+    users = seed_people(is_live=is_live)
+    seed_messaging(users, is_live=is_live)
