@@ -13,6 +13,7 @@ from staffroom.company.service import initialize_company
 from staffroom.extensions import db, limiter
 from tests.support.clients import DeviceClient, IsolatedClient, isolate_app_context
 from tests.support.factories import UserFactory
+from tests.support.leave import FIXED_NOW
 
 
 @pytest.fixture(scope="session")
@@ -43,6 +44,13 @@ def company(app, sent_mail):
         db.session.commit()
         limiter.reset()
         sent_mail.clear()
+
+
+@pytest.fixture
+def fixed_clock(time_machine):
+    """Start the clock at `FIXED_NOW`, for tests with literal dates. `move_to` changes it."""
+    time_machine.move_to(FIXED_NOW)
+    return time_machine
 
 
 @pytest.fixture
