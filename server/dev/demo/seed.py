@@ -1,3 +1,4 @@
+from dev.demo.employee_requests import seed_requests
 from dev.demo.messaging.seed import seed_messaging
 from dev.demo.people import seed_people
 from staffroom.company.models import COMPANY_ID, Company
@@ -16,3 +17,4 @@ def seed_demo_company(server_name: str) -> None:
     initialize_company(CompanyInput(name=company_name, time_zone="Europe/Berlin"))
     users = seed_people(is_live=is_live)
     seed_messaging(users, is_live=is_live)
+    seed_requests(users, is_live=is_live)

@@ -1,0 +1,18 @@
+from datetime import date
+
+import pytest
+
+from dev.demo.employee_requests import seed_requests
+from dev.demo.people import seed_people
+from tests.support.clients import DeviceClient
+
+
+@pytest.mark.parametrize("today", [date(2027, 3, 28), date(2027, 12, 31), date(2028, 1, 1)])
+def test_two_requests_wait_for_the_demo_manager_on_any_date(fixed_clock, today):
+    fixed_clock.move_to(today)
+    users = seed_people(is_live=True)
+
+    seed_requests(users, is_live=True)
+
+    rows = DeviceClient(users["maya"]).get("/approvals").json["items"]
+    assert [row["requester"]["displayName"] for row in rows] == ["Omar Haddad", "Lena Fischer"]
