@@ -15,8 +15,9 @@ export type RootStackParamList = {
   Enroll: undefined;
   EnrollmentStatus: { serverId: string };
 
-  Conversation: { conversationId: string };
-  Thread: { conversationId: string; threadRootId: string };
+  /** `sequenceNumber` opens the screen at that message instead of the latest one. */
+  Conversation: { conversationId: string; sequenceNumber?: number };
+  Thread: { conversationId: string; threadRootId: string; sequenceNumber?: number };
 
   RequestDetail: { requestId: string };
 };

@@ -6,6 +6,7 @@ import { digestText } from '@/services/api/RequestSigner';
 import { restoreAndPersistCache } from '@/services/cache/cachePersistence';
 import { refreshQueries } from '@/services/cache/cacheUpdates';
 import { createQueryClient } from '@/services/cache/createQueryClient';
+import { type DraftStore, loadDraftStore } from '@/services/messages/draftStore';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
@@ -25,6 +26,7 @@ export interface ServerSession {
   userId: string;
   api: ApiClient;
   connection: ConnectionMonitor;
+  draftStore: DraftStore;
   queryClient: QueryClient;
   realtime: RealtimeConnection;
   /** Aborts the calls, closes the socket, and resolves once no further write can be stored. */
@@ -37,6 +39,7 @@ export async function openServerSession(
   onRevoked: () => void,
 ): Promise<ServerSession> {
   const storage = await EncryptedStorage.open(profile.id, nativeServices);
+  const draftStore = await loadDraftStore(storage);
   const queryClient = createQueryClient();
   const stopPersistingCache = await restoreAndPersistCache(queryClient, storage);
 
@@ -75,6 +78,7 @@ export async function openServerSession(
     userId: profile.userId,
     api,
     connection,
+    draftStore,
     queryClient,
     realtime,
     async dispose() {
