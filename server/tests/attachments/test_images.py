@@ -52,6 +52,22 @@ def test_large_image_is_reduced(employee_client):
     assert download_image(employee_client, attachment["thumbnailUrl"]).size == (720, 180)
 
 
+@pytest.mark.parametrize(("size", "expected"), [((9000, 1), (2048, 1)), ((1, 9000), (1, 2048))])
+def test_narrow_image_keeps_one_pixel(employee_client, size, expected):
+    attachment = upload_image(employee_client, encode_image(size)).json
+
+    assert (attachment["width"], attachment["height"]) == expected
+
+
+def test_16_bit_scan_keeps_its_gray_level(employee_client):
+    buffer = BytesIO()
+    Image.new("I;16", (8, 8), 32_768).save(buffer, "PNG")
+
+    attachment = upload_image(employee_client, buffer.getvalue(), "image/png").json
+
+    assert download_image(employee_client, attachment["url"]).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_mime_comes_from_the_content(employee_client):
     response = upload_image(employee_client, encode_image(image_format="PNG"), "image/jpeg")
 
