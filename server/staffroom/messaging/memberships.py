@@ -14,7 +14,7 @@ from staffroom.messaging.models import Conversation, Membership
 
 def join_default_channels(user_ids: Collection[UUID]) -> None:
     """Add flushed users to every default channel, in three statements for any number of users."""
-    channel_ids = lock_conversations(Conversation.is_default & ~Conversation.is_archived)
+    channel_ids = lock_conversations(Conversation.is_default.is_(True))
     insert_memberships(channel_ids, User.id.in_(user_ids))
 
 

@@ -117,6 +117,15 @@ def test_restored_channel_accepts_messages(administrator, employee_client, archi
     assert send_message(employee_client, archived_id).status_code == 200
 
 
+def test_restored_default_channel_has_users_created_meanwhile(administrator, announcements_id):
+    administration.set_channel_archived(announcements_id, is_archived=True, actor=administrator)
+    client = DeviceClient(UserFactory())
+
+    administration.set_channel_archived(announcements_id, is_archived=False, actor=administrator)
+
+    assert "announcements" in get_item_values(client.get("/conversations"), "title")
+
+
 def test_removed_member_loses_access(administrator, employee, employee_client, channel_id):
     administration.remove_channel_member(UUID(channel_id), employee.id, actor=administrator)
 
