@@ -1,6 +1,8 @@
 /** The development entry: the app with stand-ins for whatever needs a native build. */
 
 import { App } from '@/app/App';
+import { expoFiles } from '@/services/native/expo/expoFiles';
+import { expoMediaPicker } from '@/services/native/expo/expoMediaPicker';
 import { platformNetwork } from '@/services/native/expo/platformNetwork';
 import type { NativeServices } from '@/services/native/NativeServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -8,6 +10,8 @@ import { registerRootComponent } from 'expo';
 
 import { demoQrScanner } from './demoQrScanner';
 import { FakeDeviceKeys } from './FakeDeviceKeys';
+import { MemoryFiles } from './MemoryFiles';
+import { saveInBrowser } from './saveInBrowser';
 import { tabKeyValueStore } from './tabKeyValueStore';
 
 const isBrowser = 'sessionStorage' in globalThis;
@@ -15,7 +19,9 @@ const keyValueStore = isBrowser ? tabKeyValueStore : AsyncStorage;
 
 const nativeServices: NativeServices = {
   deviceKeys: new FakeDeviceKeys(keyValueStore),
+  files: isBrowser ? new MemoryFiles(platformNetwork, saveInBrowser) : expoFiles,
   keyValueStore,
+  mediaPicker: expoMediaPicker,
   network: { ...platformNetwork, allowsCleartext: true },
   qrScanner: demoQrScanner,
   secureStore: keyValueStore,

@@ -89,7 +89,7 @@ export class StubServer {
     const call = {
       url,
       headers: headers as Call['headers'],
-      body: body && JSON.parse(String(body)),
+      body: typeof body === 'string' ? JSON.parse(body) : body,
     };
     const result = await stub.respond(call);
     if (result instanceof Response) return result;

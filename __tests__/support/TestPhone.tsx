@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { App } from '@/app/App';
 import { FakeDeviceKeys } from '@/dev/FakeDeviceKeys';
+import { FakeMediaPicker } from '@/dev/FakeMediaPicker';
+import { MemoryFiles, type SharedFile } from '@/dev/MemoryFiles';
 import { MemoryKeyValueStore } from '@/dev/MemoryKeyValueStore';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { Network } from '@/services/native/Network';
@@ -22,6 +24,9 @@ export class TestPhone implements NativeServices {
     connectRealtime: connectSocket,
     onChange: () => () => undefined,
   };
+  sharedFiles: SharedFile[] = [];
+  files = new MemoryFiles(this.network, (file) => this.sharedFiles.push(file));
+  mediaPicker = new FakeMediaPicker(async () => this.hasCameraPermission);
   qrScanner: QrScanner = {
     requestPermission: async () => this.hasCameraPermission,
     View: (props) => <View testID="camera" {...props} />,

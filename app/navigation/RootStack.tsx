@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ImageViewerScreen } from '@/app/attachments/ImageViewerScreen';
 import { EnrollmentStatusScreen } from '@/app/onboarding/EnrollmentStatusScreen';
 import { EnrollScreen } from '@/app/onboarding/EnrollScreen';
 import { ServerListScreen } from '@/app/onboarding/ServerListScreen';
@@ -21,6 +22,11 @@ export function RootStack() {
       {hasSession && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="ImageViewer"
+            component={ImageViewerScreen}
+            options={{ animation: 'fade' }}
+          />
         </Stack.Group>
       )}
       <Stack.Screen name="ServerList" component={ServerListScreen} />

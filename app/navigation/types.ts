@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Attachment } from '@/services/attachments/types';
+
 export type TabParamList = {
   Home: undefined;
   Messages: undefined;
@@ -14,6 +16,14 @@ export type RootStackParamList = {
   ServerList: undefined;
   Enroll: undefined;
   EnrollmentStatus: { serverId: string };
+
+  NewDirectMessage: undefined;
+  BrowseChannels: undefined;
+  NewChannel: undefined;
+  ConversationDetails: { conversationId: string };
+  AddMembers: { conversationId: string };
+  MessageSearch: { conversationId?: string; searchText?: string };
+  ImageViewer: { attachment: Attachment };
 
   /** `sequenceNumber` opens the screen at that message instead of the latest one. */
   Conversation: { conversationId: string; sequenceNumber?: number };

@@ -1,6 +1,16 @@
 /** Every query key. A key that is the prefix of others selects all of them. */
 export const queryKeys = {
+  attachmentUri: (attachmentId: string, variant: string) => ['attachment', attachmentId, variant],
   cameraPermission: ['cameraPermission'],
+  channelLists: ['channels'],
+  channelList: (query: string) => ['channels', query],
+  colleagueList: (query: string) => ['colleagues', query],
+  conversation: (conversationId: string) => ['conversation', conversationId],
+  conversationLists: ['conversations'],
+  conversationList: (filter: string, query: string) => ['conversations', filter, query],
+  memberLists: (conversationId: string) => ['members', conversationId],
+  memberList: (conversationId: string, query: string) => ['members', conversationId, query],
+  messageSearch: (query: string, conversationId?: string) => ['search', query, conversationId],
   currentUser: ['currentUser'],
   enrollmentStatus: (serverId: string) => ['enrollmentStatus', serverId],
 };

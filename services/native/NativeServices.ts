@@ -1,5 +1,7 @@
 import type { DeviceKeys } from './DeviceKeys';
+import type { Files } from './Files';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MediaPicker } from './MediaPicker';
 import type { Network } from './Network';
 import type { QrScanner } from './QrScanner';
 import type { SecureStore } from './SecureStore';
@@ -7,7 +9,9 @@ import type { SecureStore } from './SecureStore';
 /** Every capability that needs a phone. The entry point hands the implementations to `<App>`. */
 export interface NativeServices {
   deviceKeys: DeviceKeys;
+  files: Files;
   keyValueStore: KeyValueStore;
+  mediaPicker: MediaPicker;
   network: Network;
   qrScanner: QrScanner;
   secureStore: SecureStore;

@@ -3,9 +3,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
 import { hasErrorCode } from '@/services/api/errors';
 import { digestText } from '@/services/api/RequestSigner';
+import { AttachmentStore } from '@/services/attachments/AttachmentStore';
 import { restoreAndPersistCache } from '@/services/cache/cachePersistence';
 import { refreshQueries } from '@/services/cache/cacheUpdates';
 import { createQueryClient } from '@/services/cache/createQueryClient';
+import { ConversationCache } from '@/services/conversations/ConversationCache';
 import { type DraftStore, loadDraftStore } from '@/services/messages/draftStore';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
@@ -25,7 +27,9 @@ export interface ServerSession {
   serverId: string;
   userId: string;
   api: ApiClient;
+  attachments: AttachmentStore;
   connection: ConnectionMonitor;
+  conversations: ConversationCache;
   draftStore: DraftStore;
   queryClient: QueryClient;
   realtime: RealtimeConnection;
@@ -51,6 +55,15 @@ export async function openServerSession(
       hasErrorCode(error, 'device_revoked') ? onRevoked() : connection.recordError(error),
   });
 
+  const attachments = new AttachmentStore({
+    server: profile,
+    api,
+    files: nativeServices.files,
+    network: nativeServices.network,
+    signal: abortController.signal,
+  });
+  const conversations = new ConversationCache(api, queryClient, profile.userId);
+
   const realtime = nativeServices.network.connectRealtime({
     host: profile.host,
     createAuth: () => api.createHeaders(SOCKET_HANDSHAKE),
@@ -68,6 +81,7 @@ export async function openServerSession(
   const subscriptions = [
     stopPersistingCache,
     realtime.on('device.revoked', onRevoked),
+    conversations.subscribeToEvents(realtime),
     connection.onReconnect(resynchronize),
     onForeground(resynchronize),
     nativeServices.network.onChange(() => connection.probeServer()),
@@ -77,7 +91,9 @@ export async function openServerSession(
     serverId: profile.id,
     userId: profile.userId,
     api,
+    attachments,
     connection,
+    conversations,
     draftStore,
     queryClient,
     realtime,

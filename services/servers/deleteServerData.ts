@@ -11,7 +11,7 @@ import type { ServerProfile } from './profileStore';
 /** Deletes everything that the phone holds for `profile`, keys first. Safe to repeat. */
 export async function deleteServerData(
   profile: ServerProfile,
-  { deviceKeys, keyValueStore, secureStore }: NativeServices,
+  { deviceKeys, files, keyValueStore, secureStore }: NativeServices,
 ): Promise<void> {
   await deviceKeys.deleteKey(getSigningKeyAlias(profile.id));
   for (const name of SECRET_NAMES) {
@@ -20,4 +20,5 @@ export async function deleteServerData(
   for (const key of await keyValueStore.getAllKeys()) {
     if (key.startsWith(getStoragePrefix(profile.id))) await keyValueStore.removeItem(key);
   }
+  await files.deleteServerFiles(profile.id);
 }

@@ -1,0 +1,125 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/services/api/createApiClient';
+import { hasErrorCode, isConnectionError } from '@/services/api/errors';
+import { readData } from '@/services/api/readData';
+import type { Schemas, ServerEvents } from '@/services/api/types';
+import { refreshQueries, updateQueries } from '@/services/cache/cacheUpdates';
+import { flattenPages } from '@/services/cache/pagination';
+import { queryKeys } from '@/services/cache/queryKeys';
+import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
+import { logError } from '@/utils/logError';
+
+import { applyMessage, isOutdated, removeFromPages, storeInPages } from './conversationUpdates';
+import type { Conversation, ConversationPages } from './types';
+
+/** Keeps every cached copy of a conversation current: in the lists, and in its own query. */
+export class ConversationCache {
+  /** The fetches in flight, by conversation ID. A change during a fetch makes it repeat. */
+  private readonly refreshes = new Map<string, { shouldRepeat: boolean }>();
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly queryClient: QueryClient,
+    private readonly userId: string,
+  ) {}
+
+  /** Returns the unsubscribe function. */
+  subscribeToEvents(realtime: RealtimeConnection): () => void {
+    const subscriptions = [
+      realtime.on('conversation.updated', (event) => this.handleConversationEvent(event)),
+      realtime.on('message.created', (message) => this.storeMessage(message)),
+      realtime.on('message.updated', (message) => this.storeMessage(message)),
+      realtime.on('reaction.changed', (message) => this.storeMessage(message)),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  fetchConversation(conversationId: string): Promise<Conversation> {
+    const params = { path: { conversation_id: conversationId } };
+    return readData(this.api.GET('/conversations/{conversation_id}', { params }));
+  }
+
+  /** Returns the most recently fetched copy. */
+  findConversation(conversationId: string): Conversation | undefined {
+    const cache = this.queryClient.getQueryCache();
+    return [
+      ...cache.findAll({ queryKey: queryKeys.conversation(conversationId) }),
+      ...cache.findAll({ queryKey: queryKeys.conversationLists }),
+    ]
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .flatMap(({ state }) => (state.data as Conversation | ConversationPages | undefined) ?? [])
+      .flatMap((data) => ('pages' in data ? flattenPages(data) : data))
+      .find(({ id }) => id === conversationId);
+  }
+
+  /** Stores a response or an event. One that a newer change has overtaken is fetched again. */
+  storeConversation(conversation: Conversation): void {
+    if (isOutdated(conversation, this.findConversation(conversation.id))) {
+      void this.refreshConversation(conversation.id);
+    } else {
+      this.repeatRefresh(conversation.id);
+      this.writeConversation(conversation);
+    }
+  }
+
+  storeMessage(message: Schemas['MessageResponse']): void {
+    const cached = this.findConversation(message.conversationId);
+    if (cached) this.storeConversation(applyMessage(cached, message, this.userId));
+    // After a deletion or a missed revision, only the server knows the preview and the count.
+    if (!cached || message.deletedAt || message.revision > cached.revision + 1) {
+      void this.refreshConversation(message.conversationId);
+    }
+  }
+
+  removeConversation(conversationId: string): void {
+    this.repeatRefresh(conversationId);
+    this.updateLists((data) => removeFromPages(data, conversationId));
+    void this.queryClient.resetQueries({ queryKey: queryKeys.conversation(conversationId) });
+  }
+
+  private handleConversationEvent(event: ServerEvents['conversation.updated']): void {
+    if (!event.isMember) this.removeConversation(event.conversationId);
+    else if (event.conversation) this.storeConversation(event.conversation);
+    else void this.refreshConversation(event.conversationId);
+  }
+
+  private async refreshConversation(conversationId: string): Promise<void> {
+    if (this.refreshes.has(conversationId)) return this.repeatRefresh(conversationId);
+
+    const refresh = { shouldRepeat: true };
+    this.refreshes.set(conversationId, refresh);
+    try {
+      while (refresh.shouldRepeat) {
+        refresh.shouldRepeat = false;
+        this.writeConversation(await this.fetchConversation(conversationId));
+      }
+    } catch (error) {
+      // After a connection error, the session refetches everything once it is back online.
+      if (hasErrorCode(error, 'not_found')) this.removeConversation(conversationId);
+      else if (!isConnectionError(error)) logError(error);
+    } finally {
+      this.refreshes.delete(conversationId);
+    }
+  }
+
+  private repeatRefresh(conversationId: string): void {
+    const refresh = this.refreshes.get(conversationId);
+    if (refresh) refresh.shouldRepeat = true;
+  }
+
+  private writeConversation(conversation: Conversation): void {
+    const { id, memberCount } = conversation;
+    if (memberCount !== this.findConversation(id)?.memberCount) {
+      void refreshQueries(this.queryClient, queryKeys.memberLists(id));
+    }
+    this.updateLists((data) => storeInPages(data, conversation));
+    updateQueries<Conversation>(this.queryClient, queryKeys.conversation(id), (cached) =>
+      isOutdated(conversation, cached) ? cached : conversation,
+    );
+  }
+
+  private updateLists(update: (data: ConversationPages) => ConversationPages): void {
+    updateQueries(this.queryClient, queryKeys.conversationLists, update);
+  }
+}
