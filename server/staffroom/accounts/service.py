@@ -1,5 +1,7 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+
 from staffroom.accounts import permissions, validation
 from staffroom.accounts.models import Role, User
 from staffroom.accounts.schemas import UserInput
@@ -64,8 +66,12 @@ def update_user(user_id: UUID, user_input: UserInput, *, actor: User | None) -> 
     if profile_fields := [name for name in changes if name != "role"]:
         record_audit_event("user.updated", actor=actor, subject=user, fields=profile_fields)
     request_updates = recount_requests([user.id]) if "calendar_id" in changes else []
-    if changes.keys() & {"manager_id", "role"}:
+    if "role" in changes:
         request_updates += reassign_open_steps(actor=actor)
+    elif "manager_id" in changes:
+        # The new manager is also the second manager of the user's direct reports.
+        requester_ids = select(User.id).where((User.id == user.id) | (User.manager_id == user.id))
+        request_updates += reassign_open_steps(requester_ids, actor=actor)
     db.session.commit()
     publish_updates(request_updates)
     return user

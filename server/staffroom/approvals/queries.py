@@ -10,6 +10,9 @@ from staffroom.employee_requests.responses import load_responses
 from staffroom.employee_requests.schemas import ApprovalPage
 from staffroom.extensions import db
 
+# Keeps the cost of a page independent of how many decisions an approver has made.
+MAX_TOTAL_COUNT = 1000
+
 
 def list_approvals(query: ApprovalQuery, *, approver: User) -> ApprovalPage:
     state = StepState(query.status)
@@ -31,8 +34,8 @@ def list_approvals(query: ApprovalQuery, *, approver: User) -> ApprovalPage:
     )
     total_count = len(page.rows)
     if query.cursor or page.next_cursor:
-        count_statement = select(func.count()).select_from(statement.subquery())
-        total_count = db.session.execute(count_statement).scalar_one()
+        steps = statement.limit(MAX_TOTAL_COUNT).subquery()
+        total_count = db.session.execute(select(func.count()).select_from(steps)).scalar_one()
     return ApprovalPage(
         items=load_responses([row.request_id for row in page.rows], viewer=approver),
         next_cursor=page.next_cursor,

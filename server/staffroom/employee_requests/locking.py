@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from staffroom.accounts.models import User
 from staffroom.employee_requests.models import EmployeeRequest
@@ -12,6 +13,8 @@ from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 
 UserIds = Collection[UUID] | Select[UUID]
+
+ALL_USER_IDS = select(User.id)
 
 
 def lock_users(user_ids: UserIds) -> None:
@@ -33,8 +36,8 @@ def get_request_for_update(request_id: UUID) -> EmployeeRequest:
     return employee_requests[0]
 
 
-def load_requests(condition: ColumnElement[bool]) -> Sequence[EmployeeRequest]:
-    """Load complete requests, replacing what the session read before it held the lock."""
+def load_requests(condition: ColumnElement[bool], *options: ORMOption) -> Sequence[EmployeeRequest]:
+    """Load requests with their steps, replacing what the session read before it held the lock."""
     return db.session.scalars(
         select(EmployeeRequest)
         .where(condition)
@@ -42,7 +45,7 @@ def load_requests(condition: ColumnElement[bool]) -> Sequence[EmployeeRequest]:
             joinedload(EmployeeRequest.requester),
             joinedload(EmployeeRequest.type),
             selectinload(EmployeeRequest.steps),
-            selectinload(EmployeeRequest.day_rows),
+            *options,
         )
         .execution_options(populate_existing=True)
     ).all()

@@ -1,10 +1,12 @@
 """Keeps the day counts and return dates of requests in line with the calendars."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
+
+from sqlalchemy.orm import selectinload
 
 from staffroom.calendars.day_counting import (
     NO_PARTS,
@@ -17,7 +19,6 @@ from staffroom.calendars.queries import get_work_schedules
 from staffroom.company.queries import get_company_today
 from staffroom.employee_requests.locking import UserIds, load_requests, lock_users
 from staffroom.employee_requests.models import (
-    ACTIVE_STATUSES,
     EmployeeRequest,
     RequestDay,
     RequestStatus,
@@ -32,22 +33,16 @@ def recount_requests(user_ids: UserIds) -> list[RequestUpdate]:
 
     The caller commits, and then passes the result to `publish_updates`.
     """
-    today = get_company_today()
-    is_pending = EmployeeRequest.status == RequestStatus.PENDING
-    is_future = (EmployeeRequest.status == RequestStatus.APPROVED) & (
-        EmployeeRequest.return_date >= today
-    )
     lock_users(user_ids)
-    employee_requests = load_requests(
-        EmployeeRequest.requester_id.in_(user_ids) & (is_pending | is_future)
-    )
+    employee_requests = load_current_requests(user_ids)
     previous_values = {item: (item.days, item.return_date) for item in employee_requests}
 
+    today = get_company_today()
     schedules = get_work_schedules({item.requester_id for item in employee_requests})
     for item in employee_requests:
         start_date = date.min if item.status is RequestStatus.PENDING else today
         count_request_days(item, schedules[item.requester_id], start_date)
-    update_return_dates(schedules.keys())
+    set_return_dates(employee_requests, schedules)
     return [
         build_update(item)
         for item in employee_requests
@@ -69,18 +64,29 @@ def count_request_days(
 
 
 def update_return_dates(user_ids: Collection[UUID]) -> None:
-    """Set the return date of the users' recent and future requests, which depend on each other."""
-    employee_requests = load_requests(
-        EmployeeRequest.requester_id.in_(user_ids)
-        & EmployeeRequest.status.in_(ACTIVE_STATUSES)
-        & (EmployeeRequest.return_date >= get_earliest_date())
+    """Update the users' requests after a change, since each can adjoin another."""
+    set_return_dates(load_current_requests(user_ids), get_work_schedules(user_ids))
+
+
+def load_current_requests(user_ids: UserIds) -> Sequence[EmployeeRequest]:
+    """Load pending requests, and the approved ones that a new request can still adjoin."""
+    is_pending = EmployeeRequest.status == RequestStatus.PENDING
+    is_approved = EmployeeRequest.status == RequestStatus.APPROVED
+    is_recent = EmployeeRequest.return_date >= get_earliest_date()
+    return load_requests(
+        EmployeeRequest.requester_id.in_(user_ids) & (is_pending | (is_approved & is_recent)),
+        selectinload(EmployeeRequest.day_rows),
     )
+
+
+def set_return_dates(
+    employee_requests: Collection[EmployeeRequest], schedules: Mapping[UUID, WorkSchedule]
+) -> None:
     leave_rows: dict[UUID, list[RequestDay]] = defaultdict(list)
     for item in employee_requests:
         if item.category is RequestCategory.LEAVE and item.status is RequestStatus.APPROVED:
             leave_rows[item.requester_id] += item.day_rows
 
-    schedules = get_work_schedules(user_ids)
     for item in employee_requests:
         absent_parts = merge_covered_parts([*item.day_rows, *leave_rows[item.requester_id]])
         item.return_date = find_return_date(

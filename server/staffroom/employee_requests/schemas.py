@@ -80,7 +80,7 @@ class EmployeeRequestPage(Page[EmployeeRequestResponse]):
 
 
 class ApprovalPage(Page[EmployeeRequestResponse]):
-    total_count: int
+    total_count: int = Field(description="Counting stops at 1,000.")
 
 
 class RequestUpdatedEvent(ApiModel):

@@ -15,7 +15,7 @@ from staffroom.employee_requests.schemas import RequestUpdatedEvent
 from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import dispatch_notification, queue_notification
-from staffroom.realtime.publisher import publish_to_users
+from staffroom.realtime.publisher import publish_batch_to_users
 
 
 @dataclass
@@ -72,8 +72,10 @@ def publish_updates(updates: Collection[RequestUpdate]) -> None:
     if not updates:
         return
     hr_ids = db.session.scalars(select(User.id).where(User.role == Role.HR)).all()
+    publish_batch_to_users(
+        "request.updated", [(item.event, item.recipient_ids.union(hr_ids)) for item in updates]
+    )
     for update in updates:
-        publish_to_users("request.updated", update.event, update.recipient_ids.union(hr_ids))
         dispatch_notification(update.notification)
 
 

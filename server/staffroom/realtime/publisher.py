@@ -4,7 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 
 from staffroom.context import get_infrastructure
 from staffroom.devices.models import Device, DeviceStatus
@@ -19,6 +19,22 @@ def publish_to_users(
         select(Device.id).where(Device.user_id.in_(user_ids), Device.status == DeviceStatus.ACTIVE)
     ).all()
     publish_to_devices(event_name, payload, device_ids)
+
+
+def publish_batch_to_users(
+    event_name: str, events: Collection[tuple[BaseModel, Collection[UUID]]]
+) -> None:
+    """Send each payload in `events` to its own user IDs, with one query for all of them."""
+    all_user_ids = {user_id for _, user_ids in events for user_id in user_ids}
+    rows = db.session.execute(
+        select(Device.user_id, func.array_agg(Device.id).label("device_ids"))
+        .where(Device.user_id.in_(all_user_ids), Device.status == DeviceStatus.ACTIVE)
+        .group_by(Device.user_id)
+    )
+    devices_by_user = {row.user_id: row.device_ids for row in rows}
+    for payload, user_ids in events:
+        device_ids = [item for user_id in user_ids for item in devices_by_user.get(user_id, [])]
+        publish_to_devices(event_name, payload, device_ids)
 
 
 def publish_to_devices(event_name: str, payload: BaseModel, device_ids: Collection[UUID]) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from staffroom.accounts.models import User
 from staffroom.audit.service import record_audit_event
 from staffroom.company.queries import get_company_today
+from staffroom.employee_requests.locking import ALL_USER_IDS
 from staffroom.employee_requests.recounting import recount_requests
 from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ValidationFailedError
@@ -53,7 +54,7 @@ def update_request_type(
 
     needs_recount = type_input.counts_calendar_days != request_type.counts_calendar_days
     apply_type_input(request_type, type_input, first_year=get_company_today().year)
-    updates = recount_requests(select(User.id)) if needs_recount else []
+    updates = recount_requests(ALL_USER_IDS) if needs_recount else []
     record_audit_event("request_type.updated", actor=actor, label=request_type.label)
     db.session.commit()
     publish_updates(updates)

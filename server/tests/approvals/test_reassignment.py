@@ -9,7 +9,12 @@ from staffroom.extensions import db
 from tests.support.audit import list_audit_events
 from tests.support.clients import DeviceClient
 from tests.support.factories import UserFactory
-from tests.support.leave import approve_pending_step, change_user, create_pending_request
+from tests.support.leave import (
+    approve_pending_step,
+    change_request_type,
+    change_user,
+    create_pending_request,
+)
 
 pytestmark = pytest.mark.usefixtures("fixed_clock", "hr_user")
 
@@ -36,6 +41,15 @@ def test_manager_change_keeps_a_decided_step(employee, manager, employee_request
     change_user(employee, manager_id=substitute.id)
 
     assert employee_request.steps[0].candidate_ids == [manager.id]
+
+
+def test_manager_change_moves_the_second_manager_step_of_a_report(employee, manager, substitute):
+    change_request_type("annual", route=[{"role": "second_manager"}])
+    employee_request = create_pending_request(employee)
+
+    change_user(manager, manager_id=substitute.id)
+
+    assert employee_request.pending_step.candidate_ids == [substitute.id]
 
 
 def test_former_manager_loses_access(employee, employee_request, manager_client, substitute):
