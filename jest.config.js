@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@noble',
   '@scure',
   '@shopify',
+  'rn-emoji-keyboard',
   'standard-navigation',
 ];
 

@@ -10,6 +10,7 @@ import { registerRootComponent } from 'expo';
 
 import { demoQrScanner } from './demoQrScanner';
 import { FakeDeviceKeys } from './FakeDeviceKeys';
+import { growTextAreas } from './growTextAreas';
 import { MemoryFiles } from './MemoryFiles';
 import { saveInBrowser } from './saveInBrowser';
 import { tabKeyValueStore } from './tabKeyValueStore';
@@ -27,4 +28,5 @@ const nativeServices: NativeServices = {
   secureStore: keyValueStore,
 };
 
+if (isBrowser) growTextAreas();
 registerRootComponent(() => <App nativeServices={nativeServices} />);

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ImageViewerScreen } from '@/app/attachments/ImageViewerScreen';
+import { ConversationScreen } from '@/app/messages/ConversationScreen';
+import { ThreadScreen } from '@/app/messages/ThreadScreen';
 import { EnrollmentStatusScreen } from '@/app/onboarding/EnrollmentStatusScreen';
 import { EnrollScreen } from '@/app/onboarding/EnrollScreen';
 import { ServerListScreen } from '@/app/onboarding/ServerListScreen';
@@ -22,6 +24,8 @@ export function RootStack() {
       {hasSession && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen
             name="ImageViewer"
             component={ImageViewerScreen}

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
@@ -13,13 +13,21 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { Text } from './Text';
 
+const OWN_SCROLLING_PROPS = {
+  snapPoints: ['80%'],
+  enableDynamicSizing: false,
+  enableContentPanningGesture: false,
+};
+
 interface SheetProps extends PropsWithChildren {
   title?: string;
+  /** Gives a fixed height, with no title or side padding, to `children` that scroll by themselves. */
+  hasOwnScrolling?: boolean;
   onClose: () => void;
 }
 
 /** A bottom sheet that opens when it is mounted and slides away when it is unmounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, hasOwnScrolling = false, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -44,17 +52,22 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      {...(hasOwnScrolling && OWN_SCROLLING_PROPS)}
     >
-      <BottomSheetScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        {title !== undefined && (
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-        )}
-        {children}
-      </BottomSheetScrollView>
+      {hasOwnScrolling ? (
+        <View style={[styles.fixedContent, { paddingBottom: insets.bottom }]}>{children}</View>
+      ) : (
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {title !== undefined && (
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          )}
+          {children}
+        </BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
@@ -78,5 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.xl,
   },
   handle: { width: 36, backgroundColor: colors.secondary, opacity: 0.4 },
+  fixedContent: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

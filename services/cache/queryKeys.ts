@@ -1,3 +1,5 @@
+import type { Timeline } from '@/services/messages/types';
+
 /** Every query key. A key that is the prefix of others selects all of them. */
 export const queryKeys = {
   attachmentUri: (attachmentId: string, variant: string) => ['attachment', attachmentId, variant],
@@ -10,6 +12,24 @@ export const queryKeys = {
   conversationList: (filter: string, query: string) => ['conversations', filter, query],
   memberLists: (conversationId: string) => ['members', conversationId],
   memberList: (conversationId: string, query: string) => ['members', conversationId, query],
+  messages: (conversationId: string) => ['messages', conversationId],
+  timeline: ({ conversationId, threadRootId }: Timeline) => [
+    'messages',
+    conversationId,
+    'timeline',
+    threadRootId,
+  ],
+  messageHistory: (timeline: Timeline, around?: number) => [
+    ...queryKeys.timeline(timeline),
+    around ?? 'latest',
+  ],
+  threadRoot: (conversationId: string, messageId: string) => [
+    'messages',
+    conversationId,
+    'root',
+    messageId,
+  ],
+  unreadThreads: (conversationId: string) => ['messages', conversationId, 'unreadThreads'],
   messageSearch: (query: string, conversationId?: string) => ['search', query, conversationId],
   currentUser: ['currentUser'],
   enrollmentStatus: (serverId: string) => ['enrollmentStatus', serverId],

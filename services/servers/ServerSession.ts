@@ -8,7 +8,11 @@ import { restoreAndPersistCache } from '@/services/cache/cachePersistence';
 import { refreshQueries } from '@/services/cache/cacheUpdates';
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { ConversationCache } from '@/services/conversations/ConversationCache';
+import { createOutbox } from '@/services/messages/createOutbox';
 import { type DraftStore, loadDraftStore } from '@/services/messages/draftStore';
+import { subscribeToMessageEvents } from '@/services/messages/messageCache';
+import type { Outbox } from '@/services/messages/Outbox';
+import { loadOutboxStore } from '@/services/messages/outboxStore';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
@@ -31,6 +35,7 @@ export interface ServerSession {
   connection: ConnectionMonitor;
   conversations: ConversationCache;
   draftStore: DraftStore;
+  outbox: Outbox;
   queryClient: QueryClient;
   realtime: RealtimeConnection;
   /** Aborts the calls, closes the socket, and resolves once no further write can be stored. */
@@ -44,6 +49,7 @@ export async function openServerSession(
 ): Promise<ServerSession> {
   const storage = await EncryptedStorage.open(profile.id, nativeServices);
   const draftStore = await loadDraftStore(storage);
+  const outboxStore = await loadOutboxStore(storage);
   const queryClient = createQueryClient();
   const stopPersistingCache = await restoreAndPersistCache(queryClient, storage);
 
@@ -63,6 +69,8 @@ export async function openServerSession(
     signal: abortController.signal,
   });
   const conversations = new ConversationCache(api, queryClient, profile.userId);
+  const outbox = createOutbox(outboxStore, { api, attachments, conversations, queryClient });
+  outbox.flushEntries();
 
   const realtime = nativeServices.network.connectRealtime({
     host: profile.host,
@@ -75,6 +83,7 @@ export async function openServerSession(
 
   function resynchronize() {
     realtime.reconnect();
+    outbox.flushEntries();
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 
@@ -82,6 +91,8 @@ export async function openServerSession(
     stopPersistingCache,
     realtime.on('device.revoked', onRevoked),
     conversations.subscribeToEvents(realtime),
+    subscribeToMessageEvents(realtime, queryClient),
+    realtime.on('message.created', ({ idempotencyKey }) => outbox.removeEntry(idempotencyKey)),
     connection.onReconnect(resynchronize),
     onForeground(resynchronize),
     nativeServices.network.onChange(() => connection.probeServer()),
@@ -95,11 +106,13 @@ export async function openServerSession(
     connection,
     conversations,
     draftStore,
+    outbox,
     queryClient,
     realtime,
     async dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       connection.stop();
+      outbox.stop();
       realtime.close();
       abortController.abort();
       queryClient.clear();

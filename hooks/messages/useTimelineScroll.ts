@@ -1,0 +1,56 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import { isOutboxEntry, type TimelineRow } from '@/services/messages/timelineRows';
+
+const FOLLOW_DISTANCE = 80;
+
+/**
+ * Keeps the list at its end while the user is within 80 dp of it, and moves there when they send.
+ * FlashList's `autoscrollToBottomThreshold` would also scroll for a reaction to an earlier message.
+ * `latestRow` is undefined while newer pages remain to be loaded.
+ */
+export function useTimelineScroll(latestRow: TimelineRow | undefined, initialIndex: number) {
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const previousOffset = useRef(0);
+  const previousLatestRow = useRef(latestRow);
+  // Null until the list has its first layout.
+  const [isFollowing, setIsFollowing] = useState<boolean | null>(null);
+
+  useEffect(() => {
+    const previousRow = previousLatestRow.current;
+    previousLatestRow.current = latestRow;
+    if (!latestRow || !previousRow || latestRow.item === previousRow.item) return;
+    const isOwnNewMessage = isOutboxEntry(latestRow.item) && latestRow.key !== previousRow.key;
+    if (isFollowing || isOwnNewMessage) listRef.current?.scrollToEnd({ animated: true });
+  }, [latestRow, isFollowing]);
+
+  function handleLoad() {
+    const list = listRef.current;
+    if (!list) return;
+    const visibleEnd = (list.getLayout(initialIndex)?.y ?? 0) + list.getWindowSize().height;
+    const distanceToEnd = list.getChildContainerDimensions().height - visibleEnd;
+    setIsFollowing(latestRow !== undefined && distanceToEnd <= FOLLOW_DISTANCE);
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    // Only an upward scroll stops following, because a scroll to a tall message starts far from it.
+    if (distanceToEnd <= FOLLOW_DISTANCE) setIsFollowing(latestRow !== undefined);
+    else if (contentOffset.y < previousOffset.current) setIsFollowing(false);
+    previousOffset.current = contentOffset.y;
+  }
+
+  /** The keyboard and a growing composer shrink the list. */
+  function handleLayout() {
+    if (isFollowing) listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  return {
+    isAwayFromEnd: isFollowing === false,
+    scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
+    listProps: { ref: listRef, onLoad: handleLoad, onScroll: handleScroll, onLayout: handleLayout },
+  };
+}

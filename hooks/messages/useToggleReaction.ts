@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useSession } from '@/context/SessionContext';
+import { useShowError } from '@/hooks/ui/useShowError';
+import { readData } from '@/services/api/readData';
+import { storeMessage, updateCachedMessage } from '@/services/messages/messageCache';
+import { addReaction, hasReacted, removeReaction } from '@/services/messages/reactions';
+import type { Message } from '@/services/messages/types';
+
+import { useOwnSummary } from './useOwnSummary';
+
+interface ReactionToggle {
+  /** The message as the user saw it. */
+  message: Message;
+  emoji: string;
+}
+
+/** Adds or removes the user's reaction at once, and undoes that if the call fails. */
+export function useToggleReaction() {
+  const { api, queryClient } = useSession();
+  const user = useOwnSummary();
+  const showError = useShowError();
+  const isRemoval = ({ message, emoji }: ReactionToggle) => hasReacted(message, emoji, user.id);
+
+  function sendToggle(toggle: ReactionToggle) {
+    const path = { message_id: toggle.message.id };
+    const input = { emoji: toggle.emoji };
+    return readData(
+      isRemoval(toggle)
+        ? api.DELETE('/messages/{message_id}/reactions', { params: { path, query: input } })
+        : api.POST('/messages/{message_id}/reactions', { params: { path }, body: input }),
+    );
+  }
+
+  function updateCache({ message, emoji }: ReactionToggle, update: typeof addReaction) {
+    updateCachedMessage(queryClient, message, (cached) => update(cached, emoji, user));
+  }
+
+  return useMutation({
+    // Mutations in one scope run in order, so the server ends in the state of the last tap.
+    scope: { id: 'reactions' },
+    mutationFn: sendToggle,
+    onMutate: (toggle) => updateCache(toggle, isRemoval(toggle) ? removeReaction : addReaction),
+    onSuccess: (message) => storeMessage(queryClient, message),
+    onError(error, toggle) {
+      updateCache(toggle, isRemoval(toggle) ? addReaction : removeReaction);
+      showError(error);
+    },
+  });
+}

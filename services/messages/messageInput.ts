@@ -1,0 +1,28 @@
+import { formatCount } from '@/utils/text';
+
+const MAX_BODY_LENGTH = 10_000;
+
+// An "@" that starts a word, and at most two words of a name after it.
+const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]{1,30}(?: [^\s@]{0,30})?)?)$/;
+
+/** Returns why the server would refuse `text`, in the user's words, or null. */
+export function getBodyError(text: string): string | null {
+  if (text.includes('\0')) return "This text contains an invisible character that can't be sent.";
+  // The server counts code points, not UTF-16 units.
+  const excessCount = [...text.trim()].length - MAX_BODY_LENGTH;
+  return excessCount > 0
+    ? `A message can have up to 10,000 characters. Remove ${formatCount(excessCount, 'character')}.`
+    : null;
+}
+
+/** Returns the partial name that is being typed after an "@" at `cursorIndex`, or null. */
+export function findMentionQuery(text: string, cursorIndex: number): string | null {
+  return MENTION_QUERY_PATTERN.exec(text.slice(0, cursorIndex))?.[1] ?? null;
+}
+
+/** Replaces the partial name before `cursorIndex` with `displayName`. */
+export function completeMention(text: string, cursorIndex: number, displayName: string): string {
+  const mentionIndex = text.lastIndexOf('@', cursorIndex - 1);
+  const suffix = text.slice(cursorIndex).replace(/^ /, '');
+  return `${text.slice(0, mentionIndex)}@${displayName} ${suffix}`;
+}
