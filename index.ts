@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { cameraQrScanner } from '@/components/native/cameraQrScanner';
+import { systemTimePicker } from '@/components/native/systemTimePicker';
 import { DeviceKeysModule } from '@/modules/device-keys';
 import { asyncKeyValueStore } from '@/services/native/expo/asyncKeyValueStore';
 import { expoFiles } from '@/services/native/expo/expoFiles';
@@ -19,6 +20,7 @@ const nativeServices: NativeServices = {
   network: platformNetwork,
   qrScanner: cameraQrScanner,
   secureStore: expoSecureStore,
+  timePicker: systemTimePicker,
 };
 
 registerRootComponent(() => createElement(App, { nativeServices }));

@@ -1,6 +1,7 @@
 /** The development entry: the app with stand-ins for whatever needs a native build. */
 
 import { App } from '@/app/App';
+import { systemTimePicker } from '@/components/native/systemTimePicker';
 import { expoFiles } from '@/services/native/expo/expoFiles';
 import { expoMediaPicker } from '@/services/native/expo/expoMediaPicker';
 import { platformNetwork } from '@/services/native/expo/platformNetwork';
@@ -14,6 +15,7 @@ import { growTextAreas } from './growTextAreas';
 import { MemoryFiles } from './MemoryFiles';
 import { saveInBrowser } from './saveInBrowser';
 import { tabKeyValueStore } from './tabKeyValueStore';
+import { typedTimePicker } from './typedTimePicker';
 
 const isBrowser = 'sessionStorage' in globalThis;
 const keyValueStore = isBrowser ? tabKeyValueStore : AsyncStorage;
@@ -26,6 +28,7 @@ const nativeServices: NativeServices = {
   network: { ...platformNetwork, allowsCleartext: true },
   qrScanner: demoQrScanner,
   secureStore: keyValueStore,
+  timePicker: isBrowser ? typedTimePicker : systemTimePicker,
 };
 
 if (isBrowser) growTextAreas();

@@ -9,6 +9,22 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Counts as the server's length limits do: code points, without surrounding whitespace. */
+export function countCharacters(text: string): number {
+  return [...text.trim()].length;
+}
+
+/** Fits a label into a sentence. A leading abbreviation, as in "IT training", is unchanged. */
+export function lowercaseInitial(label: string): string {
+  return label.replace(/^\p{Lu}(?!\p{Lu})/u, (initial) => initial.toLowerCase());
+}
+
+/** Lists `words` as "a, b or c". */
+export function joinWords(words: string[], conjunction: 'and' | 'or'): string {
+  if (words.length < 2) return words.join('');
+  return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
+}
+
 export function getFirstName(name: string): string {
   const [firstName = name] = name.split(' ');
   return firstName;

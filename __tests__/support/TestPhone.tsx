@@ -6,6 +6,7 @@ import { FakeDeviceKeys } from '@/dev/FakeDeviceKeys';
 import { FakeMediaPicker } from '@/dev/FakeMediaPicker';
 import { MemoryFiles, type SharedFile } from '@/dev/MemoryFiles';
 import { MemoryKeyValueStore } from '@/dev/MemoryKeyValueStore';
+import { typedTimePicker } from '@/dev/typedTimePicker';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { Network } from '@/services/native/Network';
 import type { QrScanner } from '@/services/native/QrScanner';
@@ -31,6 +32,7 @@ export class TestPhone implements NativeServices {
     requestPermission: async () => this.hasCameraPermission,
     View: (props) => <View testID="camera" {...props} />,
   };
+  timePicker = typedTimePicker;
 
   async launchApp() {
     render(<App nativeServices={this} />);

@@ -1,10 +1,29 @@
+import { BalanceSummary } from '@/components/balances/BalanceSummary';
 import { HomeHeader } from '@/components/home/HomeHeader';
-import { Screen } from '@/components/ui';
+import { PendingApprovalsSection } from '@/components/home/PendingApprovalsSection';
+import { RecentRequestsSection } from '@/components/home/RecentRequestsSection';
+import { Screen, ScrollContent } from '@/components/ui';
+import { useIsApprover } from '@/hooks/approvals/useIsApprover';
+import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
+import { queryKeys } from '@/services/cache/queryKeys';
 
 export function HomeScreen() {
+  const isApprover = useIsApprover();
+  const refreshScreen = useScreenRefresh(
+    queryKeys.currentUser,
+    queryKeys.balances,
+    queryKeys.approvals,
+    queryKeys.myRequests,
+  );
+
   return (
     <Screen>
       <HomeHeader />
+      <ScrollContent onRefresh={refreshScreen}>
+        <BalanceSummary />
+        {isApprover && <PendingApprovalsSection />}
+        <RecentRequestsSection />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,11 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ApprovalsScreen } from '@/app/approvals/ApprovalsScreen';
 import { ImageViewerScreen } from '@/app/attachments/ImageViewerScreen';
 import { ConversationScreen } from '@/app/messages/ConversationScreen';
 import { ThreadScreen } from '@/app/messages/ThreadScreen';
 import { EnrollmentStatusScreen } from '@/app/onboarding/EnrollmentStatusScreen';
 import { EnrollScreen } from '@/app/onboarding/EnrollScreen';
 import { ServerListScreen } from '@/app/onboarding/ServerListScreen';
+import { BalanceScreen } from '@/app/requests/BalanceScreen';
+import { NewRequestScreen } from '@/app/requests/NewRequestScreen';
+import { RequestDetailScreen } from '@/app/requests/RequestDetailScreen';
 import { useOptionalSession } from '@/context/SessionContext';
 
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +35,14 @@ export function RootStack() {
             component={ImageViewerScreen}
             options={{ animation: 'fade' }}
           />
+          <Stack.Screen
+            name="NewRequest"
+            component={NewRequestScreen}
+            options={FLOW_START_OPTIONS}
+          />
+          <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+          <Stack.Screen name="Balance" component={BalanceScreen} />
+          <Stack.Screen name="Approvals" component={ApprovalsScreen} />
         </Stack.Group>
       )}
       <Stack.Screen name="ServerList" component={ServerListScreen} />

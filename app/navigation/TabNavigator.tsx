@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { RequestsScreen } from '@/app/requests/RequestsScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Requests" component={RequestsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -30,6 +30,9 @@ export type RootStackParamList = {
   Thread: { conversationId: string; threadRootId: string; sequenceNumber?: number };
 
   RequestDetail: { requestId: string };
+  NewRequest: undefined;
+  Balance: undefined;
+  Approvals: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -23,11 +23,19 @@ interface SheetProps extends PropsWithChildren {
   title?: string;
   /** Gives a fixed height, with no title or side padding, to `children` that scroll by themselves. */
   hasOwnScrolling?: boolean;
+  /** False for content with a vertical gesture of its own, such as a picker wheel. */
+  isContentDraggable?: boolean;
   onClose: () => void;
 }
 
 /** A bottom sheet that opens when it is mounted and slides away when it is unmounted. */
-export function Sheet({ title, hasOwnScrolling = false, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  hasOwnScrolling = false,
+  isContentDraggable = true,
+  onClose,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -47,6 +55,7 @@ export function Sheet({ title, hasOwnScrolling = false, onClose, children }: She
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      enableContentPanningGesture={isContentDraggable}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}

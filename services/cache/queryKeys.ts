@@ -1,3 +1,4 @@
+import type { ApprovalFilter } from '@/services/approvals/types';
 import type { Timeline } from '@/services/messages/types';
 
 /** Every query key. A key that is the prefix of others selects all of them. */
@@ -33,4 +34,13 @@ export const queryKeys = {
   messageSearch: (query: string, conversationId?: string) => ['search', query, conversationId],
   currentUser: ['currentUser'],
   enrollmentStatus: (serverId: string) => ['enrollmentStatus', serverId],
+
+  approvals: ['approvals'],
+  approvalList: (filter: Partial<ApprovalFilter>) => ['approvals', filter],
+  balances: ['balances'],
+  yearBalances: (year: number | null) => ['balances', 'totals', year],
+  annualLedger: (year: number) => ['balances', 'ledger', year],
+  myRequests: ['myRequests'],
+  request: (requestId: string) => ['request', requestId],
+  requestForm: ['requestForm'],
 };

@@ -5,6 +5,7 @@ import type { MediaPicker } from './MediaPicker';
 import type { Network } from './Network';
 import type { QrScanner } from './QrScanner';
 import type { SecureStore } from './SecureStore';
+import type { TimePicker } from './TimePicker';
 
 /** Every capability that needs a phone. The entry point hands the implementations to `<App>`. */
 export interface NativeServices {
@@ -15,4 +16,5 @@ export interface NativeServices {
   network: Network;
   qrScanner: QrScanner;
   secureStore: SecureStore;
+  timePicker: TimePicker;
 }

@@ -15,6 +15,7 @@ import type { Outbox } from '@/services/messages/Outbox';
 import { loadOutboxStore } from '@/services/messages/outboxStore';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
+import { handleRequestUpdated } from '@/services/requests/requestCache';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { onForeground } from '@/utils/appState';
 
@@ -93,6 +94,9 @@ export async function openServerSession(
     conversations.subscribeToEvents(realtime),
     subscribeToMessageEvents(realtime, queryClient),
     realtime.on('message.created', ({ idempotencyKey }) => outbox.removeEntry(idempotencyKey)),
+    realtime.on('request.updated', (event) =>
+      handleRequestUpdated(queryClient, profile.userId, event),
+    ),
     connection.onReconnect(resynchronize),
     onForeground(resynchronize),
     nativeServices.network.onChange(() => connection.probeServer()),

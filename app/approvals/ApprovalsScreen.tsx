@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { ApprovalFilters } from '@/components/approvals/ApprovalFilters';
+import { ApprovalList } from '@/components/approvals/ApprovalList';
+import { Screen, StackHeader } from '@/components/ui';
+import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import type { ApprovalFilter } from '@/services/approvals/types';
+import { queryKeys } from '@/services/cache/queryKeys';
+
+export function ApprovalsScreen() {
+  const [filter, setFilter] = useState<ApprovalFilter>({ status: 'pending', category: 'all' });
+  useRefetchOnFocus(queryKeys.approvals);
+
+  return (
+    <Screen>
+      <StackHeader title="Approvals" />
+      <ApprovalFilters filter={filter} onChange={setFilter} />
+      <ApprovalList
+        // Each filter starts at the top of its list.
+        key={`${filter.status}-${filter.category}`}
+        filter={filter}
+        onClearCategory={() => setFilter({ ...filter, category: 'all' })}
+      />
+    </Screen>
+  );
+}

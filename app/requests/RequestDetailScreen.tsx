@@ -1,0 +1,69 @@
+import { DecisionFooter } from '@/components/approvals/DecisionFooter';
+import { Timeline } from '@/components/approvals/Timeline';
+import { CancelFooter } from '@/components/requests/CancelFooter';
+import { RequestCard } from '@/components/requests/RequestCard';
+import {
+  Card,
+  ErrorState,
+  RowsSkeleton,
+  Screen,
+  ScrollContent,
+  Section,
+  StackHeader,
+} from '@/components/ui';
+import { useSession } from '@/context/SessionContext';
+import { useRequest } from '@/hooks/requests/useRequest';
+import { hasErrorCode } from '@/services/api/errors';
+import { buildTimeline } from '@/services/approvals/timeline';
+
+import type { ScreenProps } from '../navigation/types';
+
+export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
+  const { requestId } = route.params;
+  return (
+    <Screen>
+      <StackHeader title="Request" />
+      <RequestDetail key={requestId} requestId={requestId} />
+    </Screen>
+  );
+}
+
+function RequestDetail({ requestId }: { requestId: string }) {
+  const { userId } = useSession();
+  const { data: request, error, refetch } = useRequest(requestId);
+
+  if (!request && !error) return <RequestDetailSkeleton />;
+  // After a reassignment the cache can hold a request that the user may no longer see.
+  if (!request || hasErrorCode(error, 'not_found')) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+
+  const isOwnRequest = request.requesterId === userId;
+  return (
+    <>
+      <ScrollContent onRefresh={refetch}>
+        <RequestCard request={request} showsRequester={!isOwnRequest} />
+        <Section title="Approval steps">
+          <Timeline entries={buildTimeline(request, userId)} />
+        </Section>
+      </ScrollContent>
+      {isOwnRequest && request.status === 'pending' && <CancelFooter request={request} />}
+      {request.ownStep?.state === 'pending' && <DecisionFooter request={request} />}
+    </>
+  );
+}
+
+function RequestDetailSkeleton() {
+  return (
+    <ScrollContent>
+      <Card>
+        <RowsSkeleton rowCount={1} leadingSize={48} leadingShape="square" />
+      </Card>
+      <Section title="Approval steps">
+        <Card>
+          <RowsSkeleton rowCount={3} leadingSize={28} />
+        </Card>
+      </Section>
+    </ScrollContent>
+  );
+}

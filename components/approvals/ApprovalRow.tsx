@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { StatusChip } from '@/components/requests/StatusChip';
+import { Avatar, Text, Touchable } from '@/components/ui';
+import { useDecideRequest } from '@/hooks/approvals/useDecideRequest';
+import { useExitAnimation } from '@/hooks/ui/useExitAnimation';
+import { describeBalancesAfter } from '@/services/balances/describeBalance';
+import { formatDateRange, getDateRange } from '@/services/calendars/localDates';
+import { describeDuration } from '@/services/requests/describeRequest';
+import type { EmployeeRequest } from '@/services/requests/types';
+import { rowPadding, spacing } from '@/theme';
+import { joinDetails } from '@/utils/text';
+
+import { DecisionButtons } from './DecisionButtons';
+
+interface ApprovalRowProps {
+  request: EmployeeRequest;
+  /** Adds what an approver weighs before deciding, such as the balance afterwards. */
+  isDetailed?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Holds the state of its request's decision, so a list must key it by the request's ID. */
+export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowProps) {
+  const navigation = useNavigation();
+  const exitAnimation = useExitAnimation();
+  const decision = useDecideRequest(request, exitAnimation.startAnimation);
+
+  return (
+    <Animated.View onLayout={exitAnimation.onLayout} style={exitAnimation.style}>
+      <View style={[styles.row, style]}>
+        <Touchable
+          onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+          style={styles.summary}
+        >
+          <Avatar user={request.requester} />
+          <View style={styles.text}>
+            <Text variant="headline" numberOfLines={2}>
+              {request.requester.displayName}
+            </Text>
+            <Text variant="footnote" color="secondary">
+              {joinDetails(request.type.label, describeDuration(request))}
+            </Text>
+            <Text variant="footnote" color="secondary" numberOfLines={3}>
+              {joinDetails(
+                formatDateRange(getDateRange(request)),
+                request.destination,
+                isDetailed && describeBalancesAfter(request.balancesAfter),
+              )}
+            </Text>
+          </View>
+        </Touchable>
+        {request.ownStep?.state === 'pending' ? (
+          <DecisionButtons request={request} decision={decision} />
+        ) : (
+          <StatusChip status={request.status} />
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...rowPadding, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/context/SessionContext';
+import type { ApprovalPages } from '@/services/approvals/approvalCache';
+import type { ApprovalFilter } from '@/services/approvals/types';
+
+import { createApprovalsQuery } from './useApprovals';
+
+/** Selects the first page of the requests that wait for the user, with their `totalCount`. */
+export function usePendingApprovals(category: ApprovalFilter['category'] = 'all') {
+  const { api } = useSession();
+  return useInfiniteQuery({
+    ...createApprovalsQuery(api, { status: 'pending', category }),
+    select: getFirstPage,
+  });
+}
+
+function getFirstPage(data: ApprovalPages) {
+  return data.pages[0];
+}
