@@ -16,3 +16,10 @@ export function formatDate(value: ConfigType): string {
 export function formatWeekdayDate(value: ConfigType): string {
   return `${dayjs(value).format('ddd')} ${formatDate(value)}`;
 }
+
+/** Formats an instant as "9:38" today, as "Fri" in the previous six days, and else as "4 Jan". */
+export function formatRecentTime(value: ConfigType): string {
+  const date = dayjs(value);
+  if (date.isSame(dayjs(), 'day')) return formatTime(date);
+  return date.isAfter(dayjs().subtract(7, 'day'), 'day') ? date.format('ddd') : formatDate(date);
+}

@@ -2,7 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ApprovalsScreen } from '@/app/approvals/ApprovalsScreen';
 import { ImageViewerScreen } from '@/app/attachments/ImageViewerScreen';
+import { AddMembersScreen } from '@/app/messages/AddMembersScreen';
+import { BrowseChannelsScreen } from '@/app/messages/BrowseChannelsScreen';
+import { ChannelMembersScreen } from '@/app/messages/ChannelMembersScreen';
+import { ConversationDetailsScreen } from '@/app/messages/ConversationDetailsScreen';
 import { ConversationScreen } from '@/app/messages/ConversationScreen';
+import { MessageSearchScreen } from '@/app/messages/MessageSearchScreen';
+import { NewChannelScreen } from '@/app/messages/NewChannelScreen';
+import { NewDirectMessageScreen } from '@/app/messages/NewDirectMessageScreen';
 import { ThreadScreen } from '@/app/messages/ThreadScreen';
 import { EnrollmentStatusScreen } from '@/app/onboarding/EnrollmentStatusScreen';
 import { EnrollScreen } from '@/app/onboarding/EnrollScreen';
@@ -28,6 +35,21 @@ export function RootStack() {
       {hasSession && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="NewDirectMessage"
+            component={NewDirectMessageScreen}
+            options={FLOW_START_OPTIONS}
+          />
+          <Stack.Screen name="BrowseChannels" component={BrowseChannelsScreen} />
+          <Stack.Screen name="NewChannel" component={NewChannelScreen} />
+          <Stack.Screen name="ConversationDetails" component={ConversationDetailsScreen} />
+          <Stack.Screen name="ChannelMembers" component={ChannelMembersScreen} />
+          <Stack.Screen
+            name="AddMembers"
+            component={AddMembersScreen}
+            options={FLOW_START_OPTIONS}
+          />
+          <Stack.Screen name="MessageSearch" component={MessageSearchScreen} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   BrowseChannels: undefined;
   NewChannel: undefined;
   ConversationDetails: { conversationId: string };
+  ChannelMembers: { conversationId: string };
   AddMembers: { conversationId: string };
   MessageSearch: { conversationId?: string; searchText?: string };
   ImageViewer: { attachment: Attachment };

@@ -18,6 +18,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader announces, where `label` alone would be ambiguous. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'large' | 'compact';
@@ -29,6 +31,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'large',
@@ -42,7 +45,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}

@@ -4,11 +4,11 @@ import { createThemedStyles, radii } from '@/theme';
 
 import { Text } from './Text';
 
-export function CountBadge({ count }: { count: number }) {
+export function CountBadge({ count, isMuted = false }: { count: number; isMuted?: boolean }) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isMuted && styles.mutedBadge]}>
       <Text variant="caption" weight="semibold" color="onAccent" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
@@ -26,4 +26,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accent,
   },
+  mutedBadge: { backgroundColor: colors.secondary },
 }));

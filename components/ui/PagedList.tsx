@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import type { PagedQuery } from '@/services/cache/pagination';
 import { spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
@@ -15,8 +15,7 @@ import { ScrollContent } from './ScrollContent';
 const UNANCHORED_POSITION = { disabled: true };
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  /** An infinite query that selects its items with `flattenPages`. */
-  query: UseInfiniteQueryResult<Item[]>;
+  query: PagedQuery<Item>;
   skeleton: ReactElement;
   emptyState: ReactElement;
 }
@@ -57,7 +56,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown> }) {
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator color={colors.secondary} style={styles.spinner} />;

@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Chip';
 export * from './CountBadge';
 export * from './Dialog';
+export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FilterPills';

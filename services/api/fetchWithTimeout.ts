@@ -1,6 +1,7 @@
 import type { Network } from '@/services/native/Network';
 
-import { createResponseError, NetworkError } from './errors';
+import { createResponseError } from './errors';
+import { runTransfer } from './runTransfer';
 
 const TIMEOUT_MS = 15_000;
 
@@ -8,25 +9,13 @@ const TIMEOUT_MS = 15_000;
 export async function fetchWithTimeout(
   network: Network,
   url: string,
-  { signal, ...init }: RequestInit,
+  init: RequestInit,
 ): Promise<Response> {
-  const controller = new AbortController();
-  const abortCall = () => controller.abort();
-  const timer = setTimeout(abortCall, TIMEOUT_MS);
-  signal?.addEventListener('abort', abortCall);
-  if (signal?.aborted) abortCall();
-
-  let response: Response;
-  let bodyText: string;
-  try {
-    response = await network.fetch(url, { ...init, signal: controller.signal });
-    bodyText = await response.text();
-  } catch (cause) {
-    throw new NetworkError(`The ${init.method} call received no response`, { cause });
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortCall);
-  }
+  const limits = { signals: [init.signal], timeoutMs: TIMEOUT_MS };
+  const { response, bodyText } = await runTransfer(limits, async (signal) => {
+    const received = await network.fetch(url, { ...init, signal });
+    return { response: received, bodyText: await received.text() };
+  });
 
   const { ok, status, headers } = response;
   if (status === 204) return new Response(null, { status });

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ApiClient, serializeQuery } from '@/services/api/createApiClient';
 import { createResponseError, NetworkError } from '@/services/api/errors';
 import { digestText } from '@/services/api/RequestSigner';
+import { runTransfer } from '@/services/api/runTransfer';
 import type { FileLocation, Files } from '@/services/native/Files';
 import type { Network } from '@/services/native/Network';
 
@@ -10,7 +11,6 @@ import { AttachmentError } from './AttachmentError';
 import { getStoredName } from './fileNames';
 import { MAX_FILE_MEGABYTES } from './limits';
 import type { PreparedAsset } from './prepareAsset';
-import { runTransfer } from './runTransfer';
 import type { Attachment, AttachmentVariant, LocalFile } from './types';
 
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;

@@ -1,6 +1,12 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Page } from '@/services/api/types';
+
+/** What a list needs of an infinite query that selects its items with `flattenPages`. */
+export type PagedQuery<Item> = Omit<UseInfiniteQueryResult, 'data' | 'refetch'> & {
+  data: Item[] | undefined;
+  refetch: () => Promise<unknown>;
+};
 
 /** The `useInfiniteQuery` options of any `{items, nextCursor}` endpoint. */
 export const cursorPagination = {

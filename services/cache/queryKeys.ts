@@ -31,6 +31,12 @@ export const queryKeys = {
     messageId,
   ],
   unreadThreads: (conversationId: string) => ['messages', conversationId, 'unreadThreads'],
+  nonMemberList: (conversationId: string, query: string) => [
+    'members',
+    conversationId,
+    'nonMembers',
+    query,
+  ],
   messageSearch: (query: string, conversationId?: string) => ['search', query, conversationId],
   currentUser: ['currentUser'],
   enrollmentStatus: (serverId: string) => ['enrollmentStatus', serverId],

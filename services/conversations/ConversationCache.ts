@@ -35,9 +35,15 @@ export class ConversationCache {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  fetchConversation(conversationId: string): Promise<Conversation> {
+  /** Evicts the cached copies when the user is no longer a member. */
+  async fetchConversation(conversationId: string): Promise<Conversation> {
     const params = { path: { conversation_id: conversationId } };
-    return readData(this.api.GET('/conversations/{conversation_id}', { params }));
+    try {
+      return await readData(this.api.GET('/conversations/{conversation_id}', { params }));
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) this.evictConversation(conversationId);
+      throw error;
+    }
   }
 
   /** Returns the most recently fetched copy. */
@@ -74,8 +80,8 @@ export class ConversationCache {
 
   removeConversation(conversationId: string): void {
     this.repeatRefresh(conversationId);
-    this.updateLists((data) => removeFromPages(data, conversationId));
-    void this.queryClient.resetQueries({ queryKey: queryKeys.conversation(conversationId) });
+    this.evictConversation(conversationId);
+    void refreshQueries(this.queryClient, queryKeys.conversation(conversationId));
   }
 
   private handleConversationEvent(event: ServerEvents['conversation.updated']): void {
@@ -96,8 +102,7 @@ export class ConversationCache {
       }
     } catch (error) {
       // After a connection error, the session refetches everything once it is back online.
-      if (hasErrorCode(error, 'not_found')) this.removeConversation(conversationId);
-      else if (!isConnectionError(error)) logError(error);
+      if (!isConnectionError(error) && !hasErrorCode(error, 'not_found')) logError(error);
     } finally {
       this.refreshes.delete(conversationId);
     }
@@ -117,6 +122,16 @@ export class ConversationCache {
     updateQueries<Conversation>(this.queryClient, queryKeys.conversation(id), (cached) =>
       isOutdated(conversation, cached) ? cached : conversation,
     );
+  }
+
+  private evictConversation(conversationId: string): void {
+    this.updateLists((data) => removeFromPages(data, conversationId));
+    // Not `resetQueries`, which would restore the query's `initialData`.
+    const queryKey = queryKeys.conversation(conversationId);
+    this.queryClient
+      .getQueryCache()
+      .find({ queryKey })
+      ?.setState({ data: undefined, status: 'pending' });
   }
 
   private updateLists(update: (data: ConversationPages) => ConversationPages): void {

@@ -10,6 +10,7 @@ ROUTES = [
     ("POST", "/conversations/{conversationId}/messages"),
     ("GET", "/conversations/{conversationId}/changes?afterRevision=0"),
     ("GET", "/conversations/{conversationId}/members"),
+    ("GET", "/conversations/{conversationId}/non-members"),
     ("POST", "/conversations/{conversationId}/members"),
     ("GET", "/conversations/{conversationId}/unread-threads"),
     ("POST", "/conversations/{conversationId}/read"),

@@ -105,6 +105,12 @@ def test_members_are_listed_by_name(employee_client, non_member_client, channel_
     assert get_item_values(response, "displayName") == ["Lena Fischer", "Maya Chen", "Omar Haddad"]
 
 
+def test_non_members_exclude_members(employee_client, non_member_client, channel_id):
+    response = employee_client.get(f"/conversations/{channel_id}/non-members")
+
+    assert get_item_values(response, "id") == [str(non_member_client.user.id)]
+
+
 def test_deactivated_user_is_not_counted(manager_client, employee, channel_id):
     deactivate_user(employee.id, actor=None)
 

@@ -50,6 +50,11 @@ def list_members(conversation_id: UUID, query: ColleagueQuery, *, user: User) ->
     return list_active_users(query, User.id.in_(select_member_ids(conversation.id)))
 
 
+def list_non_members(conversation_id: UUID, query: ColleagueQuery, *, user: User) -> UserPage:
+    conversation = get_joined_conversation(conversation_id, user)
+    return list_active_users(query, User.id.not_in(select_member_ids(conversation.id)))
+
+
 def get_channel_for_update(channel_id: UUID) -> Conversation:
     """Lock any channel, whoever its members are."""
     channel = db.session.get(

@@ -43,6 +43,14 @@ def list_members(conversation_id: UUID, query: ColleagueQuery) -> UserPage:
     return queries.list_members(conversation_id, query, user=get_current_user())
 
 
+@blueprint.get("/conversations/<uuid:conversation_id>/non-members")
+@blueprint.input(ColleagueQuery, location="query", arg_name="query")
+@blueprint.output(UserPage)
+def list_non_members(conversation_id: UUID, query: ColleagueQuery) -> UserPage:
+    """List the active colleagues who are not members, by name."""
+    return queries.list_non_members(conversation_id, query, user=get_current_user())
+
+
 @blueprint.post("/conversations/<uuid:conversation_id>/members")
 @blueprint.input(MembersInput, arg_name="body")
 @blueprint.output(ConversationResponse)

@@ -1,0 +1,26 @@
+import type { ScreenProps } from '@/app/navigation/types';
+import { ConversationDetails } from '@/components/conversations/ConversationDetails';
+import { ConversationProfileSkeleton } from '@/components/conversations/ConversationProfile';
+import { ErrorState, Screen, ScrollContent, StackHeader } from '@/components/ui';
+import { useConversation } from '@/hooks/conversations/useConversation';
+
+export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDetails'>) {
+  const {
+    data: conversation,
+    error,
+    isLoadingError,
+    isPending,
+    refetch,
+  } = useConversation(route.params.conversationId);
+
+  return (
+    <Screen>
+      <StackHeader title="Details" />
+      <ScrollContent onRefresh={refetch}>
+        {isPending && <ConversationProfileSkeleton />}
+        {isLoadingError && <ErrorState error={error} onRetry={refetch} />}
+        {conversation && <ConversationDetails conversation={conversation} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
+import type { Colleague } from '@/services/api/types';
+import type { PagedQuery } from '@/services/cache/pagination';
+import { rowPadding, spacing } from '@/theme';
+
+import { ColleagueRow } from './ColleagueRow';
+
+export interface ColleagueSelectionProps {
+  /** Makes the list a multiple choice. */
+  selectedUserIds?: string[];
+  /** The colleague whose row shows a spinner. */
+  pendingUserId?: string;
+  onSelect: (colleague: Colleague) => void;
+}
+
+interface ColleagueListProps extends ColleagueSelectionProps {
+  query: PagedQuery<Colleague>;
+  emptyMessage: string;
+}
+
+export function ColleagueList({
+  query,
+  emptyMessage,
+  selectedUserIds,
+  pendingUserId,
+  onSelect,
+}: ColleagueListProps) {
+  return (
+    <PagedList
+      query={query}
+      skeleton={<RowsSkeleton rowCount={6} />}
+      emptyState={<EmptyState icon="users" title="No one found" message={emptyMessage} />}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <ColleagueRow
+            colleague={item}
+            isChecked={selectedUserIds?.includes(item.id)}
+            isLoading={item.id === pendingUserId}
+            onPress={() => onSelect(item)}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg - rowPadding.paddingHorizontal },
+});

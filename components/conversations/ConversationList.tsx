@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+
+import { PagedList, RowsSkeleton } from '@/components/ui';
+import { useConversationList } from '@/hooks/conversations/useConversationList';
+import type { Conversation, ConversationFilter } from '@/services/conversations/types';
+import { formatRecentTime } from '@/utils/dates';
+
+import { ConversationListEmptyState } from './ConversationListEmptyState';
+import { ConversationRow } from './ConversationRow';
+
+interface ConversationListProps {
+  filter: ConversationFilter;
+  searchText: string;
+}
+
+export function ConversationList({ filter, searchText }: ConversationListProps) {
+  const conversationsQuery = useConversationList(filter, searchText);
+  const isSearching = searchText.trim() !== '';
+
+  return (
+    <PagedList
+      // A new filter or search starts at the top of the list.
+      key={`${filter}.${isSearching}`}
+      query={conversationsQuery}
+      renderItem={renderConversation}
+      // The time labels depend on the current day.
+      extraData={dayjs().date()}
+      skeleton={<RowsSkeleton rowCount={7} leadingSize={48} />}
+      emptyState={<ConversationListEmptyState filter={filter} isSearching={isSearching} />}
+    />
+  );
+}
+
+function renderConversation({ item }: { item: Conversation }) {
+  return <ConversationRow conversation={item} timeLabel={formatRecentTime(item.lastActivityAt)} />;
+}

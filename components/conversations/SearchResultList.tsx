@@ -1,0 +1,27 @@
+import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
+import { useMessageSearch } from '@/hooks/conversations/useMessageSearch';
+
+import { SearchResultRow } from './SearchResultRow';
+
+interface SearchResultListProps {
+  query: string;
+  conversationId?: string;
+}
+
+export function SearchResultList({ query, conversationId }: SearchResultListProps) {
+  const resultsQuery = useMessageSearch(query, conversationId);
+  return (
+    <PagedList
+      query={resultsQuery}
+      renderItem={({ item }) => <SearchResultRow result={item} query={query} />}
+      skeleton={<RowsSkeleton rowCount={6} />}
+      emptyState={
+        <EmptyState
+          icon="search"
+          title="No messages found"
+          message="Check the spelling, or try fewer words."
+        />
+      }
+    />
+  );
+}
