@@ -1,10 +1,12 @@
-import os
+"""Lets `gunicorn` run from this directory with no argument."""
 
-wsgi_app = "staffroom.wsgi:application"
-bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
-workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
-worker_class = "gevent"
-# Each open socket holds a connection; the default of 1,000 would block HTTP calls.
-worker_connections = 10_000
-# psycopg blocks the whole worker on each query if it is imported before gevent's monkey patch.
-preload_app = False
+from staffroom.gunicorn_config import (
+    bind,
+    preload_app,
+    worker_class,
+    worker_connections,
+    workers,
+    wsgi_app,
+)
+
+__all__ = ["bind", "preload_app", "worker_class", "worker_connections", "workers", "wsgi_app"]

@@ -16,7 +16,7 @@ from staffroom.openapi import configure_openapi
 from staffroom.portal.registration import register_portal
 from staffroom.request_logging import register_request_logging
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
 def create_app(
