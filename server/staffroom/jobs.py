@@ -7,6 +7,8 @@ from celery import Celery, Task
 from flask import Flask
 from kombu.exceptions import OperationalError
 
+from staffroom.request_logging import REQUEST_ID_HEADER, get_request_id
+
 logger = logging.getLogger(__name__)
 
 
@@ -25,7 +27,7 @@ def init_celery(app: Flask, celery_config: dict[str, Any]) -> None:
 def enqueue_task(task: Task[Any, Any], *args: object) -> bool:
     """Enqueue `task` and return whether the broker took it. A broker failure is only logged."""
     try:
-        task.apply_async(args, retry=False)
+        task.apply_async(args, retry=False, headers={REQUEST_ID_HEADER: get_request_id()})
     except OperationalError as error:
         logger.error("Could not enqueue task=%s: %s", task.name, error)
         return False

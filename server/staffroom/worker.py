@@ -1,14 +1,18 @@
 """The Celery entry point, with the schedule of the periodic tasks."""
 
+import logging
 from datetime import timedelta
 
 from celery import Celery
+from celery.app import trace
+from celery.signals import after_setup_logger
 
 from staffroom.app import create_app
 from staffroom.approvals.tasks import reassign_outdated_steps
 from staffroom.attachments.tasks import prune_uploads
 from staffroom.devices.tasks import prune_nonces
 from staffroom.notifications.tasks import retry_notifications
+from staffroom.request_logging import RequestLogFormatter
 
 PERIODIC_TASKS = [
     (prune_nonces, timedelta(minutes=5)),
@@ -16,6 +20,16 @@ PERIODIC_TASKS = [
     (prune_uploads, timedelta(hours=1)),
     (reassign_outdated_steps, timedelta(hours=1)),
 ]
+
+
+@after_setup_logger.connect
+def set_log_formatter(logger: logging.Logger, **_: object) -> None:
+    for handler in logger.handlers:
+        handler.setFormatter(RequestLogFormatter())
+
+
+# Celery's default ends with the exception's message, which can quote a notification's text.
+trace.LOG_FAILURE = "Task %(name)s[%(id)s] %(description)s"
 
 celery: Celery = create_app().extensions["celery"]
 celery.conf.beat_schedule = {
