@@ -23,6 +23,7 @@ from staffroom.messaging.typing_indicators.handlers import relay_typing
 from staffroom.notifications import routes as notification_routes
 from staffroom.realtime.handlers import connect_device
 from staffroom.request_types import routes as request_type_routes
+from staffroom.revocations import commands as revocation_commands
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -47,6 +48,7 @@ COMMAND_GROUPS = [
     account_commands.group,
     company_commands.group,
     device_commands.group,
+    revocation_commands.group,
 ]
 
 

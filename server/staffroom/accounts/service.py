@@ -15,6 +15,7 @@ from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
 from staffroom.messaging.memberships import join_default_channels, recount_conversations_of_user
+from staffroom.revocations.records import delete_revocation_record, write_revocation_record
 
 
 def create_user(user_input: UserInput, *, actor: User | None) -> User:
@@ -90,6 +91,7 @@ def deactivate_user(user_id: UUID, *, actor: User | None) -> User:
     user.credential_version += 1
     revocations = revoke_user_devices(user, actor=actor)
     record_audit_event("user.deactivated", actor=actor, subject=user)
+    write_revocation_record("user", user.id)
     request_updates = reassign_open_steps(actor=actor)
     db.session.commit()
     publish_updates(request_updates)
@@ -108,6 +110,7 @@ def reactivate_user(user_id: UUID, *, actor: User | None) -> User:
     user.is_active = True
     recount_conversations_of_user(user.id)
     record_audit_event("user.reactivated", actor=actor, subject=user)
+    delete_revocation_record("user", user.id)
     request_updates = reassign_open_steps(actor=actor)
     db.session.commit()
     publish_updates(request_updates)

@@ -1,6 +1,5 @@
 """The status changes of a device."""
 
-import logging
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -18,8 +17,7 @@ from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import dispatch_notification, queue_revocation
 from staffroom.realtime.publisher import publish_to_devices
-
-logger = logging.getLogger(__name__)
+from staffroom.revocations.records import write_revocation_record
 
 
 @dataclass(frozen=True)
@@ -52,6 +50,7 @@ def reject_device(device_id: UUID, *, actor: User | None) -> Device:
     device = get_pending_device_for_update(device_id)
     device.status = DeviceStatus.REJECTED
     record_device_event("device.rejected", device, actor)
+    write_revocation_record("device", device.id)
     db.session.commit()
     return device
 
@@ -88,13 +87,12 @@ def mark_device_revoked(device: Device, actor: User | None) -> Revocation:
     device.status = DeviceStatus.REVOKED
     device.revoked_at = get_utc_now()
     record_device_event("device.revoked", device, actor)
+    write_revocation_record("device", device.id)
     return Revocation(device.id, queue_revocation(device))
 
 
 def publish_revocation(revocation: Revocation) -> None:
     device_id = revocation.device_id
-    # After a database restore, these log records identify the devices to revoke again.
-    logger.warning("Revoked device_id=%s", device_id)
     publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device_id), [device_id])
     dispatch_notification(revocation.notification)
 
@@ -103,6 +101,7 @@ def sign_out_device(device: Device) -> None:
     device.status = DeviceStatus.SIGNED_OUT
     device.revoked_at = get_utc_now()
     record_device_event("device.signed_out", device, actor=device.user)
+    write_revocation_record("device", device.id)
     db.session.commit()
 
 

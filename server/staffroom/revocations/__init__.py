@@ -1,0 +1,1 @@
+"""Keeps a database restore from undoing revocations and deactivations."""
