@@ -1,8 +1,10 @@
+from pathlib import Path
+
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from staffroom.config import load_settings
+from staffroom.config import Settings, load_settings
 from staffroom.extensions import db
 
 
@@ -57,3 +59,9 @@ def test_second_company_is_refused(run_command):
 
 def test_unknown_time_zone_is_refused(run_command):
     assert "IANA time zone" in run_command("company init --name Other --time-zone Berlin").output
+
+
+def test_deployment_page_lists_every_variable():
+    page = (Path(__file__).parents[2] / "docs/deployment.md").read_text()
+
+    assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in page] == []
