@@ -15,6 +15,7 @@ import { fontAssets } from '@/theme';
 import { logError } from '@/utils/logError';
 
 import { CrashScreen } from './CrashScreen';
+import { AppLockGate } from './lock/AppLockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 
 SplashScreen.preventAutoHideAsync().catch(logError);
@@ -30,11 +31,13 @@ export function App({ nativeServices }: { nativeServices: NativeServices }) {
           <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
             <AppServicesProvider nativeServices={nativeServices}>
               <ThemeProvider>
-                <ToastProvider>
-                  <SessionProvider>
-                    <RootNavigator onReady={SplashScreen.hide} />
-                  </SessionProvider>
-                </ToastProvider>
+                <AppLockGate>
+                  <ToastProvider>
+                    <SessionProvider>
+                      <RootNavigator onReady={SplashScreen.hide} />
+                    </SessionProvider>
+                  </ToastProvider>
+                </AppLockGate>
               </ThemeProvider>
             </AppServicesProvider>
           </ErrorBoundary>

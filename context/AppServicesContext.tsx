@@ -1,13 +1,18 @@
 import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { type AppServices, startAppServices } from '@/services/AppServices';
+import type { AppServices } from '@/services/AppServices';
 import type { NativeServices } from '@/services/native/NativeServices';
+import { withAppServices } from '@/services/withAppServices';
 import { logError } from '@/utils/logError';
+import { TaskQueue } from '@/utils/TaskQueue';
 
 import { useRequiredContext } from './useRequiredContext';
 
 const AppServicesContext = createContext<AppServices | null>(null);
+
+// After a crash or a recreated Android activity, the new tree waits until the old one has stopped.
+const mountQueue = new TaskQueue();
 
 interface AppServicesProviderProps extends PropsWithChildren {
   nativeServices: NativeServices;
@@ -19,11 +24,19 @@ export function AppServicesProvider({ nativeServices, children }: AppServicesPro
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    const startup = startAppServices(nativeServices);
-    startup.then(setAppServices, showBoundary);
-    return () => {
-      startup.then((services) => services.stop()).catch(logError);
-    };
+    let reportUnmount: () => void;
+    const unmount = new Promise<void>((resolve) => {
+      reportUnmount = resolve;
+    });
+
+    async function runUntilUnmount(services: AppServices) {
+      await services.start().then(() => setAppServices(services), showBoundary);
+      await unmount;
+      await services.stop().catch(logError);
+    }
+
+    mountQueue.enqueue(() => withAppServices(nativeServices, runUntilUnmount)).catch(showBoundary);
+    return () => reportUnmount();
   }, [nativeServices, showBoundary]);
 
   return appServices && <AppServicesContext value={appServices}>{children}</AppServicesContext>;

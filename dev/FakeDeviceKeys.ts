@@ -1,5 +1,5 @@
 import type { DeviceKeys, DevicePublicKey } from '@/services/native/DeviceKeys';
-import type { SecureStore } from '@/services/native/SecureStore';
+import type { KeyValueStore } from '@/services/native/KeyValueStore';
 import { p256 } from '@noble/curves/nist.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64, hex } from '@scure/base';
@@ -11,7 +11,7 @@ const KEY_SEED_BYTES = 48;
 
 /** Software keys that produce real signatures. */
 export class FakeDeviceKeys implements DeviceKeys {
-  constructor(private readonly store: SecureStore) {}
+  constructor(private readonly store: KeyValueStore) {}
 
   async createKey(alias: string): Promise<DevicePublicKey> {
     const privateKey = p256.utils.randomSecretKey(getRandomBytes(KEY_SEED_BYTES));
@@ -33,5 +33,9 @@ export class FakeDeviceKeys implements DeviceKeys {
 
   deleteKey(alias: string): Promise<void> {
     return this.store.removeItem(alias);
+  }
+
+  async deleteAllKeys(): Promise<void> {
+    for (const alias of await this.store.getAllKeys()) await this.deleteKey(alias);
   }
 }

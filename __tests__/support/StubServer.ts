@@ -37,6 +37,7 @@ export class StubServer {
 
   constructor() {
     this.stubRoute('get', '/me', () => CURRENT_USER);
+    this.stubRoute('post', '/push/register', () => ({ usesGateway: false }));
     this.stubRoute('post', '/session', () => ({ accessToken: 'token', expiresAt: '2999-01-01' }));
     this.stubRoute('post', '/enroll', () => ({
       deviceId: 'device-1',

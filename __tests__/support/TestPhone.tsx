@@ -2,8 +2,11 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { App } from '@/app/App';
+import { FakeBackgroundScheduler } from '@/dev/FakeBackgroundScheduler';
+import { FakeBiometrics } from '@/dev/FakeBiometrics';
 import { FakeDeviceKeys } from '@/dev/FakeDeviceKeys';
 import { FakeMediaPicker } from '@/dev/FakeMediaPicker';
+import { FakePushService } from '@/dev/FakePushService';
 import { MemoryFiles, type SharedFile } from '@/dev/MemoryFiles';
 import { MemoryKeyValueStore } from '@/dev/MemoryKeyValueStore';
 import { typedTimePicker } from '@/dev/typedTimePicker';
@@ -11,10 +14,12 @@ import type { NativeServices } from '@/services/native/NativeServices';
 import type { Network } from '@/services/native/Network';
 import type { QrScanner } from '@/services/native/QrScanner';
 import { connectSocket } from '@/services/realtime/connectSocket';
+import { registerBackgroundTasks } from '@/services/registerBackgroundTasks';
 
 /** The native services of one phone. Its stores outlive the app, so a test can restart it. */
 export class TestPhone implements NativeServices {
   hasCameraPermission = true;
+  elapsedRealtimeMs = 0;
 
   keyValueStore = new MemoryKeyValueStore();
   secureStore = new MemoryKeyValueStore();
@@ -33,6 +38,16 @@ export class TestPhone implements NativeServices {
     View: (props) => <View testID="camera" {...props} />,
   };
   timePicker = typedTimePicker;
+
+  backgroundScheduler = new FakeBackgroundScheduler();
+  biometrics = new FakeBiometrics();
+  clock = { getElapsedRealtimeMs: () => this.elapsedRealtimeMs };
+  pushService = new FakePushService(this.secureStore);
+  screenPrivacy = { setEnabled: jest.fn(async (_isEnabled: boolean) => undefined) };
+
+  constructor() {
+    registerBackgroundTasks(this);
+  }
 
   async launchApp() {
     render(<App nativeServices={this} />);

@@ -8,6 +8,7 @@ import { useServerProfiles } from '@/hooks/servers/useServerProfiles';
 import type { ServerProfile } from '@/services/servers/profileStore';
 import { useTheme } from '@/theme';
 
+import { NotificationEffects } from './NotificationEffects';
 import { RootStack } from './RootStack';
 
 export function RootNavigator({ onReady }: { onReady: () => void }) {
@@ -23,6 +24,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
     <NavigationContainer theme={navigationTheme} initialState={initialState} onReady={onReady}>
       <BottomSheetModalProvider>
         <RootStack />
+        <NotificationEffects />
         <RevocationDialog />
         <PortalHost name={DIALOG_HOST_NAME} />
       </BottomSheetModalProvider>

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ServerRows } from '@/components/servers/ServerRows';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
+import { AppLockRow } from '@/components/settings/AppLockRow';
+import { DeviceKeyRow } from '@/components/settings/DeviceKeyRow';
+import { NotificationsRow } from '@/components/settings/NotificationsRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import {
@@ -39,7 +42,10 @@ export function SettingsScreen() {
         </Section>
         <Section title="This phone">
           <RowGroup>
+            <AppLockRow />
+            <NotificationsRow />
             <AppearanceRow />
+            {profile && <DeviceKeyRow profile={profile} />}
           </RowGroup>
         </Section>
         <Card>{profile && <SignOutRow profile={profile} />}</Card>

@@ -38,6 +38,7 @@ export function ServerRows({ children }: PropsWithChildren) {
 }
 
 function ServerStatusChip({ profile }: { profile: ServerProfile }) {
+  if (profile.isRejected) return <Chip label="Not approved" tone="danger" />;
   if (profile.status === 'pending') return <Chip label="Waiting" tone="warning" />;
   return profile.isActive ? <Chip label="Active" tone="success" /> : null;
 }

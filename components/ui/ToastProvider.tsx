@@ -5,6 +5,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ToastContent, ToastContext } from '@/context/ToastContext';
+import { useIsUnlocked } from '@/hooks/lock/useIsUnlocked';
 import { createThemedStyles, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -22,13 +23,15 @@ const TOAST_ICONS = {
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const isUnlocked = useIsUnlocked();
 
   useEffect(() => {
-    if (!toast) return;
+    // Behind the lock, a toast is neither read aloud nor dismissed.
+    if (!toast || !isUnlocked) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isUnlocked]);
 
   return (
     <ToastContext value={setToast}>

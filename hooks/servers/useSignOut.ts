@@ -7,7 +7,7 @@ import type { ServerProfile } from '@/services/servers/profileStore';
 export function useSignOut() {
   const { serverManager } = useAppServices();
   return useMutation({
-    mutationFn: (profile: ServerProfile) => serverManager.signOut(profile),
+    mutationFn: (profile: ServerProfile) => serverManager.signOut(profile.id),
     onError: useShowError(),
   });
 }

@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useAppServices } from '@/context/AppServicesContext';
 import { useShowError } from '@/hooks/ui/useShowError';
-import type { AppSettings } from '@/services/settings/settingsStore';
+import { type AppSettings, updateSettings } from '@/services/settings/settingsStore';
 
 export function useUpdateAppSettings() {
   const { settingsStore } = useAppServices();
   return useMutation({
-    mutationFn: (changes: Partial<AppSettings>) =>
-      settingsStore.updateState((settings) => ({ ...settings, ...changes })),
+    mutationFn: (changes: Partial<AppSettings>) => updateSettings(settingsStore, changes),
     onError: useShowError(),
   });
 }

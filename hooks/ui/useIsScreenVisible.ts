@@ -1,14 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-/** Returns whether the calling screen is focused and the app is in the foreground. */
+import { useIsAppVisible } from '@/hooks/lock/useIsAppVisible';
+
+/** Returns whether the calling screen is focused, and the app is in the foreground and unlocked. */
 export function useIsScreenVisible(): boolean {
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  return useIsFocused() && appState === 'active';
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+  const isAppVisible = useIsAppVisible();
+  return useIsFocused() && isAppVisible;
 }

@@ -10,6 +10,8 @@ interface Options {
   secureStore: SecureStore;
   storageKey: string;
   startSession: () => Promise<Session>;
+  /** Once aborted, no token is stored, so that none outlasts a wipe. */
+  signal?: AbortSignal;
 }
 
 /** Keeps one server's access token current. Concurrent calls share one renewal. */
@@ -42,7 +44,15 @@ export class AccessTokenProvider {
 
     const session = await startSession();
     this.session = session;
-    await secureStore.setItem(storageKey, JSON.stringify(session));
+    await this.saveSession(session);
     return session.accessToken;
+  }
+
+  private async saveSession(session: Session): Promise<void> {
+    const { secureStore, storageKey, signal } = this.options;
+    if (signal?.aborted) return;
+    await secureStore.setItem(storageKey, JSON.stringify(session));
+    // A wipe that started during the write may have passed this key already.
+    if (signal?.aborted) await secureStore.removeItem(storageKey);
   }
 }

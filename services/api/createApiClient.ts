@@ -4,7 +4,7 @@ import type { NativeServices } from '@/services/native/NativeServices';
 import { getSecretKey, getSigningKeyAlias } from '@/services/storage/storageKeys';
 
 import { AccessTokenProvider } from './AccessTokenProvider';
-import { ApiError } from './errors';
+import { ApiError, NetworkError } from './errors';
 import { fetchWithTimeout } from './fetchWithTimeout';
 import { readData } from './readData';
 import {
@@ -55,6 +55,7 @@ export function createApiClient(
     secureStore,
     storageKey: getSecretKey(server.id, 'session'),
     startSession: () => readData(client.POST('/session')),
+    signal,
   });
 
   async function createHeaders(request: SignableRequest): Promise<RequestHeaders> {
@@ -81,6 +82,8 @@ export function createApiClient(
         return sendOnce();
       });
     } catch (error) {
+      // After a wipe the call may also fail for lack of its key.
+      if (signal?.aborted) throw new NetworkError('The call was aborted', { cause: error });
       onError?.(error);
       throw error;
     }

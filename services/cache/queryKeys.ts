@@ -4,6 +4,7 @@ import type { Timeline } from '@/services/messages/types';
 /** Every query key. A key that is the prefix of others selects all of them. */
 export const queryKeys = {
   attachmentUri: (attachmentId: string, variant: string) => ['attachment', attachmentId, variant],
+  biometricsEnrollment: ['biometricsEnrollment'],
   cameraPermission: ['cameraPermission'],
   channelLists: ['channels'],
   channelList: (query: string) => ['channels', query],
@@ -38,6 +39,7 @@ export const queryKeys = {
     query,
   ],
   messageSearch: (query: string, conversationId?: string) => ['search', query, conversationId],
+  notificationPermission: ['notificationPermission'],
   currentUser: ['currentUser'],
   enrollmentStatus: (serverId: string) => ['enrollmentStatus', serverId],
 

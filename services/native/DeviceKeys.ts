@@ -11,4 +11,6 @@ export interface DeviceKeys {
   /** Resolves to the base64 DER signature of `payload`. */
   signPayload(alias: string, payload: string): Promise<string>;
   deleteKey(alias: string): Promise<void>;
+  /** On iOS, where the keychain outlives an uninstall, this also empties the secure store. */
+  deleteAllKeys(): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { createApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
 import type { DevicePublicKey } from '@/services/native/DeviceKeys';
 import type { NativeServices } from '@/services/native/NativeServices';
+import { createPushKey } from '@/services/notifications/pushKey';
 import { getSigningKeyAlias } from '@/services/storage/storageKeys';
 
 import type { EnrollmentInput } from './enrollmentInput';
@@ -64,6 +65,7 @@ export class EnrollmentAttempt {
       deviceKey,
       verificationCode: enrollment.verificationCode,
     };
+    await createPushKey(nativeServices.secureStore, profile.deviceId);
     await this.profileStore.updateState((profiles) => [...profiles, profile]);
     this.unsavedKey = null;
     return profile;

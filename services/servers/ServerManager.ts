@@ -1,96 +1,133 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient } from '@/services/api/createApiClient';
 import type { NativeServices } from '@/services/native/NativeServices';
+import type { AppStores } from '@/services/storage/appStores';
 import { logError } from '@/utils/logError';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { deleteServerData } from './deleteServerData';
-import { findProfile, type ProfileStore, type ServerProfile, updateProfile } from './profileStore';
+import { findDefaultProfile, findProfile, type ServerProfile, updateProfile } from './profileStore';
+import { saveActiveServer } from './saveActiveServer';
+import { ServerClients } from './ServerClients';
 import { openServerSession, type ServerSession } from './ServerSession';
+import { signRemovalReport } from './signRemovalReport';
 
 /** Switches and removes the saved servers, one operation at a time, and owns the open session. */
 export class ServerManager {
   readonly sessionStore = createStore<ServerSession | null>(() => null);
-  /** The name of the server that revoked this device, until the user dismisses the notice. */
-  readonly revokedServerNameStore = createStore<string | null>(() => null);
+  readonly clients: ServerClients;
   private readonly queue = new TaskQueue();
+  /** False in a background task, which changes the profiles but opens no session. */
+  private isStarted = false;
 
   constructor(
     private readonly nativeServices: NativeServices,
-    private readonly profileStore: ProfileStore,
-  ) {}
+    private readonly stores: AppStores,
+  ) {
+    this.clients = new ServerClients(nativeServices, (serverId) => {
+      this.handleRevocation(serverId).catch(logError);
+    });
+  }
 
-  /** Finishes any interrupted wipe, then opens the active server's session. */
+  async finishInterruptedWipes(): Promise<void> {
+    for (const profile of this.stores.profileStore.getState()) {
+      // A wipe that fails again must not keep the user from the other servers.
+      if (profile.status === 'revoked') await this.finishWipe(profile).catch(logError);
+    }
+  }
+
+  /** Opens the active server's session. */
   start(): Promise<void> {
-    return this.queue.enqueue(async () => {
-      for (const profile of this.profileStore.getState()) {
-        if (profile.status === 'revoked') await this.wipeServer(profile);
-      }
-      await this.openDefaultSession();
+    return this.queue.enqueue(() => {
+      this.isStarted = true;
+      return this.selectDefaultServer();
     });
   }
 
   stop(): Promise<void> {
-    return this.queue.enqueue(() => this.replaceSession(null));
+    return this.queue.enqueue(() => {
+      this.isStarted = false;
+      return this.replaceSession(null);
+    });
+  }
+
+  /** Aborts the calls to every server, and waits for the queued operations. */
+  async dispose(): Promise<void> {
+    this.stores.profileStore.getState().forEach((profile) => this.clients.abortCalls(profile));
+    await this.queue.waitUntilIdle();
   }
 
   /** Makes an approved server the active one. */
   activateServer(serverId: string): Promise<void> {
     return this.queue.enqueue(async () => {
-      const profile = findProfile(this.profileStore, serverId);
-      if (profile && !this.hasSession(serverId)) await this.openSession(profile);
+      const profile = findProfile(this.stores.profileStore, serverId);
+      if (profile && profile.status !== 'revoked') await this.selectServer(profile);
     });
   }
 
-  /** Removes a server at the user's request. An unreachable server does not prevent the wipe. */
-  async signOut(profile: ServerProfile): Promise<void> {
-    // Queued first, so that the `device_revoked` responses after the sign-out show no notice.
-    await this.queue.enqueue(async () => {
-      await createApiClient(profile, this.nativeServices).DELETE('/device').catch(logError);
-      await this.wipeServer(profile);
-      await this.openDefaultSession();
-    });
+  /** Wipes a server at the user's request, without waiting for that server. */
+  async signOut(serverId: string): Promise<void> {
+    const sendReport = await this.queue.enqueue(() => this.wipeServer(serverId, 'signOut'));
+    void sendReport?.();
   }
 
-  handleRevocation(serverId: string): Promise<void> {
-    return this.queue.enqueue(async () => {
-      const profile = findProfile(this.profileStore, serverId);
-      if (!profile) return;
-      await this.wipeServer(profile);
-      this.revokedServerNameStore.setState(profile.name);
-      await this.openDefaultSession();
-    });
+  /** Wipes a server and then waits for the report, so that a background task does not end early. */
+  async handleRevocation(serverId: string): Promise<void> {
+    const sendReport = await this.queue.enqueue(() => this.wipeServer(serverId, 'revocation'));
+    await sendReport?.();
   }
 
-  private async wipeServer(profile: ServerProfile): Promise<void> {
+  /** Resolves to the function that reports the wipe to the server, if it could be signed. */
+  private async wipeServer(serverId: string, wipeReason: ServerProfile['wipeReason']) {
+    const profile = findProfile(this.stores.profileStore, serverId);
+    if (!profile) return;
     // Marked first, so that an app that is killed halfway finishes at its next launch.
-    await updateProfile(this.profileStore, profile.id, { status: 'revoked', isActive: false });
-    if (this.hasSession(profile.id)) await this.replaceSession(null);
+    const wipeMarker = { status: 'revoked', isActive: false, wipeReason } as const;
+    await updateProfile(this.stores.profileStore, serverId, wipeMarker).catch(logError);
+
+    const session = this.findSession(serverId);
+    // The session's client is the most likely to know the server's clock.
+    const api = session?.api ?? this.clients.getClient(profile);
+    const { network } = this.nativeServices;
+    const sendReport = await signRemovalReport(api, profile.host, network).catch(logError);
+
+    this.clients.abortCalls(profile);
+    if (session) await this.replaceSession(null);
+    await this.finishWipe({ ...profile, ...wipeMarker });
+    await this.selectDefaultServer();
+    return sendReport;
+  }
+
+  private async finishWipe(profile: ServerProfile): Promise<void> {
+    const { profileStore, revocationNoticeStore } = this.stores;
     await deleteServerData(profile, this.nativeServices);
-    await this.profileStore.updateState((saved) => saved.filter(({ id }) => id !== profile.id));
+    if (profile.wipeReason === 'revocation') {
+      await revocationNoticeStore.updateState((names) => [...new Set([...names, profile.name])]);
+    }
+    await profileStore.updateState((profiles) => profiles.filter(({ id }) => id !== profile.id));
   }
 
-  private hasSession(serverId: string): boolean {
-    return this.sessionStore.getState()?.serverId === serverId;
+  private findSession(serverId: string): ServerSession | null {
+    const session = this.sessionStore.getState();
+    return session?.serverId === serverId ? session : null;
   }
 
-  private async openDefaultSession(): Promise<void> {
-    const approved = this.profileStore.getState().filter(({ status }) => status === 'active');
-    const profile = approved.find(({ isActive }) => isActive) ?? approved[0];
-    if (profile && !this.hasSession(profile.id)) await this.openSession(profile);
+  private async selectDefaultServer(): Promise<void> {
+    const profile = findDefaultProfile(this.stores.profileStore);
+    if (profile) await this.selectServer(profile);
   }
 
-  private async openSession(profile: ServerProfile): Promise<void> {
-    await this.profileStore.updateState((profiles) =>
-      profiles.map((saved) =>
-        saved.id === profile.id
-          ? { ...saved, status: 'active', isActive: true }
-          : { ...saved, isActive: false },
-      ),
-    );
+  private async selectServer(profile: ServerProfile): Promise<void> {
+    if (this.findSession(profile.id)) return;
     const onRevoked = () => this.handleRevocation(profile.id).catch(logError);
-    await this.replaceSession(await openServerSession(profile, this.nativeServices, onRevoked));
+    // Opened first, so that the previous server stays active if this one's storage is unreadable.
+    const session = this.isStarted
+      ? await openServerSession(profile, this.nativeServices, onRevoked)
+      : null;
+    await Promise.all([
+      saveActiveServer(profile, this.stores.profileStore, this.nativeServices.secureStore),
+      this.replaceSession(session),
+    ]);
   }
 
   private async replaceSession(session: ServerSession | null): Promise<void> {

@@ -42,3 +42,7 @@ class PushRegistrationInput(ApiInput):
         except ValueError as error:
             raise ValueError("publicKey is not an uncompressed P-256 point") from error
         return public_key
+
+
+class PushRegistrationResponse(ApiModel):
+    uses_gateway: bool = Field(description="When false, a closed app has to poll for news.")

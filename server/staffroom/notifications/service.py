@@ -8,13 +8,18 @@ from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.clock import get_utc_now
 from staffroom.company.queries import get_company
+from staffroom.context import get_settings
 from staffroom.devices.models import Device, DeviceStatus
 from staffroom.extensions import db
 from staffroom.jobs import enqueue_task
 from staffroom.notifications.delivery import MIN_RETRY_DELAY
 from staffroom.notifications.encryption import decode_base64url
 from staffroom.notifications.models import PendingNotification, PushRegistration
-from staffroom.notifications.schemas import NotificationPreview, PushRegistrationInput
+from staffroom.notifications.schemas import (
+    NotificationPreview,
+    PushRegistrationInput,
+    PushRegistrationResponse,
+)
 from staffroom.notifications.tasks import deliver_notification
 
 # A character takes at most 6 bytes in JSON, so these keep the plaintext within 2,000 bytes.
@@ -48,7 +53,7 @@ def dispatch_notification(pending: PendingNotification | None) -> None:
         enqueue_task(deliver_notification, pending.id)
 
 
-def register_push(device: Device, registration: PushRegistrationInput) -> None:
+def register_push(device: Device, registration: PushRegistrationInput) -> PushRegistrationResponse:
     values = {
         "platform": registration.platform,
         "token": registration.token,
@@ -61,6 +66,8 @@ def register_push(device: Device, registration: PushRegistrationInput) -> None:
         .on_conflict_do_update(index_elements=[PushRegistration.device_id], set_=values)
     )
     db.session.commit()
+    uses_gateway = bool(get_settings().push_gateway_url and registration.token)
+    return PushRegistrationResponse(uses_gateway=uses_gateway)
 
 
 def unregister_push(device: Device) -> None:

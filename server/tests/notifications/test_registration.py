@@ -52,3 +52,17 @@ def test_invalid_registration_names_the_field(employee_client, push_client, fiel
 
     assert response.status_code == 422
     assert list(response.json["details"]["fields"]) == [field]
+
+
+@pytest.mark.usefixtures("gateway")
+@pytest.mark.parametrize(("token", "expected"), [("push-token", True), (None, False)])
+def test_only_a_device_with_a_token_uses_the_gateway(employee_client, push_client, token, expected):
+    response = employee_client.post("/push/register", {**push_client.registration, "token": token})
+
+    assert response.json == {"usesGateway": expected}
+
+
+def test_no_device_uses_a_gateway_that_is_not_configured(employee_client, push_client):
+    registration = {**push_client.registration, "token": "push-token"}
+
+    assert employee_client.post("/push/register", registration).json == {"usesGateway": False}

@@ -23,7 +23,7 @@ class PushClient:
             "publicKey": encode_base64url(public_key),
             "authSecret": encode_base64url(self.auth_secret),
         }
-        assert device_client.post("/push/register", self.registration).status_code == 204
+        assert device_client.post("/push/register", self.registration).status_code == 200
         self.socket = device_client.connect_socket()
 
     def get_previews(self):

@@ -1,0 +1,101 @@
+import { AppState } from 'react-native';
+
+import { readData } from '@/services/api/readData';
+import type { PushEnvelope, PushService } from '@/services/native/PushService';
+import { logUnexpectedError } from '@/services/servers/logUnexpectedError';
+import type { ServerProfile } from '@/services/servers/profileStore';
+import type { ServerManager } from '@/services/servers/ServerManager';
+import type { ServerSession } from '@/services/servers/ServerSession';
+import type { AppStores } from '@/services/storage/appStores';
+import { onAppStateChange } from '@/utils/appState';
+import { combineSubscriptions } from '@/utils/combineSubscriptions';
+import { logError } from '@/utils/logError';
+
+import { findNotifyingProfile } from './findNotifyingProfile';
+import { fetchMissedMessages } from './missedMessages';
+import type { NotificationCenter } from './NotificationCenter';
+import { findRegistration, updateRegistration } from './registrationStore';
+import { fetchRequestEvents, getRequestEventKey } from './requestEvents';
+
+/** The route without a gateway: the socket's envelopes, and a periodic check for missed ones. */
+export class NotificationFeed {
+  constructor(
+    private readonly pushService: PushService,
+    private readonly stores: AppStores,
+    private readonly serverManager: ServerManager,
+    private readonly notificationCenter: NotificationCenter,
+  ) {}
+
+  /** Listens to each session that opens from now on. Returns the stop function. */
+  start(): () => void {
+    return combineSubscriptions([
+      this.serverManager.sessionStore.subscribe((session) => {
+        if (session) this.listenToSession(session);
+      }),
+      onAppStateChange(() => void this.updateBadge().catch(logUnexpectedError)),
+    ]);
+  }
+
+  /** Notifies of what happened since the last check or socket event. */
+  async notifyOfMissedEvents(): Promise<void> {
+    const profile = findNotifyingProfile(this.stores);
+    const registration = profile && findRegistration(this.stores.registrationStore, profile.id);
+    if (!registration || registration.usesGateway) return;
+
+    const api = this.serverManager.clients.getClient(profile);
+    const [messages, requestEvents] = await Promise.all([
+      fetchMissedMessages(api, profile.userId, registration.lastMessageAt),
+      fetchRequestEvents(api, registration.registeredAt),
+    ]);
+    const previews = [
+      ...messages.map(({ preview }) => preview),
+      ...requestEvents.filter(
+        (event) => !registration.requestEventKeys.includes(getRequestEventKey(event)),
+      ),
+    ];
+    for (const preview of previews) {
+      await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
+    }
+    await updateRegistration(this.stores.registrationStore, profile.id, {
+      lastMessageAt: messages.at(-1)?.sentAt ?? registration.lastMessageAt,
+      requestEventKeys: requestEvents.map(getRequestEventKey),
+    });
+  }
+
+  async updateBadge(): Promise<void> {
+    // The icon is not visible from inside the app, so its badge is set when the user leaves.
+    if (AppState.currentState === 'active') return;
+    const profile = findNotifyingProfile(this.stores);
+    await this.pushService.setBadgeCount(profile ? await this.fetchBadgeCount(profile) : 0);
+  }
+
+  private async fetchBadgeCount(profile: ServerProfile): Promise<number> {
+    const api = this.serverManager.clients.getClient(profile);
+    const [{ totalUnreadCount }, pendingApprovals] = await Promise.all([
+      readData(api.GET('/conversations/unread-count')),
+      readData(api.GET('/approvals', { params: { query: { status: 'pending' } } })),
+    ]);
+    return totalUnreadCount + pendingApprovals.totalCount;
+  }
+
+  /** The listeners end when the session closes its socket. */
+  private listenToSession({ serverId, realtime }: ServerSession): void {
+    const { registrationStore } = this.stores;
+    realtime.on('message.created', ({ sentAt }) => {
+      updateRegistration(registrationStore, serverId, { lastMessageAt: sentAt }).catch(logError);
+    });
+    realtime.on('notification.created', (envelope) => {
+      this.handleSocketEnvelope(serverId, envelope).catch(logUnexpectedError);
+    });
+  }
+
+  private async handleSocketEnvelope(serverId: string, envelope: PushEnvelope): Promise<void> {
+    const preview = await this.notificationCenter.handleEnvelope(envelope);
+    const registration = findRegistration(this.stores.registrationStore, serverId);
+    if (registration && preview?.requestId) {
+      const requestEventKeys = [...registration.requestEventKeys, getRequestEventKey(preview)];
+      await updateRegistration(this.stores.registrationStore, serverId, { requestEventKeys });
+    }
+    await this.updateBadge();
+  }
+}

@@ -1,0 +1,49 @@
+import type { ApiClient } from '@/services/api/createApiClient';
+import { readData } from '@/services/api/readData';
+import type { Schemas } from '@/services/api/types';
+import type { NotificationPreview } from '@/services/native/PushService';
+import { formatDate } from '@/utils/dates';
+import { formatCount, joinDetails } from '@/utils/text';
+
+type EmployeeRequest = Schemas['EmployeeRequestResponse'];
+
+/** Fetches the steps that became the user's to decide, and the user's outcomes, after `since`. */
+export async function fetchRequestEvents(
+  api: ApiClient,
+  since: string,
+): Promise<NotificationPreview[]> {
+  const isNew = (instant: string | null) =>
+    instant !== null && Date.parse(instant) > Date.parse(since);
+  const [approvals, ownRequests] = await Promise.all([
+    readData(api.GET('/approvals', { params: { query: { status: 'pending' } } })),
+    readData(api.GET('/requests')),
+  ]);
+
+  return [
+    ...approvals.items
+      .filter(({ steps }) => steps.some((step) => isNew(step.pendingSince)))
+      .map(buildApprovalPreview),
+    ...ownRequests.items
+      .filter(({ status }) => status === 'approved' || status === 'rejected')
+      .filter(({ steps }) => steps.some((step) => isNew(step.decidedAt)))
+      .map(buildOutcomePreview),
+  ];
+}
+
+export function getRequestEventKey({ type, requestId }: NotificationPreview): string {
+  return `${type}.${requestId}`;
+}
+
+function buildApprovalPreview(request: EmployeeRequest): NotificationPreview {
+  const title = `${request.requester.displayName} needs your approval`;
+  return { type: 'approval', title, body: formatSummary(request), requestId: request.id };
+}
+
+function buildOutcomePreview(request: EmployeeRequest): NotificationPreview {
+  const title = `Your request was ${request.status}`;
+  return { type: 'request', title, body: formatSummary(request), requestId: request.id };
+}
+
+function formatSummary({ type, start, days }: EmployeeRequest): string {
+  return joinDetails(type.label, formatDate(start), formatCount(days, 'day'));
+}

@@ -1,0 +1,11 @@
+import { hasErrorCode, isConnectionError } from '@/services/api/errors';
+import { logError } from '@/utils/logError';
+
+/** Logs a failure of background work, unless a banner or the revocation notice reports its cause. */
+export function logUnexpectedError(error: unknown): void {
+  const isExpected =
+    isConnectionError(error) ||
+    hasErrorCode(error, 'device_revoked') ||
+    hasErrorCode(error, 'device_unknown');
+  if (!isExpected) logError(error);
+}
