@@ -6,13 +6,16 @@ from socketio import Manager
 
 from staffroom.infrastructure import Infrastructure
 
+latest_mail_by_recipient: dict[str, Message] = {}
 
-def print_mail(message: Message) -> None:
+
+def record_mail(message: Message) -> None:
+    latest_mail_by_recipient[str(message.recipients[0])] = message
     click.echo(f"Mail to {message.recipients[0]}: {message.subject}\n{message.body}")
 
 
 def create_in_process_infrastructure(
-    send_mail: Callable[[Message], None] = print_mail,
+    send_mail: Callable[[Message], None] = record_mail,
 ) -> Infrastructure:
     """Deliver events, run tasks and count rate limits in this process."""
     socket_manager = Manager()
@@ -20,7 +23,7 @@ def create_in_process_infrastructure(
         socket_manager=socket_manager,
         event_publisher=socket_manager,
         celery_config={
-            "broker_url": "memory://",
+            "broker_url": "memory://localhost",
             "task_always_eager": True,
             "task_eager_propagates": True,
         },

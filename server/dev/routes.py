@@ -8,6 +8,7 @@ from apiflask import APIBlueprint
 from flask import Response, request
 from sqlalchemy import select
 
+from dev.infrastructure import latest_mail_by_recipient
 from staffroom.accounts.queries import get_user_by_email
 from staffroom.accounts.schemas import UserInput
 from staffroom.accounts.service import create_user
@@ -15,6 +16,7 @@ from staffroom.api.schemas import ApiInput
 from staffroom.devices.enrollment import CODE_LIFETIME, issue_enrollment_code
 from staffroom.devices.models import Device
 from staffroom.devices.service import approve_device, reject_device, revoke_device
+from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 
 DEVICE_ACTIONS = {"approve": approve_device, "reject": reject_device, "revoke": revoke_device}
@@ -61,6 +63,13 @@ def apply_device_action(body: DeviceActionInput) -> dict[str, UUID]:
         .limit(1)
     ).one()
     return {"id": DEVICE_ACTIONS[body.action](device_id, actor=None).id}
+
+
+@blueprint.get("/mail/<email>")
+def get_latest_mail(email: str) -> dict[str, str | None]:
+    if email not in latest_mail_by_recipient:
+        raise NotFoundError(f"No mail was sent to email={email!r}")
+    return {"body": latest_mail_by_recipient[email].body}
 
 
 @blueprint.after_app_request

@@ -1,3 +1,4 @@
+from dev.demo.devices import seed_devices
 from dev.demo.employee_requests import seed_requests
 from dev.demo.messaging.seed import seed_messaging
 from dev.demo.people import seed_people
@@ -18,3 +19,5 @@ def seed_demo_company(server_name: str) -> None:
     users = seed_people(is_live=is_live)
     seed_messaging(users, is_live=is_live)
     seed_requests(users, is_live=is_live)
+    if is_live:
+        seed_devices(users)

@@ -1,9 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime, time
+from uuid import UUID
 
 from sqlalchemy import or_, select
 from sqlalchemy.orm import joinedload
 
+from staffroom.accounts.directory import list_users_by_id
 from staffroom.api.pagination import RowPage, fetch_page
 from staffroom.audit.models import AuditEvent
 from staffroom.audit.schemas import AuditQuery
@@ -34,3 +36,9 @@ def list_audit_events(query: AuditQuery) -> RowPage:
 
 def list_recorded_actions() -> Sequence[str]:
     return db.session.scalars(select(AuditEvent.action).distinct()).all()
+
+
+def get_member_names(events: Iterable[AuditEvent]) -> dict[str, str]:
+    """Return the display name of each ID in the `user_ids` details of `events`."""
+    user_ids = {UUID(user_id) for event in events for user_id in event.details.get("user_ids", [])}
+    return {str(user.id): user.display_name for user in list_users_by_id(user_ids)}

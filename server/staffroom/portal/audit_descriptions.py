@@ -1,5 +1,7 @@
 """The user's words for an audit event."""
 
+from collections.abc import Mapping
+
 from staffroom.audit.models import AuditEvent
 from staffroom.portal.formatting import format_count
 from staffroom.portal.labels import ROLE_LABELS
@@ -37,10 +39,12 @@ def describe_action(action: str) -> str:
     return ACTION_LABELS.get(action, action.replace(".", " ").replace("_", " ").capitalize())
 
 
-def describe_details(event: AuditEvent) -> str:
+def describe_details(event: AuditEvent, names_by_user_id: Mapping[str, str]) -> str:
     parts = [str(event.details[key]) for key in READABLE_DETAIL_KEYS if event.details.get(key)]
     if days := event.details.get("days"):
         parts.append(format_count(float(days), "day"))
+    if user_ids := event.details.get("user_ids"):
+        parts.append(", ".join(names_by_user_id[user_id] for user_id in user_ids))
     if role := event.details.get("role"):
         parts.append(ROLE_LABELS[role])
     if field_names := event.details.get("fields"):

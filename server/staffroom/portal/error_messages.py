@@ -9,12 +9,15 @@ DEFAULT_MESSAGE = "Check this value and try again."
 # By the `reason` of a `ValidationFailedError`, and by the `code` of any other `ServiceError`.
 SERVICE_ERROR_MESSAGES: dict[str, str] = {
     ErrorCode.ALREADY_DECIDED: "Already decided by someone else.",
+    "default_channel_private": "A default channel includes everyone, so it can’t also be private.",
     "email_taken": "Someone already has this email address.",
     "last_admin": "Make someone else an administrator first. The company needs at least one.",
     "manager_cycle": "Choose someone else: people can’t report to themselves or their own team.",
+    "member_unavailable": "One of these people has been deactivated.",
     "no_recipients": "Choose at least one person.",
     "password_incorrect": "This isn’t your current password.",
     "sign_in_failed": "The email or password is incorrect.",
+    "title_taken": "A channel with this name already exists.",
     "user_deactivated": "This person’s account is deactivated.",
 }
 
@@ -35,6 +38,7 @@ INPUT_ERROR_MESSAGES = {
     "literal_error": "Choose one of the options.",
     "email.string_pattern_mismatch": "Enter an email address, such as name@company.com.",
     "time_zone.value_error": "Choose a time zone from the list.",
+    "title.value_error": "Enter a name after the #.",
 }
 
 

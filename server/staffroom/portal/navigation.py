@@ -22,12 +22,14 @@ class NavigationItem(NamedTuple):
 
 SECTIONS = {
     "Company": [
+        NavigationItem("Overview", "home", "portal.overview.show_overview"),
         NavigationItem("People", "users", "portal.people.list_people"),
     ],
     "Administration": [
         NavigationItem(
             "All devices", "shield", "portal.devices.list_devices", count_pending_devices
         ),
+        NavigationItem("Channels", "hash", "portal.channels.list_channels"),
         NavigationItem("Audit log", "list", "portal.audit.list_events"),
         NavigationItem("Settings", "settings", "portal.company.edit_company"),
     ],

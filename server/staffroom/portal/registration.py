@@ -13,11 +13,13 @@ from staffroom.portal.templating import register_template_helpers
 from staffroom.portal.views import (
     audit,
     authentication,
+    channels,
     company,
     devices,
     enrollment_codes,
     home,
     invitations,
+    overview,
     people,
     security,
 )
@@ -25,11 +27,13 @@ from staffroom.portal.views import (
 BLUEPRINTS = [
     audit.blueprint,
     authentication.blueprint,
+    channels.blueprint,
     company.blueprint,
     devices.blueprint,
     enrollment_codes.blueprint,
     home.blueprint,
     invitations.blueprint,
+    overview.blueprint,
     people.blueprint,
     security.blueprint,
 ]

@@ -14,11 +14,13 @@ ROLES = ["anonymous", "employee", "hr", "admin"]
 MINIMUM_ROLES_BY_BLUEPRINT = {
     "audit": "admin",
     "authentication": "anonymous",
+    "channels": "admin",
     "company": "admin",
     "devices": "admin",
     "enrollment_codes": "admin",
     "home": "employee",
     "invitations": "hr",
+    "overview": "hr",
     "people": "hr",
     "security": "employee",
 }

@@ -41,6 +41,10 @@ class ChannelQuery(PageQuery):
     query: str = Field(default="", max_length=MAX_TITLE_LENGTH)
 
 
+class ChannelDirectoryQuery(ChannelQuery):
+    is_archived: bool = False
+
+
 class ChannelResponse(ApiModel):
     id: UUID
     title: str

@@ -28,8 +28,9 @@ class PortalForm(Form, Generic[InputT]):
         """Show the submitted values, or else the attributes of `entity` and `stored_values`."""
         super().__init__(self.get_submitted_values(), entity, data=stored_values)
 
-    def get_submitted_values(self) -> MultiDict[str, str]:
-        return request.form
+    def get_submitted_values(self) -> MultiDict[str, str] | None:
+        # WTForms reads an empty submission as a form whose checkboxes were all cleared.
+        return request.form if self.is_submitted() else None
 
     def is_submitted(self) -> bool:
         return request.method == "POST"
@@ -46,7 +47,7 @@ class PortalForm(Form, Generic[InputT]):
         values = {}
         for field in self:
             model_field = self.input_model.model_fields[field.name]
-            if field.data is not None and str(field.data).strip():
+            if field.data not in (None, []) and str(field.data).strip():
                 values[field.name] = field.data
             elif not model_field.is_required():
                 values[field.name] = model_field.get_default(call_default_factory=True)

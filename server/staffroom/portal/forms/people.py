@@ -43,7 +43,7 @@ class PersonForm(PortalForm[UserInput]):
     )
     hire_date = DateTextField("Hire date", description="Leave is prorated in the first year.")
     annual_days = DaysField(
-        "Annual leave allowance", description="Days a year. Empty uses the company’s allowance."
+        "Annual leave allowance", description="Days a year. Empty uses the default."
     )
     role = SelectField(
         "Role",

@@ -9,7 +9,8 @@ h1 {
   font-weight: 700;
   letter-spacing: -0.02em;
 }
-h2 {
+h2,
+h3 {
   margin: 0;
   font-size: 1rem;
   font-weight: 600;
@@ -61,15 +62,14 @@ small {
 .sidebar {
   --bs-offcanvas-width: 280px;
   --bs-offcanvas-border-width: 0;
-}
-.sidebar nav {
   display: flex;
   flex-direction: column;
   gap: 20px;
   height: 100%;
   padding: 20px 12px 12px;
   overflow-y: auto;
-  background: var(--card);
+  /* Bootstrap makes an expanded offcanvas transparent with the same priority. */
+  background: var(--card) !important;
 }
 .sidebar .brand {
   padding: 0 8px 4px;

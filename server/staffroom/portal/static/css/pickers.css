@@ -48,6 +48,12 @@
   border-radius: 12px;
   box-shadow: var(--popover-shadow);
 }
+.ts-wrapper.disabled {
+  border-color: var(--border);
+}
+.ts-wrapper.disabled .clear-button {
+  display: none;
+}
 .ts-dropdown-content {
   max-height: 280px;
 }

@@ -42,10 +42,17 @@
 .filter-bar > .form-select {
   flex: 1 1 136px;
   width: 136px;
+  text-overflow: ellipsis;
+}
+.filter-bar > .btn {
+  flex-grow: 1;
+}
+.card-header + .filter-bar {
+  padding-top: 0;
 }
 .search-box {
   position: relative;
-  flex: 8 1 260px;
+  flex: 12 1 260px;
 }
 .search-box .icon {
   position: absolute;
@@ -104,11 +111,12 @@
   justify-content: flex-end;
 }
 
-/* On a phone, each row becomes a block with its first cell as the heading. */
-@media (width < 768px) {
-  .tabs {
-    width: 100%;
-  }
+.card:has(> .data-table) {
+  container-type: inline-size;
+}
+
+/* In a narrow card, each row becomes a block with its first cell as the heading. */
+@container (width < 780px) {
   .data-table,
   .data-table tbody {
     display: block;
@@ -121,7 +129,6 @@
   .data-table tbody tr {
     display: flex;
     flex-wrap: wrap;
-    align-items: center;
     gap: 12px;
     padding: 14px 20px;
   }
@@ -135,6 +142,9 @@
   }
   .data-table td:first-child {
     width: 100%;
+  }
+  .data-table td[data-label] .avatar {
+    display: none;
   }
   .data-table td[data-label]::before {
     content: attr(data-label);

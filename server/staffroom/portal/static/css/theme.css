@@ -52,6 +52,11 @@
   }
 }
 
+/* An image cannot read a variable, so this chevron has a gray that suits both schemes. */
+.form-select {
+  --bs-form-select-bg-img: url("data:image/svg+xml,%3csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3e%3cpath fill='none' stroke='%23898192' stroke-linecap='round' stroke-width='2' d='m2 5 6 6 6-6'/%3e%3c/svg%3e");
+}
+
 .tone-neutral {
   color: var(--text-secondary);
   background: var(--fill);

@@ -6,9 +6,15 @@ async function fetchPeople(query) {
   return response.json();
 }
 
+function createPicker(select, settings) {
+  // Tom Select moves the label to its own control, so a screen reader must skip the original.
+  select.hidden = true;
+  return new TomSelect(select, settings);
+}
+
 function createPersonPicker(select) {
   let emptyMessage = '';
-  const picker = new TomSelect(select, {
+  const picker = createPicker(select, {
     placeholder: 'Search people',
     hidePlaceholder: !select.multiple,
     plugins: [select.multiple ? 'remove_button' : 'clear_button'],
@@ -37,4 +43,4 @@ function createPersonPicker(select) {
 document.querySelectorAll('[data-person-picker]').forEach(createPersonPicker);
 document
   .querySelectorAll('[data-searchable]')
-  .forEach((select) => new TomSelect(select, { maxOptions: null }));
+  .forEach((select) => createPicker(select, { maxOptions: null }));

@@ -15,7 +15,7 @@
             <td>
               <span class="text-stack">
                 <span class="row-title">{{ event.action | describe_action }}</span>
-                <small>{{ event | describe_details }}</small>
+                <small>{{ event | describe_details(member_names) }}</small>
               </span>
             </td>
             <td data-label="Concerns">{{ ui.person(event.subject) if event.subject else "Company" }}</td>

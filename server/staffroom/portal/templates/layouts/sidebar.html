@@ -15,8 +15,8 @@
   {{ brand() }}
   <button class="btn btn-icon" data-bs-toggle="offcanvas" data-bs-target="#sidebar" aria-label="Open menu">{{ ui.icon("menu") }}</button>
 </header>
-<div id="sidebar" class="sidebar offcanvas-lg offcanvas-start d-print-none" tabindex="-1" aria-label="Menu">
-  <nav aria-label="Main">
+<nav class="d-print-none" aria-label="Main">
+  <div id="sidebar" class="sidebar offcanvas-lg offcanvas-start" tabindex="-1" aria-label="Menu">
     {{ brand() }}
     {% for title, items in get_navigation().items() %}
       <div>
@@ -43,5 +43,5 @@
         <button class="btn btn-icon" aria-label="Sign out" title="Sign out">{{ ui.icon("log-out") }}</button>
       </form>
     </div>
-  </nav>
-</div>
+  </div>
+</nav>

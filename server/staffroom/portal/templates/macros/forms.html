@@ -45,6 +45,16 @@
   </fieldset>
 {% endmacro %}
 
+{% macro checkbox(field) %}
+  <div class="field">
+    <label class="option-row">
+      {{ field(class="form-check-input") }}
+      <span class="text-stack"><span class="row-title">{{ field.label.text }}</span><small>{{ field.description }}</small></span>
+    </label>
+    {{ field_note(field) if field.errors }}
+  </div>
+{% endmacro %}
+
 {% macro footer(submit_label, cancel_url=none) %}
   <div class="card-footer button-row justify-content-end">
     {{ ui.link_button("Cancel", cancel_url) if cancel_url }}

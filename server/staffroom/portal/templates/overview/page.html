@@ -1,0 +1,36 @@
+{% extends "layouts/portal.html" %}
+{% import "macros/ui.html" as ui %}
+
+{% macro statistic(label, count, icon_name, tone) %}
+  <div class="card statistic">
+    {{ ui.icon_tile(icon_name, tone) }}
+    <span class="text-stack"><strong>{{ "{:,}".format(count) }}</strong><small>{{ label }}</small></span>
+  </div>
+{% endmacro %}
+
+{% block title %}Overview{% endblock %}
+{% block subtitle %}{{ today.strftime("%A") }}, {{ today | format_date }}{% endblock %}
+
+{% block content %}
+  <div class="card-stack">
+    <div class="statistics">
+      {{ statistic("People", user_count, "users", "accent") }}
+      {{ statistic("Without a phone", unenrolled_count, "smartphone", "duty") }}
+      {{ statistic("Absences today", absences.total_count, "sun", "success") }}
+      {{ statistic("Requests waiting", backlog.total_count, "clock", "warning") }}
+    </div>
+    {% if can_open_endpoint("portal.devices.list_devices") %}
+      <section class="card">
+        {% call ui.card_header("Devices waiting", "Compare each verification code with the one on the phone." if devices else "No phones are waiting for approval.") %}
+          {% if devices %}
+            {{ ui.link_button("See all", url_for("portal.devices.list_devices", status="pending"), "link") }}
+          {% else %}
+            {{ ui.link_button("Issue codes", url_for("portal.enrollment_codes.distribute_codes"), "link") }}
+          {% endif %}
+        {% endcall %}
+        {% if devices %}{% include "devices/table.html" %}{% endif %}
+      </section>
+    {% endif %}
+    <div class="card-columns">{% include "overview/request_cards.html" %}</div>
+  </div>
+{% endblock %}
