@@ -18,6 +18,7 @@ SERVICE_ERROR_MESSAGES: dict[str, str] = {
     "password_incorrect": "This isn’t your current password.",
     "sign_in_failed": "The email or password is incorrect.",
     "title_taken": "A channel with this name already exists.",
+    "too_many_printed_codes": "You can print up to 1,000 codes at a time.",
     "user_deactivated": "This person’s account is deactivated.",
 }
 

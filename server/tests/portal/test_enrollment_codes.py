@@ -9,6 +9,7 @@ from flask import current_app
 from dev.signing import create_signature_headers, export_public_key_pem, generate_private_key
 from staffroom.devices.code_delivery import build_qr_payload
 from staffroom.devices.models import DeviceStatus
+from staffroom.portal.views import enrollment_codes
 from tests.support.clients import DeviceClient
 
 
@@ -92,3 +93,11 @@ def test_sheet_shows_one_code_per_user(admin_portal, employee, manager):
 
 def test_empty_selection_is_explained(admin_portal):
     assert "Choose at least one person." in distribute_codes(admin_portal, "mail", []).text
+
+
+def test_sheet_over_the_limit_is_refused(admin_portal, employee, manager, monkeypatch):
+    monkeypatch.setattr(enrollment_codes, "MAX_PRINTED_CODE_COUNT", 1)
+
+    page = distribute_codes(admin_portal, "print", [employee, manager]).text
+
+    assert "You can print up to" in page

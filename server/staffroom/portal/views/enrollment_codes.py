@@ -17,6 +17,9 @@ from staffroom.portal.formatting import format_count
 from staffroom.portal.forms.devices import CodeDistributionForm
 from staffroom.portal.responses import redirect_with_message, render_form_page
 
+# Drawing QR codes blocks the worker's other requests.
+MAX_PRINTED_CODE_COUNT = 1000
+
 blueprint = PortalBlueprint("enrollment_codes", __name__, roles=ADMIN_ROLES)
 
 
@@ -56,6 +59,12 @@ def mail_codes(users: Sequence[User]) -> ResponseReturnValue:
 
 
 def show_codes(users: Sequence[User]) -> ResponseReturnValue:
+    if len(users) > MAX_PRINTED_CODE_COUNT:
+        raise ValidationFailedError(
+            f"user_count={len(users)} exceeds {MAX_PRINTED_CODE_COUNT}",
+            field="delivery",
+            reason="too_many_printed_codes",
+        )
     issued_codes = enrollment.issue_enrollment_codes(
         users, actor=get_portal_user(), lifetime=enrollment.DISTRIBUTED_CODE_LIFETIME
     )
