@@ -85,6 +85,13 @@ class ValidationFailedError(ServiceError):
         self.reason = reason
 
 
+class ImportFileError(ValidationFailedError):
+    """An import file is refused as a whole. `message` gives its author the cause and the fix."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, field="file", reason="file_invalid")
+
+
 class EnrollmentCodeInvalidError(ServiceError):
     status_code = 422
     code = ErrorCode.ENROLLMENT_CODE_INVALID

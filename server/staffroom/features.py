@@ -7,6 +7,7 @@ from staffroom.accounts import routes as account_routes
 from staffroom.approvals import routes as approval_routes
 from staffroom.attachments import routes as attachment_routes
 from staffroom.balances import routes as balance_routes
+from staffroom.calendars import commands as calendar_commands
 from staffroom.calendars import routes as calendar_routes
 from staffroom.company import commands as company_commands
 from staffroom.devices import commands as device_commands
@@ -46,6 +47,7 @@ BLUEPRINTS = [
 
 COMMAND_GROUPS = [
     account_commands.group,
+    calendar_commands.group,
     company_commands.group,
     device_commands.group,
     revocation_commands.group,

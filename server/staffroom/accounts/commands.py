@@ -7,8 +7,10 @@ from staffroom.accounts.queries import get_user_by_email
 from staffroom.accounts.schemas import UserInput
 from staffroom.calendars.queries import get_calendar_by_name
 from staffroom.cli import ServiceCommandGroup
+from staffroom.user_import.commands import import_users
 
 group = ServiceCommandGroup("users", help="Manage user accounts.")
+group.add_command(import_users)
 
 
 @group.command("create")

@@ -1,20 +1,18 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
-
 from staffroom.accounts import permissions, validation
 from staffroom.accounts.models import Role, User
+from staffroom.accounts.queries import get_user
 from staffroom.accounts.schemas import UserInput
+from staffroom.accounts.storage import store_new_users, store_user_changes
 from staffroom.approvals.reassignment import reassign_open_steps
 from staffroom.audit.service import record_audit_event
 from staffroom.balances.queries import get_annual_allowances
-from staffroom.balances.service import store_annual_allowances
 from staffroom.devices.service import publish_revocation, revoke_user_devices
-from staffroom.employee_requests.recounting import recount_requests
 from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
-from staffroom.messaging.memberships import join_default_channels, recount_conversations_of_user
+from staffroom.messaging.memberships import recount_conversations_of_user
 from staffroom.revocations.records import delete_revocation_record, write_revocation_record
 
 
@@ -26,13 +24,9 @@ def create_user(user_input: UserInput, *, actor: User | None) -> User:
     if user_input.manager_id:
         validation.check_manager_active(user_input.manager_id)
 
-    user = User(id=uuid4(), **user_input.model_dump(by_alias=False, exclude={"annual_days"}))
-    db.session.add(user)
-    db.session.flush()
-    join_default_channels([user.id])
-    record_audit_event("user.created", actor=actor, subject=user, role=user.role)
-    if user_input.annual_days is not None:
-        store_annual_allowances({user.id: user_input.annual_days}, actor=actor)
+    user_id = uuid4()
+    store_new_users({user_id: user_input}, actor=actor)
+    user = get_user(user_id)
     request_updates = [] if user.role is Role.EMPLOYEE else reassign_open_steps(actor=actor)
     db.session.commit()
     publish_updates(request_updates)
@@ -57,22 +51,7 @@ def update_user(user_id: UUID, user_input: UserInput, *, actor: User | None) -> 
         validation.check_manager_active(user_input.manager_id)
         validation.check_no_manager_cycle(user, user_input.manager_id)
 
-    for name, value in changes.items():
-        if name == "annual_days":
-            store_annual_allowances({user.id: value}, actor=actor)
-        else:
-            setattr(user, name, value)
-    if "role" in changes:
-        record_audit_event("user.role_changed", actor=actor, subject=user, role=user.role)
-    if profile_fields := [name for name in changes if name != "role"]:
-        record_audit_event("user.updated", actor=actor, subject=user, fields=profile_fields)
-    request_updates = recount_requests([user.id]) if "calendar_id" in changes else []
-    if "role" in changes:
-        request_updates += reassign_open_steps(actor=actor)
-    elif "manager_id" in changes:
-        # The new manager is also the second manager of the user's direct reports.
-        requester_ids = select(User.id).where((User.id == user.id) | (User.manager_id == user.id))
-        request_updates += reassign_open_steps(requester_ids, actor=actor)
+    request_updates = store_user_changes({user: changes}, actor=actor)
     db.session.commit()
     publish_updates(request_updates)
     return user

@@ -10,7 +10,7 @@ from staffroom.accounts.models import User
 from staffroom.balances.arithmetic import Balance, compute_balance
 from staffroom.balances.history_query import BalanceKey, load_histories
 from staffroom.balances.limits import list_limits
-from staffroom.balances.models import UserAllowance
+from staffroom.balances.models import OpeningCarryOver, UserAllowance
 from staffroom.balances.schemas import BalancePage, BalanceQuery, BalanceResponse
 from staffroom.company.queries import get_company, get_company_today
 from staffroom.extensions import db
@@ -54,6 +54,20 @@ def get_annual_allowances(user_ids: Collection[UUID]) -> dict[UUID, Decimal | No
     )
     latest_allowances = {row.user_id: row.annual_days for row in rows}
     return {user_id: latest_allowances.get(user_id) for user_id in user_ids}
+
+
+def get_opening_carry_overs(user_ids: Collection[UUID]) -> dict[UUID, Decimal]:
+    """Return the annual leave that was imported into the current year, for the users with any."""
+    rows = db.session.execute(
+        select(OpeningCarryOver.user_id, OpeningCarryOver.days)
+        .join(RequestType)
+        .where(
+            OpeningCarryOver.user_id.in_(user_ids),
+            OpeningCarryOver.year == get_company_today().year,
+            RequestType.code == ANNUAL_TYPE_CODE,
+        )
+    )
+    return {row.user_id: row.days for row in rows}
 
 
 def build_balance_response(

@@ -1,3 +1,4 @@
+from collections import Counter
 from collections.abc import Collection
 from uuid import UUID
 
@@ -6,7 +7,7 @@ from sqlalchemy.orm import selectinload
 
 from staffroom.accounts.models import User
 from staffroom.calendars.day_counting import FULL_DAY, NO_PARTS, DayPart, WorkSchedule
-from staffroom.calendars.models import Calendar, CalendarExceptionKind
+from staffroom.calendars.models import Calendar, CalendarException, CalendarExceptionKind
 from staffroom.calendars.schemas import CalendarResponse
 from staffroom.company.queries import get_company, get_company_today
 from staffroom.errors import NotFoundError
@@ -39,6 +40,29 @@ def get_calendar_by_name(name: str) -> Calendar:
     if calendar is None:
         raise NotFoundError(f"No calendar has name={name!r}")
     return calendar
+
+
+def count_users_by_calendar() -> Counter[UUID]:
+    """Count the active users of each calendar, by calendar ID."""
+    calendar_id = func.coalesce(User.calendar_id, get_company().default_calendar_id).label("key")
+    statement = select(calendar_id, func.count()).where(User.is_active).group_by(calendar_id)
+    return Counter(dict(db.session.execute(statement).all()))
+
+
+def count_holidays_by_calendar(year: int) -> Counter[UUID]:
+    statement = (
+        select(CalendarException.calendar_id, func.count())
+        .filter_by(kind=CalendarExceptionKind.HOLIDAY)
+        .where(func.extract("year", CalendarException.date) == year)
+        .group_by(CalendarException.calendar_id)
+    )
+    return Counter(dict(db.session.execute(statement).all()))
+
+
+def get_import_years() -> range:
+    """Return this year and the next one, after which no request can end."""
+    year = get_company_today().year
+    return range(year, year + 2)
 
 
 def get_user_calendar(user: User) -> CalendarResponse:

@@ -22,6 +22,10 @@ class CalendarExceptionInput(ApiInput):
     name: str = Field(min_length=1, max_length=MAX_EXCEPTION_NAME_LENGTH)
 
 
+class RegionInput(ApiInput):
+    region_code: str
+
+
 class CalendarExceptionResponse(ApiModel):
     """On a `half_day`, only the morning is worked."""
 

@@ -4,13 +4,14 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.accounts.models import User
+from staffroom.accounts.validation import lock_accounts
 from staffroom.audit.service import record_audit_event
 from staffroom.calendars.models import Calendar, CalendarException
-from staffroom.calendars.queries import find_calendar_by_name, get_calendar
+from staffroom.calendars.queries import count_users_by_calendar, find_calendar_by_name, get_calendar
 from staffroom.calendars.schemas import CalendarExceptionInput, CalendarInput
 from staffroom.company.queries import get_company
 from staffroom.employee_requests.recounting import recount_requests
@@ -43,6 +44,32 @@ def update_calendar(
         "calendar.updated", actor=actor, name=calendar.name, weekdays=calendar.working_weekdays
     )
     commit_calendar_change(calendar)
+    return calendar
+
+
+def set_default_calendar(calendar_id: UUID, *, actor: User | None) -> Calendar:
+    """Make it the calendar of every user who has none of their own."""
+    calendar = get_calendar(calendar_id)
+    get_company().default_calendar = calendar
+    record_audit_event("calendar.default_changed", actor=actor, name=calendar.name)
+    db.session.flush()
+    commit_calendar_change(calendar)
+    return calendar
+
+
+def delete_calendar(calendar_id: UUID, *, actor: User | None) -> Calendar:
+    """Delete an unused calendar. Its deactivated users return to the default one."""
+    lock_accounts()
+    calendar = get_calendar(calendar_id)
+    if calendar.id == get_company().default_calendar_id or count_users_by_calendar()[calendar.id]:
+        raise ValidationFailedError(
+            f"calendar_id={calendar.id} is in use", field="calendarId", reason="calendar_in_use"
+        )
+
+    db.session.execute(update(User).filter_by(calendar_id=calendar.id).values(calendar_id=None))
+    db.session.delete(calendar)
+    record_audit_event("calendar.deleted", actor=actor, name=calendar.name)
+    db.session.commit()
     return calendar
 
 

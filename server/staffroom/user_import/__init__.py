@@ -1,0 +1,1 @@
+"""Creates and updates users from a CSV or XLSX file."""
