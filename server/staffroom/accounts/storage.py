@@ -30,7 +30,7 @@ def store_new_users(inputs_by_id: Mapping[UUID, UserInput], *, actor: User | Non
     rows = [
         {"id": user_id, **inputs_by_id[user_id].model_dump(by_alias=False, exclude={"annual_days"})}
         for user_id in sorter.static_order()
-        if user_id in inputs_by_id
+        if user_id and user_id in inputs_by_id
     ]
     db.session.execute(insert(User).execution_options(render_nulls=True), rows)
     join_default_channels(inputs_by_id.keys())

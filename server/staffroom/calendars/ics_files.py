@@ -83,7 +83,8 @@ def expand_events(text: str, start_date: date, end_date: date) -> Iterator[Compo
 
 def get_date_span(event: Component, time_zone: ZoneInfo) -> tuple[date, date]:
     """Return the first and last date of `event`. DTEND is exclusive, and can equal DTSTART."""
-    start, end = convert_to_datetime(event["DTSTART"].dt), convert_to_datetime(event["DTEND"].dt)
+    start = convert_to_datetime(event.decoded("DTSTART"))
+    end = convert_to_datetime(event.decoded("DTEND"))
     # Some programs export a local day as UTC instants, such as 23:00 to 23:00.
     if start.tzname() == "UTC" and start.time() != time.min:
         start, end = start.astimezone(time_zone), end.astimezone(time_zone)

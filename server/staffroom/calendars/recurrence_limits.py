@@ -23,7 +23,7 @@ def check_recurrences(components: Iterable[Component], end_date: date) -> None:
         rules = component.get("RRULE", [])
         for rule in rules if isinstance(rules, list) else [rules]:
             name = component.get("SUMMARY", component.name)
-            start = datetime.combine(component["DTSTART"].dt, time.min)
+            start = datetime.combine(component.decoded("DTSTART"), time.min)
             if repeats_within_day(rule):
                 raise ImportFileError(
                     f"“{name}” repeats more than once a day. Remove it from the file."
@@ -63,5 +63,5 @@ def count_occurrences(rule: vRecur, start: datetime, end_date: date, *, limit: i
 
 def expand_rule(rule: vRecur, start: datetime) -> Iterable[datetime]:
     """Expand `rule` without its UNTIL part, whose time zone dateutil would compare to `start`'s."""
-    parts = vRecur({name: value for name, value in rule.items() if name != "UNTIL"})
-    return rrulestr(parts.to_ical().decode(), dtstart=start)
+    parts = [f"{name}={','.join(map(str, rule[name]))}" for name in rule if name != "UNTIL"]
+    return rrulestr(";".join(parts), dtstart=start)

@@ -1,0 +1,77 @@
+.form-control[type='file'] {
+  padding: 32px 20px;
+  border-style: dashed;
+  border-radius: 12px;
+  background: var(--background);
+  font-size: 0.875rem;
+}
+.form-control[type='file']::file-selector-button {
+  min-height: var(--control-height);
+  margin: 0 12px 0 0;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 12px;
+  color: var(--accent);
+  background: var(--accent-tint);
+  font-weight: 600;
+}
+
+.import-totals {
+  display: grid;
+  grid-template-columns: repeat(3, minmax(0, 1fr));
+  gap: clamp(8px, 2vw, 16px);
+  margin: 0;
+  padding: 0;
+}
+.import-totals .card {
+  gap: 12px;
+  padding: 16px clamp(12px, 3vw, 20px);
+}
+.import-totals strong {
+  color: var(--text-heading);
+  font-size: 1.25rem;
+  line-height: 1.25;
+}
+
+.change-list {
+  display: grid;
+  gap: 2px 16px;
+  margin: 0;
+  overflow-wrap: anywhere;
+}
+.change-list :is(dt, dd) {
+  margin: 0;
+  color: var(--text-secondary);
+  font-weight: 400;
+}
+.change-list :is(del, ins) {
+  text-decoration: none;
+}
+.change-list ins {
+  color: var(--text-heading);
+  font-weight: 600;
+}
+
+.next-step {
+  flex-wrap: wrap;
+  padding-block: 16px;
+}
+
+@media (width < 768px) {
+  .change-list dt {
+    font-size: 0.75rem;
+  }
+  .change-list dd + dt {
+    margin-top: 8px;
+  }
+}
+
+@media (width >= 768px) {
+  .import-totals .card {
+    flex-direction: row;
+    align-items: center;
+  }
+  .change-list {
+    grid-template-columns: 128px minmax(0, 1fr);
+  }
+}

@@ -1,0 +1,30 @@
+{% extends "layouts/portal.html" %}
+{% import "macros/lists.html" as lists %}
+{% import "macros/ui.html" as ui %}
+
+{% block title %}Calendars{% endblock %}
+{% block subtitle %}Working days and holidays decide how many days a request counts.{% endblock %}
+{% block actions %}{{ ui.link_button("New calendar", url_for(".create_calendar"), "primary", "plus") }}{% endblock %}
+
+{% block content %}
+  <div class="card">
+    {% call lists.table(["Calendar", "Working days", "Holidays in " ~ year, "People"]) %}
+      {% for calendar in calendars %}
+        <tr>
+          <td>
+            <span class="media">
+              {{ ui.icon_tile("calendar") }}
+              <span class="text-stack">
+                <a class="row-title" href="{{ url_for('.edit_calendar', calendar_id=calendar.id) }}">{{ calendar.name }}</a>
+                {% if calendar.id == get_company().default_calendar_id %}<small>Company default</small>{% endif %}
+              </span>
+            </span>
+          </td>
+          <td data-label="Working days">{% for weekday in calendar.working_weekdays %}{{ labels.WEEKDAY_LABELS[weekday][:3] }}{{ ", " if not loop.last }}{% endfor %}</td>
+          <td data-label="Holidays in {{ year }}">{{ holiday_counts[calendar.id] or ui.chip("None yet", "warning") }}</td>
+          <td data-label="People">{{ "{:,}".format(user_counts[calendar.id]) }}</td>
+        </tr>
+      {% endfor %}
+    {% endcall %}
+  </div>
+{% endblock %}

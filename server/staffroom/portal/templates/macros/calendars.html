@@ -1,0 +1,35 @@
+{% import "macros/forms.html" as forms %}
+{% import "macros/ui.html" as ui %}
+
+{% set KIND_TONES = {"holiday": "success", "half_day": "warning", "working_day": "duty"} %}
+
+{% macro calendar_url(calendar) -%}
+  {{ url_for("portal.calendars.edit_calendar", calendar_id=calendar.id) }}
+{%- endmacro %}
+
+{% macro kind_chip(kind) %}{{ ui.chip(labels.EXCEPTION_KIND_LABELS[kind], KIND_TONES[kind]) }}{% endmacro %}
+
+{% macro date_summary(exception, note=none) %}
+  <span class="media">
+    <time class="date-tile" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>
+    <span class="text-stack">
+      <span class="row-title">{{ exception.name }}</span>
+      <small>{{ [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | select | join(" · ") }}</small>
+    </span>
+  </span>
+{% endmacro %}
+
+{% macro form_fields(form) %}
+  <div class="card-body field-stack">
+    {{ forms.field(form.name, autocomplete="off") }}
+    <fieldset class="field">
+      <legend class="form-label">{{ form.working_weekdays.label.text }}</legend>
+      <div class="weekday-picker">
+        {% for option in form.working_weekdays %}
+          <label class="toggle">{{ option(aria_label=option.label.text) }}{{ option.label.text[:3] }}</label>
+        {% endfor %}
+      </div>
+      {{ forms.field_note(form.working_weekdays) }}
+    </fieldset>
+  </div>
+{% endmacro %}

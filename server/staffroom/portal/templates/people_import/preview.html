@@ -1,0 +1,69 @@
+{% extends "layouts/portal.html" %}
+{% import "macros/forms.html" as forms %}
+{% import "macros/people_import.html" as people_import %}
+{% import "macros/ui.html" as ui %}
+
+{% set created_rows = plan.list_rows("create") %}
+{% set updated_rows = plan.list_rows("update") %}
+{% set unchanged_rows = plan.list_rows("keep") %}
+{% set change_count = created_rows | length + updated_rows | length %}
+
+{% block back_link %}{{ ui.back_link("Import people", url_for(".preview_people")) }}{% endblock %}
+{% block title %}Check the import{% endblock %}
+{% block subtitle %}{{ "Nothing is saved yet, and importing emails nobody." if change_count else "Everyone in this file is already up to date." }}{% endblock %}
+
+{% block actions %}
+  {{ ui.link_button("Cancel" if change_count else "Back to People", url_for("portal.people.list_people")) }}
+  {% if change_count %}
+    {% call forms.action_button("Import " ~ change_count | format_count("person", "people"), url_for(".import_people"), "primary", "check") %}
+      <input type="hidden" name="content" value="{{ encoded_content }}">
+    {% endcall %}
+  {% endif %}
+{% endblock %}
+
+{% block content %}
+  {% for warning in plan.warnings %}{{ ui.notice(warning | truncate(400), "warning") }}{% endfor %}
+  <div class="card-stack">
+    <ul class="import-totals">
+      {{ people_import.total("New", created_rows, "user-plus", "success") }}
+      {{ people_import.total("Updated", updated_rows, "edit-2", "accent") }}
+      {{ people_import.total("Unchanged", unchanged_rows, "check", "neutral") }}
+    </ul>
+
+    {% if updated_rows %}
+      <section class="card">
+        {{ ui.card_header("Updated") }}
+        {% call(row) people_import.bounded_table(["Person", "Changes"], updated_rows) %}
+          <td>{{ ui.person(row.user, row.email, is_linked=false) }}</td>
+          <td>
+            <dl class="change-list">
+              {% for name in row.changes %}
+                <dt>{{ columns[name].heading }}</dt>
+                <dd><del>{{ people_import.cell_value(row.stored_values, name, "Not set") }}</del> → <ins>{{ people_import.cell_value(row.changes, name) }}</ins></dd>
+              {% endfor %}
+            </dl>
+          </td>
+        {% endcall %}
+      </section>
+    {% endif %}
+
+    {% if created_rows %}
+      {% set headings = {"department": "Department", "manager_email": "Manager", "hire_date": "Hire date", "annual_days": "Annual leave", "carry_over_days": "Carried over"} %}
+      <section class="card">
+        {{ ui.card_header("New") }}
+        {% call(row) people_import.bounded_table(["Person"] + headings.values() | list, created_rows) %}
+          <td>{{ ui.person({"id": plan.user_ids_by_email[row.email], "display_name": row.changes.display_name}, row.email, is_linked=false) }}</td>
+          {% for name, heading in headings.items() %}
+            <td data-label="{{ heading }}" class="{{ 'text-break' if name in row.changes else 'optional-cell' }}">{{ people_import.cell_value(row.changes, name) }}</td>
+          {% endfor %}
+        {% endcall %}
+      </section>
+    {% endif %}
+
+    {% if unchanged_rows %}
+      <section class="card">
+        {{ ui.card_header("Unchanged", unchanged_rows | join(", ", attribute="user.display_name") | truncate(1000, end=" …")) }}
+      </section>
+    {% endif %}
+  </div>
+{% endblock %}

@@ -1,0 +1,66 @@
+from base64 import urlsafe_b64encode
+from io import BytesIO
+
+from flask import render_template, request, send_file, url_for
+from flask.typing import ResponseReturnValue
+from pydantic import Base64UrlBytes, TypeAdapter
+
+from staffroom.accounts.directory import count_uninvited_users
+from staffroom.portal.access import get_portal_user
+from staffroom.portal.formatting import format_count
+from staffroom.portal.forms.import_files import PeopleFileForm
+from staffroom.portal.responses import redirect_with_message, render_form_page
+from staffroom.portal.uploads import create_import_blueprint
+from staffroom.user_import import service
+from staffroom.user_import.columns import COLUMNS, build_template
+from staffroom.user_import.plan import ImportPlan, RowAction
+
+CONTENT_ADAPTER = TypeAdapter(Base64UrlBytes)
+
+blueprint = create_import_blueprint("people_import", __name__)
+
+
+@blueprint.route("/people/import", methods=["GET", "POST"])
+def preview_people() -> ResponseReturnValue:
+    form = PeopleFileForm()
+    if form.is_submitted():
+        with form.capture_errors():
+            content = form.read_file()
+            plan = service.preview_import(content, actor=get_portal_user())
+            return render_cell_errors(plan) if plan.errors else render_preview(plan, content)
+    return render_form_page("people_import/upload.html", form)
+
+
+@blueprint.post("/people/import/confirm")
+def import_people() -> ResponseReturnValue:
+    content = CONTENT_ADAPTER.validate_python(request.form["content"])
+    plan = service.import_users(content, actor=get_portal_user())
+    if plan.errors:
+        return render_cell_errors(plan)
+    created_people = format_count(len(plan.list_rows(RowAction.CREATE)), "person", "people")
+    message = f"Added {created_people} and updated {len(plan.list_rows(RowAction.UPDATE)):,}."
+    return redirect_with_message(message, url_for(".show_next_steps"))
+
+
+@blueprint.get("/people/import/next-steps")
+def show_next_steps() -> ResponseReturnValue:
+    return render_template("people_import/next_steps.html", uninvited_count=count_uninvited_users())
+
+
+@blueprint.get("/people/import/template.csv")
+def download_template() -> ResponseReturnValue:
+    return send_file(BytesIO(build_template()), as_attachment=True, download_name="people.csv")
+
+
+def render_preview(plan: ImportPlan, content: bytes) -> ResponseReturnValue:
+    """The page carries the file, so that the server keeps nothing of an abandoned import."""
+    return render_template(
+        "people_import/preview.html",
+        plan=plan,
+        columns=COLUMNS,
+        encoded_content=urlsafe_b64encode(content).decode(),
+    )
+
+
+def render_cell_errors(plan: ImportPlan) -> ResponseReturnValue:
+    return render_template("people_import/errors.html", form=PeopleFileForm(), plan=plan), 422
