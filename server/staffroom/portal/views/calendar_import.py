@@ -5,7 +5,7 @@ from flask import render_template, url_for
 from flask.typing import ResponseReturnValue
 
 from staffroom.calendars.ics_files import read_ics_dates
-from staffroom.calendars.models import Calendar, CalendarExceptionKind
+from staffroom.calendars.models import Calendar
 from staffroom.calendars.public_holidays import list_public_holidays
 from staffroom.calendars.queries import get_calendar, get_import_years
 from staffroom.calendars.schemas import CalendarExceptionInput
