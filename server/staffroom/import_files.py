@@ -20,9 +20,12 @@ def read_import_file(stream: IO[bytes]) -> bytes:
 def decode_text(content: bytes, *, advice: str) -> str:
     """Decode UTF-8. `advice` tells the user how to save a file that has another encoding."""
     try:
-        return content.decode("utf-8-sig")
+        text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         line_number = error.object.count(b"\n", 0, error.start) + 1
         raise ImportFileError(
             f"This file’s encoding isn’t UTF-8, so line {line_number} can’t be read. {advice}"
         ) from error
+    if "\x00" in text:
+        raise ImportFileError(f"This file has NUL characters, so it isn’t plain text. {advice}")
+    return text

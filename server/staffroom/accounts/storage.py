@@ -50,7 +50,9 @@ def store_user_changes(
 ) -> list[RequestUpdate]:
     """The caller passes the result to `publish_updates` after the commit."""
     for user, changes in changes_by_user.items():
-        store_profile_changes(user, changes, actor)
+        for name in changes.keys() - {"annual_days"}:
+            setattr(user, name, changes[name])
+    record_changes(changes_by_user, actor)
     store_annual_allowances(get_changed_values(changes_by_user, "annual_days"), actor=actor)
 
     request_updates = []
@@ -65,13 +67,14 @@ def store_user_changes(
     return request_updates
 
 
-def store_profile_changes(user: User, changes: UserChanges, actor: User | None) -> None:
-    for name in changes.keys() - {"annual_days"}:
-        setattr(user, name, changes[name])
-    if "role" in changes:
-        record_audit_event("user.role_changed", actor=actor, subject=user, role=user.role)
-    if profile_fields := [name for name in changes if name != "role"]:
-        record_audit_event("user.updated", actor=actor, subject=user, fields=profile_fields)
+def record_changes(changes_by_user: Mapping[User, UserChanges], actor: User | None) -> None:
+    details_by_user_id = {}
+    for user, changes in changes_by_user.items():
+        if "role" in changes:
+            record_audit_event("user.role_changed", actor=actor, subject=user, role=user.role)
+        if profile_fields := [name for name in changes if name != "role"]:
+            details_by_user_id[user.id] = {"fields": profile_fields}
+    record_audit_events("user.updated", details_by_user_id, actor=actor)
 
 
 def get_changed_values(

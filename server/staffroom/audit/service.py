@@ -2,6 +2,8 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import Uuid, cast, func, insert, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 
 from staffroom.accounts.models import User
 from staffroom.audit.models import AuditEvent
@@ -21,9 +23,17 @@ def record_audit_events(
     action: str, details_by_subject_id: Mapping[UUID, Mapping[str, object]], *, actor: User | None
 ) -> None:
     """Add one event for each subject to the caller's transaction."""
-    db.session.add_all(
-        AuditEvent(
-            action=action, actor=actor, subject_id=subject_id, details=to_jsonable_python(details)
-        )
-        for subject_id, details in details_by_subject_id.items()
+    # One statement with one parameter, which is several times faster than an insert per subject.
+    document = {str(subject_id): details for subject_id, details in details_by_subject_id.items()}
+    entries = func.jsonb_each(cast(to_jsonable_python(document), JSONB)).table_valued(
+        "key", "value"
+    )
+    rows = select(
+        literal(action),
+        literal(actor.id if actor else None, Uuid),
+        cast(entries.c.key, Uuid),
+        entries.c.value,
+    )
+    db.session.execute(
+        insert(AuditEvent).from_select(["action", "actor_id", "subject_id", "details"], rows)
     )

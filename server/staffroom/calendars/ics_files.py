@@ -44,7 +44,7 @@ def read_ics_dates(content: bytes, years: range, time_zone: str) -> list[Calenda
 
 
 def check_calendar_text(text: str) -> None:
-    if not text.upper().startswith("BEGIN:VCALENDAR") or "\x00" in text:
+    if not text.upper().startswith("BEGIN:VCALENDAR"):
         raise ImportFileError(f"This file isn’t a calendar. {EXPORT_ADVICE}")
     if not text.upper().endswith("END:VCALENDAR"):
         raise ImportFileError(f"The end of this calendar is missing. {EXPORT_ADVICE}")

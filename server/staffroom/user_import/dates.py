@@ -2,6 +2,7 @@
 
 import calendar
 import re
+import unicodedata
 from collections.abc import Iterable
 from datetime import date, timedelta
 
@@ -72,10 +73,11 @@ def select_candidates(
 
 
 def match_formats(text: str) -> dict[re.Pattern[str], date]:
+    text = unicodedata.normalize("NFKC", text).lower()
     return {
         date_format: parsed_date
         for date_format in FORMATS
-        if (match := date_format.fullmatch(text.lower())) and (parsed_date := build_date(match))
+        if (match := date_format.fullmatch(text)) and (parsed_date := build_date(match))
     }
 
 

@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import date
 from typing import NamedTuple
 
@@ -22,8 +23,9 @@ class ImportRow(ApiInput):
 
     @field_validator("annual_days", "carry_over_days", mode="before")
     @classmethod
-    def accept_decimal_comma(cls, text: str) -> str:
-        return text.replace(",", ".")
+    def normalize_number(cls, text: str) -> str:
+        """Accept full-width digits and a decimal comma."""
+        return unicodedata.normalize("NFKC", text).replace(",", ".")
 
     @field_validator("email", "manager_email", mode="before")
     @classmethod

@@ -28,6 +28,7 @@ EQUIVALENT_FILES = {
     "pasted_text": build_csv(
         HEADER, 'mailto:Zoe@Acme.example\u200b, "Zoe\u0308\u00a0\nBerg",2024-03-01 ,"27,50"'
     ),
+    "full_width_digits": build_csv(HEADER, ROW.replace("2", "\N{FULLWIDTH DIGIT TWO}")),
     "placeholders": build_csv(f"{HEADER},manager,department", f"{ROW},N/A,-"),
     "xlsx": build_xlsx(Staff=[HEADINGS, CELLS]),
     "xlsx_second_sheet": build_xlsx(Notes=[["Read me"]], Staff=[["Staff"], [], HEADINGS, CELLS]),
@@ -59,6 +60,7 @@ def test_file_gives_the_same_row_however_it_was_saved(file_name):
 REFUSED_FILES = {
     "isn’t UTF-8, so line 2 .* “CSV UTF-8”": f"{HEADER}\n{ROW}".encode("cp1252"),
     "isn’t UTF-8, so line 1": f"{HEADER}\n{ROW}".encode("utf-16"),
+    "has NUL characters": HEADER.encode("utf-16-le"),
     "needs a row with the headings": build_csv(ROW),
     "Row 1 needs a column headed “Name”": build_csv("email,department", "a@acme.example,IT"),
     "Row 1 has 2 “Email” columns": build_csv("email,name,E-mail", "a@acme.example,A,"),
