@@ -9,6 +9,7 @@ from staffroom.portal.labels import ROLE_LABELS
 # Only for the actions whose own name reads badly.
 ACTION_LABELS = {
     "calendar.dates_set": "Calendar dates added",
+    "calendar.default_changed": "Default calendar changed",
     "company.updated": "Company settings changed",
     "device.enrolled": "Device added",
     "enrollment_code.mailed": "Enrollment code emailed",

@@ -2,18 +2,21 @@
 
 from pydantic_core import ErrorDetails
 
-from staffroom.errors import ErrorCode, ServiceError, ValidationFailedError
+from staffroom.errors import ErrorCode, ImportFileError, ServiceError, ValidationFailedError
 
 DEFAULT_MESSAGE = "Check this value and try again."
 
 # By the `reason` of a `ValidationFailedError`, and by the `code` of any other `ServiceError`.
 SERVICE_ERROR_MESSAGES: dict[str, str] = {
     ErrorCode.ALREADY_DECIDED: "Already decided by someone else.",
+    "calendar_in_use": "This calendar is in use. Give its people another one first.",
     "default_channel_private": "A default channel includes everyone, so it can’t also be private.",
     "email_taken": "Someone already has this email address.",
     "last_admin": "Make someone else an administrator first. The company needs at least one.",
     "manager_cycle": "Choose someone else: people can’t report to themselves or their own team.",
     "member_unavailable": "One of these people has been deactivated.",
+    "name_taken": "A calendar with this name already exists.",
+    "no_holidays": "No holidays are known for this place. Import a calendar file instead.",
     "no_recipients": "Choose at least one person.",
     "password_incorrect": "This isn’t your current password.",
     "sign_in_failed": "The email or password is incorrect.",
@@ -40,6 +43,7 @@ INPUT_ERROR_MESSAGES = {
     "email.string_pattern_mismatch": "Enter an email address, such as name@company.com.",
     "time_zone.value_error": "Choose a time zone from the list.",
     "title.value_error": "Enter a name after the #.",
+    "working_weekdays.missing": "Choose at least one day.",
 }
 
 
@@ -49,6 +53,8 @@ def is_correctable(error: ServiceError) -> bool:
 
 
 def describe_service_error(error: ServiceError) -> str:
+    if isinstance(error, ImportFileError):
+        return error.message
     key = error.reason if isinstance(error, ValidationFailedError) else error.code
     return SERVICE_ERROR_MESSAGES.get(key, DEFAULT_MESSAGE)
 

@@ -24,6 +24,7 @@ SECTIONS = {
     "Company": [
         NavigationItem("Overview", "home", "portal.overview.show_overview"),
         NavigationItem("People", "users", "portal.people.list_people"),
+        NavigationItem("Calendars", "calendar", "portal.calendars.list_calendars"),
     ],
     "Administration": [
         NavigationItem(

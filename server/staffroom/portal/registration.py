@@ -13,6 +13,8 @@ from staffroom.portal.templating import register_template_helpers
 from staffroom.portal.views import (
     audit,
     authentication,
+    calendar_import,
+    calendars,
     channels,
     company,
     devices,
@@ -21,12 +23,15 @@ from staffroom.portal.views import (
     invitations,
     overview,
     people,
+    people_import,
     security,
 )
 
 BLUEPRINTS = [
     audit.blueprint,
     authentication.blueprint,
+    calendar_import.blueprint,
+    calendars.blueprint,
     channels.blueprint,
     company.blueprint,
     devices.blueprint,
@@ -35,6 +40,7 @@ BLUEPRINTS = [
     invitations.blueprint,
     overview.blueprint,
     people.blueprint,
+    people_import.blueprint,
     security.blueprint,
 ]
 

@@ -19,6 +19,11 @@ def unconfigured_mail(app, monkeypatch):
 
 
 @pytest.fixture
+def calendar_path(company):
+    return f"/portal/calendars/{company.default_calendar_id}"
+
+
+@pytest.fixture
 def anonymous_portal():
     return PortalClient()
 

@@ -14,6 +14,8 @@ ROLES = ["anonymous", "employee", "hr", "admin"]
 MINIMUM_ROLES_BY_BLUEPRINT = {
     "audit": "admin",
     "authentication": "anonymous",
+    "calendar_import": "hr",
+    "calendars": "hr",
     "channels": "admin",
     "company": "admin",
     "devices": "admin",
@@ -22,6 +24,7 @@ MINIMUM_ROLES_BY_BLUEPRINT = {
     "invitations": "hr",
     "overview": "hr",
     "people": "hr",
+    "people_import": "hr",
     "security": "employee",
 }
 

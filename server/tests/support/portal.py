@@ -1,4 +1,5 @@
 import re
+from io import BytesIO
 
 from argon2 import PasswordHasher, profiles
 from flask import current_app
@@ -34,6 +35,9 @@ class PortalClient:
         page = self.get("/portal/sign-in").text
         csrf_token = re.search(r'name="csrf_token" value="([^"]+)"', page)[1]
         return self.client.post(path, data={"csrf_token": csrf_token, **(data or {})}, **options)
+
+    def upload(self, path, content):
+        return self.post(path, {"file": (BytesIO(content), "upload")}, follow_redirects=True)
 
     def sign_in(self, email, password):
         return self.post("/portal/sign-in", {"email": email, "password": password})

@@ -15,10 +15,10 @@
 {% endmacro %}
 
 {# Links that set the query parameter `name`. `options` maps each value to its label. #}
-{% macro tabs(name, options) %}
+{% macro tabs(name, options, default="") %}
   <nav class="tabs" aria-label="{{ name | capitalize }}">
     {% for value, label in options.items() %}
-      <a href="{{ build_page_url(cursor=none, **{name: value}) }}" {% if request.args.get(name, "") == value %}aria-current="true"{% endif %}>{{ label }}</a>
+      <a href="{{ build_page_url(cursor=none, **{name: value}) }}" {% if request.args.get(name, default) == value %}aria-current="true"{% endif %}>{{ label }}</a>
     {% endfor %}
   </nav>
 {% endmacro %}

@@ -10,6 +10,15 @@
 
 {% macro portal_status(status) %}{{ ui.chip(*PORTAL_STATUS_CHIPS[status]) }}{% endmacro %}
 
+{# Empty for HR on a server without mail, where only an administrator may see the links. #}
+{% macro invite_button(uninvited_count, style="secondary") %}
+  {% if is_mail_configured() or get_portal_user().role == "admin" %}
+    {% set label = "Invite " ~ uninvited_count | format_count("person", "people") %}
+    {{ forms.action_button(label, url_for("portal.invitations.invite_uninvited_people"), style, "send",
+      confirm=(label ~ "?", "Everyone without a password or a valid invitation gets a link to choose their password. It lasts 7 days.")) }}
+  {% endif %}
+{% endmacro %}
+
 {% macro form_sections(form, departments) %}
   <section class="form-section">
     <h2>Profile</h2>

@@ -1,4 +1,5 @@
 {% import "macros/lists.html" as lists %}
+{% import "macros/ui.html" as ui %}
 
 {% set MAX_VISIBLE_ROW_COUNT = 500 %}
 

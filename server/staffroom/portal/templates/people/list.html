@@ -8,11 +8,8 @@
 {% block subtitle %}{{ active_count | format_count("active account") }}{% endblock %}
 
 {% block actions %}
-  {% if uninvited_count and (is_mail_configured() or get_portal_user().role == "admin") %}
-    {% set label = "Invite " ~ uninvited_count | format_count("person", "people") %}
-    {{ forms.action_button(label, url_for("portal.invitations.invite_uninvited_people"), icon_name="send",
-      confirm=(label ~ "?", "Everyone without a password or a valid invitation gets a link to choose their password. It lasts 7 days.")) }}
-  {% endif %}
+  {{ people.invite_button(uninvited_count) if uninvited_count }}
+  {{ ui.link_button("Import", url_for("portal.people_import.preview_people"), icon_name="upload") }}
   {{ ui.link_button("Add person", url_for(".create_person"), "primary", "plus") }}
 {% endblock %}
 
