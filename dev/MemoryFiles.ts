@@ -36,6 +36,13 @@ export class MemoryFiles implements Files {
     return this.entries.has(getKey(location));
   }
 
+  listDocuments(serverId: string): FileLocation[] {
+    const prefix = getKey({ serverId, root: 'document', path: '' });
+    return [...this.entries.keys()]
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => ({ serverId, root: 'document', path: key.slice(prefix.length) }));
+  }
+
   /** `sourceUri` is a `data:` or `blob:` URI. */
   async moveFile(sourceUri: string, location: FileLocation): Promise<number> {
     const bytes = new Uint8Array(await (await fetch(sourceUri)).arrayBuffer());

@@ -34,6 +34,7 @@ export function BrowseChannelsScreen({ navigation }: ScreenProps<'BrowseChannels
       <SearchField placeholder="Search channels" value={searchText} onChangeText={setSearchText} />
       <PagedList
         query={channelsQuery}
+        scrollResetKey={searchText}
         renderItem={({ item }) => <ChannelRow channel={item} onLeave={setChannelToLeave} />}
         skeleton={<RowsSkeleton rowCount={6} leadingSize={48} leadingShape="square" />}
         emptyState={

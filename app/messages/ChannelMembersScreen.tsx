@@ -20,6 +20,7 @@ export function ChannelMembersScreen({ route }: ScreenProps<'ChannelMembers'>) {
       <SearchField placeholder="Search members" value={searchText} onChangeText={setSearchText} />
       <ColleagueList
         query={membersQuery}
+        searchText={searchText}
         emptyMessage="No member of this channel has that name."
         pendingUserId={pendingUserId}
         onSelect={({ id }) => openDirectMessage(id)}

@@ -17,11 +17,13 @@ export interface ColleagueSelectionProps {
 
 interface ColleagueListProps extends ColleagueSelectionProps {
   query: PagedQuery<Colleague>;
+  searchText: string;
   emptyMessage: string;
 }
 
 export function ColleagueList({
   query,
+  searchText,
   emptyMessage,
   selectedUserIds,
   pendingUserId,
@@ -30,6 +32,7 @@ export function ColleagueList({
   return (
     <PagedList
       query={query}
+      scrollResetKey={searchText}
       skeleton={<RowsSkeleton rowCount={6} />}
       emptyState={<EmptyState icon="users" title="No one found" message={emptyMessage} />}
       renderItem={({ item }) => (

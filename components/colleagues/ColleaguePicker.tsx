@@ -31,7 +31,12 @@ export function ColleaguePicker({
         onChangeText={setSearchText}
       />
       {searchText === '' && children}
-      <ColleagueList query={colleaguesQuery} emptyMessage={emptyMessage} {...selectionProps} />
+      <ColleagueList
+        query={colleaguesQuery}
+        searchText={searchText}
+        emptyMessage={emptyMessage}
+        {...selectionProps}
+      />
     </View>
   );
 }

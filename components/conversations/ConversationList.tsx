@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
+import { StyleSheet } from 'react-native';
 
 import { PagedList, RowsSkeleton } from '@/components/ui';
 import { useConversationList } from '@/hooks/conversations/useConversationList';
 import type { Conversation, ConversationFilter } from '@/services/conversations/types';
+import { spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
 
 import { ConversationListEmptyState } from './ConversationListEmptyState';
@@ -19,9 +21,9 @@ export function ConversationList({ filter, searchText }: ConversationListProps) 
 
   return (
     <PagedList
-      // A new filter or search starts at the top of the list.
-      key={`${filter}.${isSearching}`}
       query={conversationsQuery}
+      scrollResetKey={`${filter}.${searchText}`}
+      style={styles.list}
       renderItem={renderConversation}
       // The time labels depend on the current day.
       extraData={dayjs().date()}
@@ -34,3 +36,7 @@ export function ConversationList({ filter, searchText }: ConversationListProps) 
 function renderConversation({ item }: { item: Conversation }) {
   return <ConversationRow conversation={item} timeLabel={formatRecentTime(item.lastActivityAt)} />;
 }
+
+const styles = StyleSheet.create({
+  list: { marginTop: spacing.xs },
+});

@@ -13,6 +13,7 @@ export function SearchResultList({ query, conversationId }: SearchResultListProp
   return (
     <PagedList
       query={resultsQuery}
+      scrollResetKey={`${conversationId}.${query}`}
       renderItem={({ item }) => <SearchResultRow result={item} query={query} />}
       skeleton={<RowsSkeleton rowCount={6} />}
       emptyState={

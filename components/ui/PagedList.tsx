@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
@@ -18,6 +18,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   skeleton: ReactElement;
   emptyState: ReactElement;
+  /** A change scrolls the list to its top, as a new filter or search should. */
+  scrollResetKey?: string;
 }
 
 /** A list with its loading, error and empty states, pull to refresh, and paging on scroll. */
@@ -25,11 +27,15 @@ export function PagedList<Item extends { id: string }>({
   query,
   skeleton,
   emptyState,
+  scrollResetKey,
   ...listProps
 }: PagedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
   const contentContainerStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
   const refreshControlProps = usePullToRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   function fetchNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -42,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={getItemId}
       onEndReached={fetchNextPage}

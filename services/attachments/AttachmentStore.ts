@@ -58,6 +58,14 @@ export class AttachmentStore {
     for (const { id } of localFiles) this.options.files.deleteFile(this.locateLocalFile(id));
   }
 
+  /** Deletes the picked files that an app left behind when it was killed before sending them. */
+  deleteOrphanedFiles(referencedFiles: LocalFile[]): void {
+    const { files, server } = this.options;
+    for (const location of files.listDocuments(server.id)) {
+      if (!referencedFiles.some(({ id }) => id === location.path)) files.deleteFile(location);
+    }
+  }
+
   /** Rejects with `NetworkError` when aborted, or after 30 s without progress. */
   async uploadFile(
     file: LocalFile,
@@ -112,15 +120,18 @@ export class AttachmentStore {
     const limits = { signals: [this.options.signal], timeoutMs };
     const request = { method: 'GET', target, bodyDigest: digestText('') };
     return api.sendSigned(request, async (headers) => {
-      const { status, bytes } = await runTransfer(limits, async (signal) => {
-        const response = await network.fetch(server.host + target, {
+      const { response, bytes } = await runTransfer(limits, async (signal) => {
+        const received = await network.fetch(server.host + target, {
           method: 'GET',
           headers,
           signal,
         });
-        return { status: response.status, bytes: new Uint8Array(await response.arrayBuffer()) };
+        return { response: received, bytes: new Uint8Array(await received.arrayBuffer()) };
       });
-      if (status !== 200) throw createResponseError(status, new TextDecoder().decode(bytes));
+      // A Wi-Fi sign-in page can answer 200 with HTML, a type that the server gives no attachment.
+      if (!response.ok || response.headers.get('Content-Type')?.startsWith('text/html')) {
+        throw createResponseError(response.status, new TextDecoder().decode(bytes));
+      }
       return bytes;
     });
   }

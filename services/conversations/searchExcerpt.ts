@@ -3,6 +3,8 @@ import { collapseWhitespace } from '@/utils/text';
 
 // The group keeps the separators in the result of `split`, where they alternate with the words.
 const SEPARATOR_PATTERN = /([^\p{L}\p{M}\p{N}]+)/u;
+// A match within this many tokens is visible in a result's three lines without a cut.
+const MAX_UNCUT_TOKEN_COUNT = 20;
 const LEADING_TOKEN_COUNT = 10;
 const MAX_TOKEN_COUNT = 80;
 
@@ -24,7 +26,8 @@ export function createSearchExcerpt(body: string, query: string): ExcerptSegment
   }
 
   const tokens = collapseWhitespace(body).split(SEPARATOR_PATTERN);
-  const startIndex = Math.max(0, tokens.findIndex(matchesQuery) - LEADING_TOKEN_COUNT);
+  const matchIndex = tokens.findIndex(matchesQuery);
+  const startIndex = matchIndex > MAX_UNCUT_TOKEN_COUNT ? matchIndex - LEADING_TOKEN_COUNT : 0;
   const segments: ExcerptSegment[] = startIndex > 0 ? [{ text: '…', isMatch: false }] : [];
   for (const text of tokens.slice(startIndex, startIndex + MAX_TOKEN_COUNT)) {
     const isMatch = matchesQuery(text);

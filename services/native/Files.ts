@@ -18,6 +18,8 @@ export interface UploadRequest {
 export interface Files {
   getUri(location: FileLocation): string;
   hasFile(location: FileLocation): boolean;
+  /** Lists the server's files under the `document` root. */
+  listDocuments(serverId: string): FileLocation[];
   /** Moves a picked file to `location`, and resolves to its size in bytes. */
   moveFile(sourceUri: string, location: FileLocation): Promise<number>;
   /** Synchronous, so that no wipe can start between a caller's check and the write. */

@@ -69,6 +69,7 @@ export async function openServerSession(
     network: nativeServices.network,
     signal: abortController.signal,
   });
+  attachments.deleteOrphanedFiles(outboxStore.getState().flatMap(({ files }) => files));
   const conversations = new ConversationCache(api, queryClient, profile.userId);
   const outbox = createOutbox(outboxStore, { api, attachments, conversations, queryClient });
   outbox.flushEntries();

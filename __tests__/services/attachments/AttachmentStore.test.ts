@@ -88,6 +88,14 @@ test('a picked file that was never sent is deleted by the next session', async (
   expect(phone.files.entries.size).toBe(0);
 });
 
+test('a file that the outbox references is not deleted as an orphan', async () => {
+  const file = await importPhoto();
+
+  session.attachments.deleteOrphanedFiles([file]);
+
+  expect(phone.files.entries.size).toBe(1);
+});
+
 test('an upload is signed again after its token is refused', async () => {
   const upload = server.stubRoute('post', '/uploads', () => buildAttachment());
   upload.mockReturnValueOnce(createErrorResponse(401, 'token_invalid'));

@@ -13,8 +13,8 @@ test.each([
   expect(matches.map(({ text }) => text)).toEqual(expectedMatches);
 });
 
-test('an excerpt starts five words before the first match', () => {
-  expect(createSearchExcerpt('1 2 3 4 5 6 7\n8 dock 9', 'dock')).toEqual([
+test('an excerpt starts five words before a distant match', () => {
+  expect(createSearchExcerpt('a b c d 1 2 3 4 5 6 7\n8 dock 9', 'dock')).toEqual([
     { text: '…4 5 6 7 8 ', isMatch: false },
     { text: 'dock', isMatch: true },
     { text: ' 9', isMatch: false },

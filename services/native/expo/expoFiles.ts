@@ -27,6 +27,12 @@ export const expoFiles: Files = {
   getUri: (location) => getFile(location).uri,
   hasFile: (location) => getFile(location).exists,
 
+  listDocuments(serverId) {
+    const directory = new Directory(Paths.document, SERVERS_DIRECTORY, serverId);
+    if (!directory.exists) return [];
+    return directory.list().map(({ name }) => ({ serverId, root: 'document', path: name }));
+  },
+
   async moveFile(sourceUri, location) {
     const file = getFile(location);
     createParentDirectory(file);
