@@ -39,8 +39,10 @@
   border: 0;
 }
 .ts-wrapper.has-items .clear-button {
+  border: 0;
   color: var(--text-secondary);
   opacity: 1;
+  pointer-events: auto;
 }
 .ts-dropdown {
   overflow: hidden;
@@ -51,7 +53,7 @@
 .ts-wrapper.disabled {
   border-color: var(--border);
 }
-.ts-wrapper.disabled .clear-button {
+.ts-wrapper:is(.disabled, :not(.has-items)) .clear-button {
   display: none;
 }
 .ts-dropdown-content {

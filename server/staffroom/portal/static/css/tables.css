@@ -52,7 +52,7 @@
 }
 .search-box {
   position: relative;
-  flex: 12 1 260px;
+  flex: 12 1 190px;
 }
 .search-box .icon {
   position: absolute;
@@ -95,6 +95,7 @@
   padding: 10px;
 }
 .data-table tr > :first-child {
+  min-width: 220px;
   padding-left: 20px;
 }
 .data-table tr > :last-child {

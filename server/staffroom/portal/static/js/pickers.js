@@ -1,3 +1,5 @@
+const CLEAR_BUTTON = '<button type="button" class="clear-button" aria-label="Clear">×</button>';
+
 const { TomSelect } = window;
 const { peopleUrl } = document.querySelector('main').dataset;
 
@@ -17,7 +19,7 @@ function createPersonPicker(select) {
   const picker = createPicker(select, {
     placeholder: 'Search people',
     hidePlaceholder: !select.multiple,
-    plugins: [select.multiple ? 'remove_button' : 'clear_button'],
+    plugins: select.multiple ? ['remove_button'] : { clear_button: { html: () => CLEAR_BUTTON } },
     searchField: ['text', 'email'],
     preload: 'focus',
     loadThrottle: 150,
