@@ -2,6 +2,7 @@
 
 from apiflask import APIFlask
 
+from staffroom.absences import routes as absence_routes
 from staffroom.accounts import commands as account_commands
 from staffroom.accounts import routes as account_routes
 from staffroom.approvals import routes as approval_routes
@@ -27,6 +28,7 @@ from staffroom.request_types import routes as request_type_routes
 from staffroom.revocations import commands as revocation_commands
 
 BLUEPRINTS = [
+    absence_routes.blueprint,
     account_routes.blueprint,
     approval_routes.blueprint,
     attachment_routes.blueprint,

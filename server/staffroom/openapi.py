@@ -8,6 +8,7 @@ from apiflask import APIFlask
 from pydantic import BaseModel, Field
 from pydantic.json_schema import models_json_schema
 
+from staffroom.absences.schemas import AbsenceUpdatedEvent, StatusesUpdatedEvent
 from staffroom.api.schemas import ErrorResponse
 from staffroom.devices.schemas import DeviceRevokedEvent
 from staffroom.employee_requests.schemas import RequestUpdatedEvent
@@ -36,6 +37,8 @@ class ServerEvents(BaseModel):
     device_revoked: DeviceRevokedEvent = Field(alias="device.revoked")
     notification_created: NotificationEnvelope = Field(alias="notification.created")
     request_updated: RequestUpdatedEvent = Field(alias="request.updated")
+    absence_updated: AbsenceUpdatedEvent = Field(alias="absence.updated")
+    statuses_updated: StatusesUpdatedEvent = Field(alias="statuses.updated")
 
 
 def configure_openapi(app: APIFlask) -> None:

@@ -8,7 +8,7 @@ from celery.app import trace
 from celery.signals import after_setup_logger
 
 from staffroom.app import create_app
-from staffroom.approvals.tasks import reassign_outdated_steps
+from staffroom.approvals.tasks import notify_deciders, reassign_outdated_steps
 from staffroom.attachments.tasks import prune_uploads
 from staffroom.devices.tasks import prune_nonces
 from staffroom.notifications.tasks import retry_notifications
@@ -19,6 +19,7 @@ PERIODIC_TASKS = [
     (retry_notifications, timedelta(seconds=15)),
     (prune_uploads, timedelta(hours=1)),
     (reassign_outdated_steps, timedelta(hours=1)),
+    (notify_deciders, timedelta(minutes=15)),
 ]
 
 

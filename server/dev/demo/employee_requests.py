@@ -34,6 +34,8 @@ NEXT_DECISION_DELAY = timedelta(hours=2, minutes=26)
 def seed_requests(users: dict[str, User], *, is_live: bool) -> None:
     seed_balances(users)
     seed_holidays()
+    if is_live:
+        users["priya"].delegate_id = users["sofia"].id
     working_dates = list_working_dates()
     for index, plan in enumerate(LIVE_SERVER_PLANS if is_live else TEST_SERVER_PLANS):
         request_input = build_request_input(plan, working_dates)
@@ -41,7 +43,7 @@ def seed_requests(users: dict[str, User], *, is_live: bool) -> None:
         with time_machine.travel(submitted_at + timedelta(minutes=index * 5)) as clock:
             employee_request = submit_request(request_input, requester=users[plan.username])
             clock.shift(FIRST_DECISION_DELAY)
-            apply_first_decision(employee_request, plan)
+            apply_first_decision(employee_request, plan, users)
             if plan.outcome == "approved" and (step := employee_request.pending_step):
                 clock.shift(NEXT_DECISION_DELAY)
                 approver = get_user(step.candidate_ids[0])
@@ -81,11 +83,12 @@ def build_request_input(plan: RequestPlan, working_dates: list[date]) -> Employe
     if plan.day_count % WORKING_DAYS_PER_WEEK == 0:
         monday = working_dates[start_index] - timedelta(days=working_dates[start_index].weekday())
         start_index = bisect_left(working_dates, monday)
+    start_date = get_company_today() if plan.starts_today else working_dates[start_index]
     end_date = working_dates[start_index + plan.day_count - 1]
     return EmployeeRequestInput(
         idempotency_key=uuid4(),
         type_id=get_request_type_by_code(plan.type_code).id,
-        start=datetime.combine(working_dates[start_index], time(9)),
+        start=datetime.combine(start_date, time(9)),
         end=datetime.combine(end_date, time(13 if plan.half_day else 17)),
         half_day=plan.half_day,
         reason=plan.reason,
@@ -101,8 +104,11 @@ def get_submission_time(plan: RequestPlan, start_date: date) -> datetime:
     return local_time.astimezone(UTC)
 
 
-def apply_first_decision(employee_request: EmployeeRequest, plan: RequestPlan) -> None:
-    approver = get_user(employee_request.steps[0].candidate_ids[0])
+def apply_first_decision(
+    employee_request: EmployeeRequest, plan: RequestPlan, users: dict[str, User]
+) -> None:
+    manager = get_user(employee_request.steps[0].candidate_ids[0])
+    approver = users[plan.delegate_username] if plan.delegate_username else manager
     decision = DecisionInput(comment=plan.comment)
     match plan.outcome:
         case "approved" | "with_hr":

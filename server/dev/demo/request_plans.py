@@ -16,6 +16,10 @@ class RequestPlan(NamedTuple):
     half_day: bool = False
     # The minimum number of calendar days between the submission and the start.
     notice_days: int = 21
+    # Moves the start to today, also when that is not a working date.
+    starts_today: bool = False
+    # Makes the first decision for a manager who is on leave at that time.
+    delegate_username: str | None = None
 
 
 TEST_SERVER_PLANS = [
@@ -57,12 +61,13 @@ OPERATIONS_PLANS = [
     RequestPlan(
         "lena",
         "out_of_town",
-        3,
+        0,
         2,
         "Shift planning workshop at the terminal",
         "pending",
         destination="Hamburg",
         notice_days=0,
+        starts_today=True,
     ),
     RequestPlan("omar", "field", -3, 1, "Container inspection", destination="East terminal"),
     RequestPlan("omar", "excused", -9, 1, "Dentist", half_day=True, notice_days=5),
@@ -92,4 +97,10 @@ OTHER_PLANS = [
     RequestPlan("hannah", "field", 0, 2, "Customer site visits", destination="Bremerhaven"),
 ]
 
-LIVE_SERVER_PLANS = [*MAYA_PLANS, *OPERATIONS_PLANS, *OTHER_PLANS]
+DELEGATION_PLANS = [
+    RequestPlan("marek", "annual", -1, 4, "Fishing trip"),
+    RequestPlan("emre", "excused", 3, 1, "Driving test", "pending", notice_days=0),
+    RequestPlan("maya", "remote", -20, 1, "Rail strike", notice_days=1, delegate_username="ingrid"),
+]
+
+LIVE_SERVER_PLANS = [*MAYA_PLANS, *OPERATIONS_PLANS, *OTHER_PLANS, *DELEGATION_PLANS]

@@ -30,6 +30,10 @@ class User(Model):
     job_title: Mapped[str | None]
     department: Mapped[str | None] = mapped_column(index=True)
     manager_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # Acts for the user during their leave. None, or a deactivated user, selects the manager.
+    delegate_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # Applies only during the user's leave.
+    pauses_notifications: Mapped[bool] = mapped_column(server_default="true")
     # None selects the company's default calendar.
     calendar_id: Mapped[UUID | None] = mapped_column(ForeignKey("calendars.id"))
     hire_date: Mapped[date | None]

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -55,8 +55,14 @@ class ApprovalStep(Model):
     candidate_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     state: Mapped[StepState]
     pending_since: Mapped[datetime | None]
+    # The candidates and delegates who were notified of the step. Empty unless it is pending.
+    notified_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    # The company's date at the last reminder.
+    reminded_on: Mapped[date | None]
     # The user who decided.
     approver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The candidate on leave, when the approver decided as their delegate.
+    on_behalf_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # True when the approver was not asked, because they had approved an earlier step.
     is_automatic: Mapped[bool] = mapped_column(default=False)
     comment: Mapped[str | None]

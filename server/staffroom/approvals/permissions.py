@@ -2,28 +2,40 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, exists, or_, select, true
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, exists, func, or_, select, true
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
+from staffroom.absences.expressions import UserId, select_delegator_ids
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestType, RouteStep
 
-UserId = UUID | ColumnElement[UUID]
+OtherStep = aliased(ApprovalStep, name="other_step")
 
 
 def is_decidable_by(user_id: UserId) -> ColumnElement[bool]:
     """Build the condition that the user may decide an `ApprovalStep` now."""
-    return (ApprovalStep.state == StepState.PENDING) & has_candidate(user_id)
+    is_pending = ApprovalStep.state == StepState.PENDING
+    return is_pending & (has_candidate(user_id) | has_delegate(user_id))
 
 
-def list_decider_ids(employee_request: EmployeeRequest) -> set[UUID]:
-    """List the users for whom `is_decidable_by` holds on a step of the request."""
-    step = employee_request.pending_step
-    return set(step.candidate_ids) if step else set()
+def has_delegate(user_id: UserId) -> ColumnElement[bool]:
+    """Build the condition that the user acts for a candidate of an `ApprovalStep` now."""
+    is_requester = exists().where(
+        EmployeeRequest.id == ApprovalStep.request_id, EmployeeRequest.requester_id == user_id
+    )
+    has_decided = exists().where(
+        OtherStep.request_id == ApprovalStep.request_id, OtherStep.approver_id == user_id
+    )
+    delegator_ids = func.array(select_delegator_ids(user_id).scalar_subquery())
+    return and_(
+        ApprovalStep.candidate_ids.overlap(delegator_ids),
+        ~is_requester.correlate(ApprovalStep),
+        ~has_decided.correlate(ApprovalStep),
+    )
 
 
 def is_decided_by(user_id: UserId) -> ColumnElement[bool]:
@@ -38,15 +50,16 @@ def is_visible_to(user: User) -> ColumnElement[bool]:
     """Build the condition that the user may see an `EmployeeRequest`."""
     if user.role is Role.HR:
         return true()
-    is_approver_step = has_candidate(user.id) | is_decided_by(user.id)
+    is_approver_step = has_candidate(user.id) | is_decided_by(user.id) | is_decidable_by(user.id)
     return (EmployeeRequest.requester_id == user.id) | EmployeeRequest.steps.any(is_approver_step)
 
 
 def list_participant_ids(employee_request: EmployeeRequest) -> set[UUID]:
-    """List the users for whom `is_visible_to` holds, apart from HR."""
+    """List the requester, the candidates, the approvers and the notified delegates."""
     return {
         employee_request.requester_id,
         *(user_id for step in employee_request.steps for user_id in step.candidate_ids),
+        *(user_id for step in employee_request.steps for user_id in step.notified_ids),
         *employee_request.approver_ids,
     }
 
@@ -54,6 +67,16 @@ def list_participant_ids(employee_request: EmployeeRequest) -> set[UUID]:
 def can_view_request(request_id: UUID, user: User) -> bool:
     is_visible = exists().where(EmployeeRequest.id == request_id, is_visible_to(user))
     return db.session.execute(select(is_visible)).scalar_one()
+
+
+def has_closed_delegated_step(request_id: UUID, user: User) -> bool:
+    """Whether the user, as a delegate, could have decided a step that is no longer pending."""
+    has_step = exists().where(
+        ApprovalStep.request_id == request_id,
+        ApprovalStep.state.not_in(OPEN_STATES),
+        has_delegate(user.id),
+    )
+    return db.session.execute(select(has_step)).scalar_one()
 
 
 def has_approval_duty(user_id: UserId) -> ColumnElement[bool]:
@@ -64,6 +87,7 @@ def has_approval_duty(user_id: UserId) -> ColumnElement[bool]:
         exists().where(~RequestType.is_archived, RequestType.route.any(is_named(user_id))),
         exists().where(ApprovalStep.state.in_(OPEN_STATES), has_candidate(user_id)),
         exists().where(is_decided_by(user_id)),
+        exists().where(is_decidable_by(user_id)),
     )
 
 

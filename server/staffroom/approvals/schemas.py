@@ -34,6 +34,7 @@ class ApprovalStepResponse(RouteStepResponse):
     pending_since: datetime | None
     approver_id: UUID | None
     approver: UserSummary | None = Field(description="The user who decided.")
+    on_behalf_of: UserSummary | None = Field(description="Set when a delegate decided.")
     is_automatic: bool = Field(description="The approver had approved an earlier step.")
     comment: str | None
     decided_at: datetime | None

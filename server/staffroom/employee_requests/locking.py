@@ -3,11 +3,12 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.orm import joinedload, selectinload
 from sqlalchemy.orm.interfaces import ORMOption
 
 from staffroom.accounts.models import User
+from staffroom.approvals.models import ApprovalStep, StepState
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
@@ -34,6 +35,13 @@ def get_request_for_update(request_id: UUID) -> EmployeeRequest:
     if not employee_requests:
         raise NotFoundError(f"No request has request_id={request_id}")
     return employee_requests[0]
+
+
+def load_pending_steps(*conditions: ColumnElement[bool]) -> dict[EmployeeRequest, ApprovalStep]:
+    """Load the pending steps that meet `conditions`, by request."""
+    is_selected = and_(ApprovalStep.state == StepState.PENDING, *conditions)
+    employee_requests = load_requests(EmployeeRequest.steps.any(is_selected))
+    return {item: item.pending_step for item in employee_requests if item.pending_step}
 
 
 def load_requests(condition: ColumnElement[bool], *options: ORMOption) -> Sequence[EmployeeRequest]:

@@ -3,7 +3,15 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    DateTime,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from staffroom.accounts.models import User
@@ -23,6 +31,13 @@ class RequestStatus(StrEnum):
 
 # A request with one of these occupies its dates and is charged to its balance.
 ACTIVE_STATUSES = (RequestStatus.PENDING, RequestStatus.APPROVED)
+
+# The morning of a date ends at 13:00.
+PERIOD_START = (
+    "start::date + CASE half_day_part WHEN 'afternoon' THEN time '13:00' ELSE '00:00' END"
+)
+PERIOD_END = "\"end\"::date + CASE half_day_part WHEN 'morning' THEN time '13:00' ELSE '24:00' END"
+APPROVED_ROWS = text("status = 'approved'")
 
 
 class RequestDay(Model):
@@ -49,6 +64,8 @@ class EmployeeRequest(Model):
         Index(None, "requester_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "created_at", "id"),
+        Index(None, "requester_id", "period_end", "period_start", postgresql_where=APPROVED_ROWS),
+        Index(None, "period_end", "period_start", postgresql_where=APPROVED_ROWS),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -61,6 +78,13 @@ class EmployeeRequest(Model):
     end: Mapped[datetime.datetime] = mapped_column(DateTime())
     # None when the request has no half day.
     half_day_part: Mapped[DayPart | None]
+    # The bounds of the covered halves on the company's clock. `period_end` is exclusive.
+    period_start: Mapped[datetime.datetime] = mapped_column(
+        DateTime(), Computed(PERIOD_START, persisted=True)
+    )
+    period_end: Mapped[datetime.datetime] = mapped_column(
+        DateTime(), Computed(PERIOD_END, persisted=True)
+    )
     # The sum of `day_rows`.
     days: Mapped[Decimal]
     # The first date with a working half after the request and any adjoining approved leave.
@@ -86,6 +110,11 @@ class EmployeeRequest(Model):
     @property
     def pending_step(self) -> ApprovalStep | None:
         return next((step for step in self.steps if step.state is StepState.PENDING), None)
+
+    @property
+    def was_approved(self) -> bool:
+        """True for an approved request, also after its cancellation."""
+        return all(step.state is StepState.APPROVED for step in self.steps)
 
     @property
     def approver_ids(self) -> set[UUID]:

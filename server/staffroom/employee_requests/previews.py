@@ -13,6 +13,11 @@ def build_approval_preview(employee_request: EmployeeRequest) -> NotificationPre
     )
 
 
+def build_reminder_preview(employee_request: EmployeeRequest) -> NotificationPreview:
+    title = f"{employee_request.requester.display_name} is still waiting for your decision"
+    return build_approval_preview(employee_request).model_copy(update={"title": title})
+
+
 def build_outcome_preview(employee_request: EmployeeRequest) -> NotificationPreview:
     return NotificationPreview(
         type="request",

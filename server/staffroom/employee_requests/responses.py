@@ -1,4 +1,4 @@
-"""Builds the API's view of any number of requests with one statement, plus one for balances."""
+"""Builds the API's view of any number of requests with a constant number of statements."""
 
 from collections.abc import Sequence
 from typing import Any
@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, ScalarSelect, SQLColumnExpression, Uuid, any_, bindparam, func, select
 
+from staffroom.absences.queries import load_team_overlaps
 from staffroom.accounts.models import User
 from staffroom.approvals.models import ApprovalStep
 from staffroom.approvals.permissions import is_decidable_by, is_decided_by
@@ -44,6 +45,7 @@ STEPS = (
         ApprovalStep.decided_at,
         build_json_array(CANDIDATES.order_by(User.display_name)).label("candidates"),
         build_user_summary(ApprovalStep.approver_id).label("approver"),
+        build_user_summary(ApprovalStep.on_behalf_of_id).label("on_behalf_of"),
     )
     .where(ApprovalStep.request_id == EmployeeRequest.id)
     .order_by(ApprovalStep.order)
@@ -92,6 +94,7 @@ def load_responses(request_ids: Sequence[UUID], *, viewer: User) -> list[Employe
     responses = RESPONSES_ADAPTER.validate_json(document)
     pending_responses = [item for item in responses if item.status is RequestStatus.PENDING]
     add_balances_after([item for item in pending_responses if item.type.uses_balance])
+    add_team_overlaps([item for item in pending_responses if item.requester_id != viewer.id])
     return responses
 
 
@@ -100,6 +103,12 @@ def load_response(request_id: UUID, *, viewer: User) -> EmployeeRequestResponse:
     if not responses:
         raise NotFoundError(f"No request has request_id={request_id}")
     return responses[0]
+
+
+def add_team_overlaps(responses: Sequence[EmployeeRequestResponse]) -> None:
+    overlaps = load_team_overlaps([item.id for item in responses])
+    for response in responses:
+        response.team_overlap = overlaps[response.id]
 
 
 def add_balances_after(responses: Sequence[EmployeeRequestResponse]) -> None:

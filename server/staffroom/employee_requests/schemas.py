@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, NaiveDatetime, WithJsonSchema
 
+from staffroom.absences.schemas import TeamOverlapResponse
 from staffroom.accounts.schemas import UserSummary
 from staffroom.api.schemas import ApiInput, ApiModel, Days, Page, PageQuery
 from staffroom.approvals.schemas import ApprovalStepResponse, OwnStepResponse, RouteStepResponse
@@ -72,6 +73,9 @@ class EmployeeRequestResponse(ApiModel):
     own_step: OwnStepResponse | None
     balances_after: list[BalanceAfterResponse] = Field(
         default=[], description="One for each year of a pending request that uses a balance."
+    )
+    team_overlap: TeamOverlapResponse | None = Field(
+        default=None, description="Set on a pending request of another user."
     )
 
 

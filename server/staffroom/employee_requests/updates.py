@@ -4,18 +4,27 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
+from staffroom.absences.events import publish_absence_changes
 from staffroom.accounts.models import Role, User
-from staffroom.approvals.permissions import list_decider_ids, list_participant_ids
+from staffroom.approvals.deciders import (
+    AbsentCandidates,
+    list_notifiable_ids,
+    load_absent_candidates,
+)
+from staffroom.approvals.models import ApprovalStep
+from staffroom.approvals.permissions import has_candidate, list_participant_ids
 from staffroom.audit.service import record_audit_event
-from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
+from staffroom.employee_requests.locking import load_pending_steps, lock_users
+from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.previews import build_approval_preview, build_outcome_preview
 from staffroom.employee_requests.schemas import RequestUpdatedEvent
 from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import dispatch_notification, queue_notification
 from staffroom.realtime.publisher import publish_batch_to_users
+from staffroom.request_types.models import RequestCategory
 
 
 @dataclass
@@ -24,6 +33,7 @@ class RequestUpdate:
 
     event: RequestUpdatedEvent
     recipient_ids: set[UUID]
+    changes_absence: bool
     notification: PendingNotification | None = None
 
 
@@ -33,39 +43,70 @@ def build_update(employee_request: EmployeeRequest) -> RequestUpdate:
         requester_id=employee_request.requester_id,
         status=employee_request.status,
     )
-    return RequestUpdate(event, list_participant_ids(employee_request))
+    recipient_ids = list_participant_ids(employee_request)
+    return RequestUpdate(event, recipient_ids, changes_absence=employee_request.was_approved)
+
+
+def queue_updates(
+    employee_requests: Collection[EmployeeRequest], *, actor: User | None
+) -> list[RequestUpdate]:
+    """Build updates that also notify the new deciders, or the requester of the outcome."""
+    absent_candidates = load_absent_candidates(employee_requests)
+    return [queue_update(item, absent_candidates, actor) for item in employee_requests]
 
 
 def queue_update(
-    employee_request: EmployeeRequest,
-    *,
-    actor: User | None,
-    previous_decider_ids: Collection[UUID] = (),
+    employee_request: EmployeeRequest, absent_candidates: AbsentCandidates, actor: User | None
 ) -> RequestUpdate:
-    """Build an update that also notifies the next approvers, or the requester of the outcome.
-
-    `previous_decider_ids` had the pending step before a reassignment. They get the event, which
-    refreshes their list, and no second notification.
-    """
-    if employee_request.status is RequestStatus.PENDING:
+    # Built before `notified_ids` changes, so that whoever loses the step gets a last event.
+    update = build_update(employee_request)
+    decider_ids = list_notifiable_ids(employee_request, absent_candidates)
+    if pending_step := employee_request.pending_step:
         preview = build_approval_preview(employee_request)
-        notified_ids = list_decider_ids(employee_request).difference(previous_decider_ids)
+        notified_ids = set(decider_ids).difference(pending_step.notified_ids)
     else:
         preview = build_outcome_preview(employee_request)
         notified_ids = {employee_request.requester_id}
     if actor:
         notified_ids.discard(actor.id)
 
-    update = build_update(employee_request)
-    update.recipient_ids.update(previous_decider_ids)
+    for step in employee_request.steps:
+        step.notified_ids = decider_ids if step is pending_step else []
+    update.recipient_ids.update(decider_ids)
     update.notification = queue_notification(preview, notified_ids)
     return update
 
 
-def commit_request_change(employee_request: EmployeeRequest, *, actor: User) -> None:
-    update = queue_update(employee_request, actor=actor)
+def commit_request_change(employee_request: EmployeeRequest, *, actor: User | None) -> None:
+    updates = queue_updates([employee_request], actor=actor)
     db.session.commit()
-    publish_updates([update])
+    publish_updates(updates)
+    if employee_request.was_approved and employee_request.category is RequestCategory.LEAVE:
+        notify_changed_deciders(has_candidate(employee_request.requester_id))
+
+
+def notify_changed_deciders(*step_conditions: ColumnElement[bool]) -> None:
+    """Report the pending steps whose deciders changed with a leave or a delegate, and commit."""
+    employee_requests = list_requests_with_changed_deciders(*step_conditions)
+    if not employee_requests:
+        return
+
+    # The first pass only selects whom to lock; a step can be decided until the lock is held.
+    lock_users({item.requester_id for item in employee_requests})
+    is_locked = ApprovalStep.request_id.in_([item.id for item in employee_requests])
+    updates = queue_updates(list_requests_with_changed_deciders(is_locked), actor=None)
+    db.session.commit()
+    publish_updates(updates)
+
+
+def list_requests_with_changed_deciders(*conditions: ColumnElement[bool]) -> list[EmployeeRequest]:
+    steps = load_pending_steps(*conditions)
+    absent_candidates = load_absent_candidates(steps)
+    return [
+        item
+        for item, step in steps.items()
+        if step.notified_ids != list_notifiable_ids(item, absent_candidates)
+    ]
 
 
 def publish_updates(updates: Collection[RequestUpdate]) -> None:
@@ -75,6 +116,8 @@ def publish_updates(updates: Collection[RequestUpdate]) -> None:
     publish_batch_to_users(
         "request.updated", [(item.event, item.recipient_ids.union(hr_ids)) for item in updates]
     )
+    absence_events = [item.event for item in updates if item.changes_absence]
+    publish_absence_changes({event.request_id: event.requester_id for event in absence_events})
     for update in updates:
         dispatch_notification(update.notification)
 

@@ -1,7 +1,6 @@
 import pytest
 
 from staffroom.employee_requests.service import cancel_approved_request, cancel_request
-from tests.support.clients import DeviceClient
 from tests.support.factories import UserFactory
 from tests.support.leave import (
     approve_pending_step,
@@ -11,17 +10,9 @@ from tests.support.leave import (
     create_pending_request,
     reject_pending_step,
 )
-from tests.support.push import PushClient
+from tests.support.push import list_titles, register_phone
 
 pytestmark = pytest.mark.usefixtures("fixed_clock", "hr_user")
-
-
-def register_phone(user):
-    return PushClient(DeviceClient(user))
-
-
-def list_titles(phone):
-    return [preview["title"] for preview in phone.get_previews()]
 
 
 def test_submission_notifies_the_first_approver(employee, manager):

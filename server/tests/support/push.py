@@ -6,6 +6,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 
 from dev.signing import generate_private_key
 from staffroom.notifications.encryption import decode_base64url, encode_base64url
+from tests.support.clients import DeviceClient
 
 
 class PushClient:
@@ -38,3 +39,11 @@ class PushClient:
             auth_secret=self.auth_secret,
         )
         return json.loads(plaintext)
+
+
+def register_phone(user):
+    return PushClient(DeviceClient(user))
+
+
+def list_titles(phone):
+    return [preview["title"] for preview in phone.get_previews()]

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Select
 
+from staffroom.absences.expressions import has_paused_notifications
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment, AttachmentKind
 from staffroom.messaging.access import select_member_ids
@@ -39,6 +40,7 @@ def select_recipient_ids(message: Message) -> Select[UUID]:
     unmuted_member_ids = select_member_ids(message.conversation_id).where(
         Membership.user_id != message.author_id,
         Membership.notification_level != NotificationLevel.NONE,
+        ~has_paused_notifications(Membership.user_id),
     )
     if message.thread_root_id:
         subscriber_ids = select_subscriber_ids(message.thread_root_id)

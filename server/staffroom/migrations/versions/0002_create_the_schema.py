@@ -142,6 +142,8 @@ def upgrade() -> None:
         sa.Column("job_title", sa.Text(), nullable=True),
         sa.Column("department", sa.Text(), nullable=True),
         sa.Column("manager_id", sa.Uuid(), nullable=True),
+        sa.Column("delegate_id", sa.Uuid(), nullable=True),
+        sa.Column("pauses_notifications", sa.Boolean(), server_default="true", nullable=False),
         sa.Column("calendar_id", sa.Uuid(), nullable=True),
         sa.Column("hire_date", sa.Date(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
@@ -153,10 +155,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["calendar_id"], ["calendars.id"], name=op.f("fk_users_calendar_id")
         ),
+        sa.ForeignKeyConstraint(["delegate_id"], ["users.id"], name=op.f("fk_users_delegate_id")),
         sa.ForeignKeyConstraint(["manager_id"], ["users.id"], name=op.f("fk_users_manager_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_delegate_id"), "users", ["delegate_id"], unique=False)
     op.create_index(op.f("ix_users_department"), "users", ["department"], unique=False)
     op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
     op.create_index(op.f("ix_users_manager_id"), "users", ["manager_id"], unique=False)
@@ -332,6 +336,24 @@ def upgrade() -> None:
             sa.Enum("morning", "afternoon", name="daypart", native_enum=False, length=32),
             nullable=True,
         ),
+        sa.Column(
+            "period_start",
+            sa.DateTime(),
+            sa.Computed(
+                "start::date + CASE half_day_part WHEN 'afternoon' THEN time '13:00' ELSE '00:00' END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "period_end",
+            sa.DateTime(),
+            sa.Computed(
+                "\"end\"::date + CASE half_day_part WHEN 'morning' THEN time '13:00' ELSE '24:00' END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("days", sa.Numeric(precision=6, scale=2), nullable=False),
         sa.Column("return_date", sa.Date(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
@@ -379,10 +401,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_employee_requests_period_end_period_start"),
+        "employee_requests",
+        ["period_end", "period_start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_index(
         op.f("ix_employee_requests_requester_id_created_at_id"),
         "employee_requests",
         ["requester_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_employee_requests_requester_id_period_end_period_start"),
+        "employee_requests",
+        ["requester_id", "period_end", "period_start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
         op.f("ix_employee_requests_status_created_at_id"),
@@ -498,7 +534,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("pending_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("reminded_on", sa.Date(), nullable=True),
         sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("on_behalf_of_id", sa.Uuid(), nullable=True),
         sa.Column("is_automatic", sa.Boolean(), nullable=False),
         sa.Column("comment", sa.Text(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
@@ -507,6 +546,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["named_user_id"], ["users.id"], name=op.f("fk_approval_steps_named_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["on_behalf_of_id"], ["users.id"], name=op.f("fk_approval_steps_on_behalf_of_id")
         ),
         sa.ForeignKeyConstraint(
             ["request_id"], ["employee_requests.id"], name=op.f("fk_approval_steps_request_id")
@@ -817,7 +859,17 @@ def downgrade() -> None:
     op.drop_table("opening_carry_overs")
     op.drop_index(op.f("ix_employee_requests_status_created_at_id"), table_name="employee_requests")
     op.drop_index(
+        op.f("ix_employee_requests_requester_id_period_end_period_start"),
+        table_name="employee_requests",
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.drop_index(
         op.f("ix_employee_requests_requester_id_created_at_id"), table_name="employee_requests"
+    )
+    op.drop_index(
+        op.f("ix_employee_requests_period_end_period_start"),
+        table_name="employee_requests",
+        postgresql_where=sa.text("status = 'approved'"),
     )
     op.drop_index(op.f("ix_employee_requests_created_at_id"), table_name="employee_requests")
     op.drop_table("employee_requests")
@@ -841,6 +893,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_manager_id"), table_name="users")
     op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_department"), table_name="users")
+    op.drop_index(op.f("ix_users_delegate_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("company")
     op.drop_table("calendar_exceptions")

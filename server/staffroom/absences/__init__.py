@@ -1,0 +1,1 @@
+"""What colleagues see of approved requests, and what changes while a user is on leave."""

@@ -1,0 +1,85 @@
+from collections.abc import Collection
+from datetime import datetime, time
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement
+
+from staffroom.absences import statements
+from staffroom.absences.expressions import IS_TEAM_MEMBER, TeamOwner
+from staffroom.absences.schemas import (
+    AbsencePage,
+    AbsenceQuery,
+    LeaveSettingsResponse,
+    ProfileResponse,
+    StatusResponse,
+    TeamOverlapResponse,
+)
+from staffroom.accounts.models import User
+from staffroom.api.pagination import fetch_page
+from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.errors import NotFoundError, ValidationFailedError
+from staffroom.extensions import db
+from staffroom.json_queries import select_json_text
+
+# The app shows a range only once it has all of its pages.
+ABSENCE_PAGE_SIZE = 500
+MAX_RANGE_DAYS = 366
+
+STATUSES_ADAPTER = TypeAdapter(list[StatusResponse])
+
+
+def list_team_absences(query: AbsenceQuery, *, user: User) -> AbsencePage:
+    check_date_range(query)
+    statement = statements.ABSENCES.join(TeamOwner, IS_TEAM_MEMBER).where(
+        TeamOwner.id == user.id,
+        EmployeeRequest.period_end > datetime.combine(query.start_date, time.min),
+        EmployeeRequest.period_start < datetime.combine(query.end_date, time.max),
+    )
+    page = fetch_page(
+        statement,
+        order_by=statements.ABSENCE_ORDER,
+        cursor=query.cursor,
+        page_size=ABSENCE_PAGE_SIZE,
+    )
+    return AbsencePage(items=page.rows, next_cursor=page.next_cursor)
+
+
+def check_date_range(query: AbsenceQuery) -> None:
+    if query.end_date < query.start_date:
+        raise ValidationFailedError(
+            f"endDate={query.end_date} is before startDate={query.start_date}",
+            field="endDate",
+            reason="end_before_start",
+        )
+    if (query.end_date - query.start_date).days >= MAX_RANGE_DAYS:
+        raise ValidationFailedError(
+            f"startDate to endDate spans over {MAX_RANGE_DAYS} days",
+            field="endDate",
+            reason="span_too_long",
+        )
+
+
+def list_statuses(*conditions: ColumnElement[bool]) -> list[StatusResponse]:
+    statement = select_json_text(statements.STATUSES.where(*conditions))
+    return STATUSES_ADAPTER.validate_json(db.session.execute(statement).scalar_one())
+
+
+def load_team_overlaps(request_ids: Collection[UUID]) -> dict[UUID, TeamOverlapResponse]:
+    if not request_ids:
+        return {}
+    rows = db.session.execute(statements.TEAM_OVERLAPS, {"request_ids": list(request_ids)})
+    return {row.id: TeamOverlapResponse.model_validate(row) for row in rows}
+
+
+def get_colleague_profile(user_id: UUID) -> ProfileResponse:
+    row = db.session.execute(statements.PROFILES.where(User.id == user_id)).mappings().first()
+    if row is None:
+        raise NotFoundError(f"No user has user_id={user_id}")
+    absences = db.session.execute(statements.NEXT_ABSENCES.where(User.id == user_id)).all()
+    return ProfileResponse(**row, absences=absences)
+
+
+def get_leave_settings(user: User) -> LeaveSettingsResponse:
+    row = db.session.execute(statements.LEAVE_SETTINGS.where(User.id == user.id)).one()
+    return LeaveSettingsResponse.model_validate(row)

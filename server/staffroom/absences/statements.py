@@ -1,0 +1,121 @@
+"""The statements that turn approved requests into absences."""
+
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import (
+    ARRAY,
+    Date,
+    ScalarSelect,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.orm import aliased
+
+from staffroom.absences.expressions import (
+    CHOSEN_DELEGATE_ID,
+    COMPANY_NOW,
+    COMPANY_TIME_ZONE,
+    DEFAULT_DELEGATE_ID,
+    DELEGATE_ID,
+    IS_APPROVED,
+    IS_TEAM_MEMBER,
+    TeamOwner,
+)
+from staffroom.accounts.models import User
+from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.json_queries import build_json_array, build_json_object
+from staffroom.request_types.models import RequestCategory, RequestType
+
+STATUS_LOOKAHEAD = timedelta(days=7)
+MAX_OVERLAP_ABSENCE_COUNT = 10
+MAX_PROFILE_ABSENCE_COUNT = 3
+
+IS_DUTY = EmployeeRequest.category == RequestCategory.DUTY
+DUTY_LABEL = case((IS_DUTY, RequestType.label)).label("duty_label")
+HAS_NOT_ENDED = EmployeeRequest.period_end > COMPANY_NOW
+ABSENCE_ORDER = (EmployeeRequest.period_start, EmployeeRequest.id)
+
+ABSENCES = (
+    select(
+        EmployeeRequest.id,
+        func.json_build_object("id", User.id, "display_name", User.display_name).label("user"),
+        EmployeeRequest.category,
+        DUTY_LABEL,
+        cast(EmployeeRequest.start, Date).label("start_date"),
+        cast(EmployeeRequest.end, Date).label("end_date"),
+        EmployeeRequest.half_day_part,
+        EmployeeRequest.return_date,
+    )
+    .select_from(EmployeeRequest)
+    .join(EmployeeRequest.requester)
+    .join(EmployeeRequest.type)
+    .where(IS_APPROVED, User.is_active)
+)
+
+STATUSES = ABSENCES.with_only_columns(
+    EmployeeRequest.requester_id.label("user_id"),
+    DUTY_LABEL,
+    func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_start).label("starts_at"),
+    func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_end).label("ends_at"),
+    EmployeeRequest.return_date,
+).where(HAS_NOT_ENDED, EmployeeRequest.period_start < COMPANY_NOW + STATUS_LOOKAHEAD)
+
+NEXT_ABSENCES = (
+    ABSENCES.where(HAS_NOT_ENDED).order_by(*ABSENCE_ORDER).limit(MAX_PROFILE_ABSENCE_COUNT)
+)
+
+PendingRequest = aliased(EmployeeRequest, name="pending_request")
+IS_TEAMMATE = IS_TEAM_MEMBER & (User.id != TeamOwner.id)
+
+TEAMMATE_COUNT = select(func.count(User.id)).where(IS_TEAMMATE).correlate(TeamOwner)
+
+OVERLAPPING_ABSENCES = ABSENCES.where(
+    IS_TEAMMATE,
+    EmployeeRequest.period_start < PendingRequest.period_end,
+    EmployeeRequest.period_end > PendingRequest.period_start,
+).correlate(PendingRequest, TeamOwner)
+
+ABSENT_COUNT = OVERLAPPING_ABSENCES.with_only_columns(func.count(User.id.distinct()))
+
+TEAM_OVERLAPS = (
+    select(
+        PendingRequest.id,
+        TEAMMATE_COUNT.label("teammate_count"),
+        ABSENT_COUNT.label("absent_count"),
+        build_json_array(
+            OVERLAPPING_ABSENCES.order_by(*ABSENCE_ORDER).limit(MAX_OVERLAP_ABSENCE_COUNT)
+        ).label("absences"),
+    )
+    .join(TeamOwner, TeamOwner.id == PendingRequest.requester_id)
+    .where(PendingRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))))
+)
+
+
+def build_delegate_summary(delegate_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+    delegate = aliased(User)
+    return build_json_object(
+        select(delegate.id, delegate.display_name).where(delegate.id == delegate_id).correlate(User)
+    )
+
+
+PROFILES = select(
+    User.id,
+    User.display_name,
+    User.job_title,
+    User.department,
+    User.is_active,
+    build_delegate_summary(DELEGATE_ID).label("delegate"),
+)
+
+LEAVE_SETTINGS = select(
+    User.pauses_notifications,
+    build_delegate_summary(CHOSEN_DELEGATE_ID).label("chosen_delegate"),
+    build_delegate_summary(DEFAULT_DELEGATE_ID).label("default_delegate"),
+)

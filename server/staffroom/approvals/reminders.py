@@ -1,0 +1,73 @@
+"""Reminds the deciders of a step that has waited two working days, once a day."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from staffroom.absences.expressions import IS_ON_LEAVE
+from staffroom.accounts.models import User
+from staffroom.approvals.deciders import find_deciders, load_absent_candidates
+from staffroom.approvals.models import ApprovalStep
+from staffroom.calendars.day_counting import WorkSchedule
+from staffroom.calendars.queries import get_work_schedules
+from staffroom.employee_requests.locking import load_pending_steps, lock_users
+from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.employee_requests.previews import build_reminder_preview
+from staffroom.extensions import db
+from staffroom.notifications.service import dispatch_notification, queue_notification
+
+REMINDER_DELAY_DAYS = 2
+
+Reminder = tuple[EmployeeRequest, ApprovalStep, list[UUID]]
+
+
+def send_due_reminders(company_now: datetime) -> None:
+    requester_ids = {item.requester_id for item, _, _ in list_due_reminders(company_now)}
+    if not requester_ids:
+        return
+
+    # The first pass only selects whom to lock; another run can remind until the lock is held.
+    lock_users(requester_ids)
+    notifications = []
+    for employee_request, step, recipient_ids in list_due_reminders(company_now):
+        if employee_request.requester_id in requester_ids:
+            step.reminded_on = company_now.date()
+            step.notified_ids = sorted({*step.notified_ids, *recipient_ids})
+            preview = build_reminder_preview(employee_request)
+            notifications.append(queue_notification(preview, recipient_ids))
+    db.session.commit()
+    for notification in notifications:
+        dispatch_notification(notification)
+
+
+def list_due_reminders(company_now: datetime) -> list[Reminder]:
+    steps = load_pending_steps(
+        ApprovalStep.pending_since <= company_now - timedelta(days=REMINDER_DELAY_DAYS),
+        ApprovalStep.reminded_on.is_distinct_from(company_now.date()),
+    )
+    absent_candidates = load_absent_candidates(steps)
+    absent_ids = set(db.session.scalars(select(User.id).where(IS_ON_LEAVE)))
+    present_ids = {item: set(find_deciders(item, absent_candidates)) - absent_ids for item in steps}
+    schedules = get_work_schedules(set().union(*present_ids.values()))
+
+    reminders = []
+    for employee_request, step in steps.items():
+        recipient_ids = [
+            user_id
+            for user_id in present_ids[employee_request]
+            if step.pending_since and is_due(step.pending_since, company_now, schedules[user_id])
+        ]
+        if recipient_ids:
+            reminders.append((employee_request, step, recipient_ids))
+    return reminders
+
+
+def is_due(pending_since: datetime, company_now: datetime, schedule: WorkSchedule) -> bool:
+    """Whether today is a working day of `schedule`, and the delay has passed in working days."""
+    start_date = pending_since.astimezone(company_now.tzinfo).date()
+    elapsed_day_count = (company_now - pending_since).days
+    dates = [start_date + timedelta(days=offset + 1) for offset in range(elapsed_day_count)]
+    working_day_count = sum(1 for day in dates if schedule.get_working_parts(day))
+    is_working_today = bool(schedule.get_working_parts(company_now.date()))
+    return is_working_today and working_day_count >= REMINDER_DELAY_DAYS
