@@ -8,6 +8,7 @@ import {
   signIn,
   submitSignIn,
 } from './actions';
+import { LEAVE_PAGE_STATES } from './leavePageStates';
 
 interface PageState {
   path: string;
@@ -51,6 +52,7 @@ export const PAGE_STATES: Record<string, PageState> = {
     prepare: (page) => clickLink(page, 'Aylin Demir'),
   },
   'person-new-refused': { path: 'people/new', prepare: (page) => clickButton(page, 'Add person') },
+  ...LEAVE_PAGE_STATES,
   devices: { path: 'devices' },
   'devices-waiting': { path: 'devices?status=pending' },
   'devices-empty': { path: 'devices?query=nobody' },

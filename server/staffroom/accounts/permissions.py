@@ -36,7 +36,11 @@ def check_account_control(user: User, *, actor: User | None) -> None:
         raise ForbiddenError(f"Only an administrator changes the status of role={user.role}")
 
 
+def can_change_leave(user_ids: Container[UUID], *, actor: User | None) -> bool:
+    return actor is None or actor.id not in user_ids or has_admin_rights(actor)
+
+
 def check_not_own_leave(user_ids: Container[UUID], *, actor: User | None) -> None:
     """Refuse a change to the balances or requests of `user_ids` if they include the actor."""
-    if actor and actor.id in user_ids and not has_admin_rights(actor):
+    if not can_change_leave(user_ids, actor=actor):
         raise ForbiddenError("Only an administrator changes their own balances and approvals")

@@ -103,7 +103,13 @@ def apply_assignments(
     for step, assignment in assignments.items():
         step.role = assignment.role
         step.candidate_ids = sorted(assignment.candidate_ids)
-        record_request_event("request.reassigned", employee_request, actor, step_order=step.order)
+        record_request_event(
+            "request.reassigned",
+            employee_request,
+            actor,
+            step_order=step.order,
+            user_ids=step.candidate_ids,
+        )
     advance_request(employee_request)
     if employee_request.status is RequestStatus.APPROVED:
         update_return_dates([employee_request.requester_id])

@@ -23,6 +23,10 @@ class DecisionInput(ApiInput):
     step_order: int | None = Field(default=None, description="The step that the user was shown.")
 
 
+class ReassignmentInput(ApiInput):
+    approver_id: UUID
+
+
 class RouteStepResponse(ApiModel):
     order: int
     role: ApproverRole

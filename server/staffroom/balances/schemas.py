@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from staffroom.accounts.schemas import DirectoryQuery
 from staffroom.api.schemas import ApiInput, ApiModel, Days, Page
 from staffroom.request_types.schemas import AllowanceDays, RequestTypeResponse
 
@@ -20,6 +21,11 @@ class LedgerQuery(BalanceQuery):
     type_id: UUID | None = Field(default=None, description="Defaults to annual leave.")
 
 
+class BalanceDirectoryQuery(DirectoryQuery):
+    type_id: UUID
+    year: Year
+
+
 class AdjustmentInput(ApiInput):
     type_id: UUID
     year: Year
@@ -30,7 +36,7 @@ class AdjustmentInput(ApiInput):
 class AllowanceInput(ApiInput):
     type_id: UUID
     # None selects the type's allowance.
-    annual_days: AllowanceDays | None
+    annual_days: AllowanceDays | None = None
 
 
 class AccrualResponse(ApiModel):

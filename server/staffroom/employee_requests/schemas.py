@@ -1,5 +1,5 @@
-from datetime import date, datetime
-from typing import Annotated
+from datetime import date, datetime, time
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, NaiveDatetime, WithJsonSchema
@@ -15,6 +15,8 @@ from staffroom.calendars.schemas import CalendarResponse
 from staffroom.employee_requests.models import RequestStatus
 from staffroom.request_types.models import RequestCategory
 from staffroom.request_types.schemas import RequestTypeResponse
+
+WORKDAY_START, MIDDAY, WORKDAY_END = time(9), time(13), time(17)
 
 # OpenAPI's `date-time` format requires an offset.
 LocalDateTime = Annotated[
@@ -35,6 +37,48 @@ class EmployeeRequestInput(ApiInput):
     reason: str = Field(default="", description="At most 500 characters.")
     destination: str | None = Field(default=None, description="At most 200 characters.")
     attachment_ids: AttachmentIds = Field(default_factory=list)
+
+
+class RecordingInput(ApiInput):
+    """A request that HR enters for an employee, by its dates alone."""
+
+    idempotency_key: UUID
+    user_id: UUID
+    type_id: UUID
+    start: date
+    # None selects `start`.
+    end: date | None = None
+    half_day: DayPart | None = None
+    reason: str = ""
+    destination: str | None = None
+
+    def build_request_input(self) -> EmployeeRequestInput:
+        start_time = MIDDAY if self.half_day is DayPart.AFTERNOON else WORKDAY_START
+        end_time = MIDDAY if self.half_day is DayPart.MORNING else WORKDAY_END
+        return EmployeeRequestInput(
+            idempotency_key=self.idempotency_key,
+            type_id=self.type_id,
+            start=datetime.combine(self.start, start_time),
+            end=datetime.combine(self.end or self.start, end_time),
+            half_day=self.half_day is not None,
+            half_day_part=self.half_day,
+            reason=self.reason,
+            destination=self.destination,
+        )
+
+
+class CancellationInput(ApiInput):
+    reason: str
+
+
+class RequestDirectoryQuery(PageQuery):
+    status: RequestStatus | Literal["no_approver"] | None = None
+    # A whole category, or the ID of one type.
+    type: RequestCategory | UUID | None = None
+    user_id: UUID | None = None
+    # These two select the requests that cover any date in the range.
+    start_date: date | None = None
+    end_date: date | None = None
 
 
 class EmployeeRequestQuery(PageQuery):

@@ -39,7 +39,11 @@ def record_request(
     """Store an employee's request as approved by `actor`, in place of the type's route."""
     requester = get_user(requester_id)
     if requester.id == actor.id:
-        raise ForbiddenError("requester_id is the actor, who cannot approve their own request")
+        raise ValidationFailedError(
+            "requester_id is the actor, who cannot approve their own request",
+            field="userId",
+            reason="own_request",
+        )
     check_user_active(requester)
     lock_users([requester.id])
     if stored_request := find_repeated_request(request_input, requester):

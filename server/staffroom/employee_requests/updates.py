@@ -130,5 +130,7 @@ def record_request_event(
         actor=actor,
         subject=employee_request.requester,
         request_id=employee_request.id,
+        start_date=employee_request.start.date(),
+        end_date=employee_request.end.date(),
         **details,
     )

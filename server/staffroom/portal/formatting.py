@@ -16,8 +16,20 @@ def format_count(count: float | Decimal, singular: str, plural: str | None = Non
     return f"{float(count):,g} {noun}"
 
 
+def format_days(days: Decimal) -> str:
+    return f"{days.normalize():,f}".replace("-", "−")
+
+
 def format_date(value: date) -> str:
     return f"{value.day} {value:%b %Y}"
+
+
+def format_date_range(start: date, end: date) -> str:
+    if start.year != end.year:
+        return f"{format_date(start)} – {format_date(end)}"
+    if start.month != end.month:
+        return f"{start.day} {start:%b} – {format_date(end)}"
+    return format_date(end) if start.day == end.day else f"{start.day}–{format_date(end)}"
 
 
 def format_instant(instant: datetime) -> str:

@@ -24,6 +24,12 @@ SECTIONS = {
     "Company": [
         NavigationItem("Overview", "home", "portal.overview.show_overview"),
         NavigationItem("People", "users", "portal.people.list_people"),
+    ],
+    "Leave and duty": [
+        NavigationItem("Requests", "inbox", "portal.employee_requests.list_requests"),
+        NavigationItem("Balances", "pie-chart", "portal.balances.list_balances"),
+        NavigationItem("Payroll", "file-text", "portal.payroll.list_months"),
+        NavigationItem("Request types", "tag", "portal.request_types.list_types"),
         NavigationItem("Calendars", "calendar", "portal.calendars.list_calendars"),
     ],
     "Administration": [

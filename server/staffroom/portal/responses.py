@@ -1,6 +1,8 @@
 import re
+from io import BytesIO
+from pathlib import Path
 
-from flask import flash, redirect, render_template, request, url_for
+from flask import flash, redirect, render_template, request, send_file, url_for
 from flask.typing import ResponseReturnValue
 from wtforms import Form
 
@@ -10,6 +12,15 @@ PORTAL_PATH_PATTERN = re.compile(r"/portal/[!-~]*")
 
 def render_form_page(template_name: str, form: Form, **context: object) -> ResponseReturnValue:
     return render_template(template_name, form=form, **context), 422 if form.errors else 200
+
+
+def send_download(
+    content: Path | BytesIO, file_name: str, mime: str = "application/octet-stream"
+) -> ResponseReturnValue:
+    response = send_file(content, mimetype=mime, as_attachment=True, download_name=file_name)
+    # The `no-cache` of `send_file` lets a cache store the file.
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 def get_next_path() -> str:

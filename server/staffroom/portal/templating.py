@@ -32,6 +32,8 @@ FILTERS: list[Callable[..., object]] = [
     formatting.format_age,
     formatting.format_count,
     formatting.format_date,
+    formatting.format_date_range,
+    formatting.format_days,
     formatting.format_instant,
     formatting.get_avatar_color_index,
     formatting.get_initials,

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from staffroom.api.schemas import ApiInput, ApiModel, Page
+from staffroom.api.schemas import ApiInput, ApiModel, Page, PageQuery
 from staffroom.approvals.routing import ApproverRole
 from staffroom.balances.accrual import AccrualMethod
 from staffroom.request_types.models import RequestCategory, RequestTypeIcon
@@ -44,6 +44,10 @@ class RequestTypeInput(ApiInput):
     route: list[RouteStepInput] = Field(max_length=MAX_ROUTE_STEP_COUNT)
     # None for a type that uses no balance.
     accrual: AccrualInput | None = None
+
+
+class RequestTypeQuery(PageQuery):
+    is_archived: bool = False
 
 
 class RequestTypeResponse(ApiModel):

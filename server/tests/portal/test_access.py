@@ -14,17 +14,21 @@ ROLES = ["anonymous", "employee", "hr", "admin"]
 MINIMUM_ROLES_BY_BLUEPRINT = {
     "audit": "admin",
     "authentication": "anonymous",
+    "balances": "hr",
     "calendar_import": "hr",
     "calendars": "hr",
     "channels": "admin",
     "company": "admin",
     "devices": "admin",
+    "employee_requests": "hr",
     "enrollment_codes": "admin",
     "home": "employee",
     "invitations": "hr",
     "overview": "hr",
+    "payroll": "hr",
     "people": "hr",
     "people_import": "hr",
+    "request_types": "hr",
     "security": "employee",
 }
 

@@ -41,7 +41,9 @@ def test_only_an_admin_sees_the_waiting_devices(admin_portal, hr_portal, employe
     assert "Pixel 9" not in get_overview(hr_portal)
 
 
-def test_overview_uses_a_constant_number_of_statements(admin_portal):
+def test_overview_uses_a_constant_number_of_statements(admin_portal, employee):
+    create_approved_request(employee, "2027-01-04")
+    create_pending_request(employee)
     expected_count = count_statements(lambda: get_overview(admin_portal))
     for user in UserFactory.create_batch(3):
         create_approved_request(user, "2027-01-04")

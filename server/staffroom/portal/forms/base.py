@@ -43,15 +43,18 @@ class PortalForm(Form, Generic[InputT]):
             field.description = explanation
 
     def parse_input(self) -> InputT:
-        """Validate the values. A blank field takes its default, or is reported as missing."""
+        return self.input_model.model_validate(self.collect_values(self.input_model))
+
+    def collect_values(self, model: type[BaseModel]) -> dict[str, object]:
+        """Collect the fields of `model`. A blank one takes its default, or is left out."""
         values = {}
-        for field in self:
-            model_field = self.input_model.model_fields[field.name]
+        for field in (self[name] for name in model.model_fields if name in self):
+            model_field = model.model_fields[field.name]
             if field.data not in (None, []) and str(field.data).strip():
                 values[field.name] = field.data
             elif not model_field.is_required():
                 values[field.name] = model_field.get_default(call_default_factory=True)
-        return self.input_model.model_validate(values)
+        return values
 
     @contextmanager
     def capture_errors(self) -> Iterator[None]:
@@ -60,7 +63,9 @@ class PortalForm(Form, Generic[InputT]):
             yield
         except ValidationError as error:
             for item in error.errors():
-                field_name = to_snake(str(item["loc"][0])) if item["loc"] else ""
+                # The field of a nested model comes last in its path.
+                path_names = [part for part in item["loc"] if isinstance(part, str)]
+                field_name = to_snake(path_names[-1]) if path_names else ""
                 self.add_error(field_name, describe_input_error(field_name, item))
         except ServiceError as error:
             if not is_correctable(error):

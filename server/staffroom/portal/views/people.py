@@ -7,7 +7,10 @@ from staffroom.accounts import directory, service
 from staffroom.accounts.permissions import can_control_account
 from staffroom.accounts.queries import get_user
 from staffroom.accounts.schemas import ColleagueQuery
+from staffroom.balances.queries import list_balances
+from staffroom.company.queries import get_company_today
 from staffroom.devices.queries import list_user_devices
+from staffroom.employee_requests.directory import list_recent_requests
 from staffroom.portal.access import HR_ROLES, PortalBlueprint, get_portal_user
 from staffroom.portal.forms.people import PeopleFilterForm, PersonForm
 from staffroom.portal.responses import redirect_with_message, render_form_page
@@ -64,6 +67,8 @@ def edit_person(user_id: UUID) -> ResponseReturnValue:
         user=user,
         departments=directory.list_departments(),
         devices=list_user_devices(user),
+        balances=list_balances([user_id], [get_company_today().year]),
+        recent_requests=list_recent_requests(user, viewer=actor),
         portal_status=directory.get_portal_status(user),
         can_change_status=can_control_account(user, actor=actor),
     )

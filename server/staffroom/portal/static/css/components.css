@@ -55,6 +55,13 @@ a.row-title:hover {
   font-weight: 600;
   white-space: nowrap;
 }
+.status-line {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 8px;
+  overflow-wrap: anywhere;
+}
 .count-badge {
   min-width: 20px;
   margin-left: auto;
@@ -104,6 +111,16 @@ a.row-title:hover {
   border-top: 1px solid var(--border);
   font-size: 0.875rem;
 }
+.card-row:first-child {
+  border: 0;
+}
+/* The area of the row's `stretched-link`. */
+.linked-row {
+  position: relative;
+}
+.linked-row:hover {
+  background: color-mix(in srgb, var(--background) 50%, transparent);
+}
 .card-summary {
   display: grid;
   gap: 12px;
@@ -119,6 +136,10 @@ a.row-title:hover {
   border-radius: 12px;
   font-weight: 500;
   overflow-wrap: anywhere;
+}
+.notice a {
+  color: inherit;
+  text-decoration: underline;
 }
 .notice .icon {
   margin-top: 2px;

@@ -10,7 +10,7 @@
 .form-section + .form-section {
   border-top: 1px solid var(--border);
 }
-.form-section h2 {
+.form-section :is(h2, .full-width) {
   grid-column: 1 / -1;
 }
 .form-label {

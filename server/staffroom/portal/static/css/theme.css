@@ -20,6 +20,7 @@
   --success-tint: light-dark(#e1f4e5, #1e3826);
   --warning: light-dark(#8a5700, #f0bd5b);
   --warning-tint: light-dark(#fdf0d3, #40311a);
+  --warning-chart: #e7b04a;
   --danger: light-dark(#bf2c2c, #ff8d8d);
   --danger-tint: light-dark(#fce7e7, #48232a);
   --on-avatar: #ffffff;

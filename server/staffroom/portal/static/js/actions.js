@@ -40,5 +40,17 @@ for (const button of document.querySelectorAll('[data-copy]')) {
   });
 }
 
+for (const button of document.querySelectorAll('[data-clears]')) {
+  button.addEventListener('click', () => {
+    const control = document.getElementById(button.dataset.clears);
+    control.value = '';
+    control.focus();
+  });
+}
+
+for (const tab of document.querySelectorAll('.tabs [aria-current]')) {
+  tab.parentElement.scrollLeft = tab.offsetLeft - tab.parentElement.clientWidth / 2;
+}
+
 document.querySelector('[data-print]')?.addEventListener('click', () => window.print());
-document.querySelector('input[aria-invalid]')?.focus();
+document.querySelector(':is(input, textarea)[aria-invalid]')?.focus();

@@ -28,7 +28,11 @@ function createPersonPicker(select) {
     load: async (query, addOptions) => {
       try {
         emptyMessage = 'Nobody matches.';
-        addOptions(await fetchPeople(query));
+        const people = await fetchPeople(query);
+        // A response that arrives after the choice would open the list again.
+        const hasChosen = !picker.isOpen && picker.items.length > 0 && !picker.inputValue();
+        addOptions(people);
+        if (hasChosen) picker.close();
       } catch {
         emptyMessage = 'Couldn’t search. Reload the page and try again.';
         addOptions([]);

@@ -14,7 +14,11 @@
           <tr>
             <td>
               <span class="text-stack">
-                <span class="row-title">{{ event.action | describe_action }}</span>
+                {% if event.details.request_id %}
+                  <a class="row-title" href="{{ url_for('portal.employee_requests.show_request', request_id=event.details.request_id) }}">{{ event.action | describe_action }}</a>
+                {% else %}
+                  <span class="row-title">{{ event.action | describe_action }}</span>
+                {% endif %}
                 <small>{{ event | describe_details(member_names) }}</small>
               </span>
             </td>

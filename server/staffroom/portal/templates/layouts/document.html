@@ -8,7 +8,7 @@
     {{ bootstrap.load_css() }}
     <link rel="stylesheet" href="{{ url_for('static', filename='vendor/inter/wght.css') }}">
     <link rel="stylesheet" href="{{ url_for('static', filename='vendor/tom-select/tom-select.bootstrap5.min.css') }}">
-    {% for name in ["theme", "layout", "components", "buttons", "forms", "pickers", "tables", "enrollment", "overview", "calendars", "imports"] %}
+    {% for name in ["theme", "layout", "components", "buttons", "forms", "pickers", "tables", "enrollment", "overview", "calendars", "imports", "requests", "balances", "request-types"] %}
       <link rel="stylesheet" href="{{ url_for('static', filename='css/' ~ name ~ '.css') }}">
     {% endfor %}
   </head>

@@ -14,11 +14,15 @@
   </table>
 {% endmacro %}
 
+{% macro tab(label, url, is_current) %}
+  <a href="{{ url }}" {% if is_current %}aria-current="true"{% endif %}>{{ label }}</a>
+{% endmacro %}
+
 {# Links that set the query parameter `name`. `options` maps each value to its label. #}
 {% macro tabs(name, options, default="") %}
   <nav class="tabs" aria-label="{{ name | capitalize }}">
     {% for value, label in options.items() %}
-      <a href="{{ build_page_url(cursor=none, **{name: value}) }}" {% if request.args.get(name, default) == value %}aria-current="true"{% endif %}>{{ label }}</a>
+      {{ tab(label, build_page_url(cursor=none, **{name: value}), request.args.get(name, default) == value) }}
     {% endfor %}
   </nav>
 {% endmacro %}
@@ -44,8 +48,8 @@
   </form>
 {% endmacro %}
 
-{% macro no_matches() %}
-  {% call ui.empty_state("search", "No matches", "Check the spelling, or try fewer filters.") %}
+{% macro no_matches(advice="Check the spelling, or try fewer filters.") %}
+  {% call ui.empty_state("search", "No matches", advice) %}
     {{ ui.link_button("Clear filters", request.path) }}
   {% endcall %}
 {% endmacro %}

@@ -16,11 +16,14 @@
   <span class="avatar avatar-{{ user.id | get_avatar_color_index }}" aria-hidden="true">{{ user.display_name | get_initials }}</span>
 {%- endmacro %}
 
-{% macro person(user, detail=none, is_linked=true) %}
+{# The name links to the person's page. With `url`, the enclosing `linked-row` links there instead. #}
+{% macro person(user, detail=none, is_linked=true, url=none) %}
   <span class="media">
     {{ avatar(user) }}
     <span class="text-stack">
-      {% if is_linked %}
+      {% if url %}
+        <a class="row-title stretched-link" href="{{ url }}">{{ user.display_name }}</a>
+      {% elif is_linked %}
         <a class="row-title" href="{{ url_for('portal.people.edit_person', user_id=user.id) }}">{{ user.display_name }}</a>
       {% else %}
         <span class="row-title">{{ user.display_name }}</span>

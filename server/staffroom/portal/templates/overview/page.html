@@ -1,4 +1,5 @@
 {% extends "layouts/portal.html" %}
+{% import "macros/requests.html" as request_parts %}
 {% import "macros/ui.html" as ui %}
 
 {% macro statistic(label, count, icon_name, tone) %}
@@ -12,6 +13,7 @@
 {% block subtitle %}{{ today.strftime("%A") }}, {{ today | format_date }}{% endblock %}
 
 {% block content %}
+  {{ request_parts.no_approver_notice(no_approver_count) }}
   <div class="card-stack">
     <div class="statistics">
       {{ statistic("People", user_count, "users", "accent") }}

@@ -1,3 +1,4 @@
+{% import "macros/requests.html" as request_parts %}
 {% import "macros/ui.html" as ui %}
 
 {% macro remainder(sample) %}
@@ -6,10 +7,12 @@
 {% endmacro %}
 
 <section class="card">
-  {{ ui.card_header("Away today") }}
+  {% call ui.card_header("Away today") %}
+    {{ ui.link_button("See all", url_for("portal.employee_requests.list_requests", status="approved", start_date=today, end_date=today), "link") if absences.requests }}
+  {% endcall %}
   {% for absence in absences.requests %}
-    <div class="card-row">
-      {{ ui.person(absence.requester, "Back this afternoon" if absence.return_date == today else "Back " ~ absence.return_date | format_date) }}
+    <div class="card-row linked-row">
+      {{ ui.person(absence.requester, "Back this afternoon" if absence.return_date == today else "Back " ~ absence.return_date | format_date, url=request_parts.url(absence)) }}
       {{ ui.chip(absence.type.label, "duty" if absence.category == "duty" else "accent") }}
     </div>
   {% else %}
@@ -18,10 +21,12 @@
   {{ remainder(absences) }}
 </section>
 <section class="card">
-  {{ ui.card_header("Requests waiting longest") }}
+  {% call ui.card_header("Requests waiting longest") %}
+    {{ ui.link_button("See all", url_for("portal.employee_requests.list_requests", status="pending"), "link") if backlog.requests }}
+  {% endcall %}
   {% for employee_request in backlog.requests %}
-    <div class="card-row">
-      {{ ui.person(employee_request.requester, employee_request.type.label ~ " · " ~ employee_request.days | format_count("day") ~ " from " ~ employee_request.start | format_date) }}
+    <div class="card-row linked-row">
+      {{ ui.person(employee_request.requester, employee_request.type.label ~ " · " ~ employee_request.days | format_count("day") ~ " from " ~ employee_request.start | format_date, url=request_parts.url(employee_request)) }}
       {{ ui.chip(ui.age(employee_request.created_at), "warning") }}
     </div>
   {% else %}

@@ -17,6 +17,7 @@
     <div class="card-stack">
       {% include "people/access_card.html" %}
       {% if can_open_endpoint("portal.devices.list_devices") %}{% include "people/devices_card.html" %}{% endif %}
+      {% include "people/leave_cards.html" %}
       {% if can_change_status %}{% include "people/status_card.html" %}{% endif %}
     </div>
   </div>

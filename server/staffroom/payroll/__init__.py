@@ -1,0 +1,1 @@
+"""Approved leave and duty by calendar month, for the payroll department."""

@@ -1,0 +1,63 @@
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
+  gap: 16px;
+  margin: 0;
+  padding: 0 20px 20px;
+}
+.facts dt {
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+.facts dd {
+  margin: 2px 0 0;
+}
+.text-fact {
+  grid-column: 1 / -1;
+}
+.text-fact dd,
+.timeline-comment {
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
+.timeline {
+  margin: 0;
+  padding: 4px 20px 0;
+  list-style: none;
+}
+.timeline li {
+  position: relative;
+  display: flex;
+  align-items: flex-start;
+  gap: 12px;
+  padding-bottom: 24px;
+}
+.timeline li:not(:last-child)::before {
+  content: '';
+  position: absolute;
+  inset: 40px auto 4px 17px;
+  width: 2px;
+  background: var(--border);
+}
+.timeline .icon-tile {
+  border-radius: 50%;
+}
+.timeline .text-stack {
+  flex: 1;
+}
+.timeline-comment {
+  width: fit-content;
+  margin-top: 8px;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: var(--background);
+  font-size: 0.875rem;
+}
+
+@container (width >= 780px) {
+  .payroll-row {
+    height: 61px;
+  }
+}
