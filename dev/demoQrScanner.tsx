@@ -36,6 +36,12 @@ const DEMO_USERS = [
     description: "Employee in Maya's team",
   },
   { email: 'aylin@harbor.example', displayName: 'Aylin Demir', description: 'HR' },
+  { email: 'priya@harbor.example', displayName: 'Priya Nair', description: 'On leave today' },
+  {
+    email: 'jonas@harbor.example',
+    displayName: 'Jonas Berg',
+    description: "Maya's manager, covering for Marek",
+  },
 ];
 
 /** Replaces the camera with a list of demo users, whose real enrollment codes it "scans". */

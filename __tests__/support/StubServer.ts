@@ -4,7 +4,7 @@ import type { ErrorCode } from '@/services/api/types';
 import { EnrollmentAttempt } from '@/services/servers/EnrollmentAttempt';
 import { loadProfileStore, updateProfile } from '@/services/servers/profileStore';
 
-import { CURRENT_USER } from './fixtures/users';
+import { CURRENT_USER, LEAVE_SETTINGS } from './fixtures/users';
 import { TestPhone } from './TestPhone';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -37,6 +37,7 @@ export class StubServer {
 
   constructor() {
     this.stubRoute('get', '/me', () => CURRENT_USER);
+    this.stubRoute('get', '/me/leave-settings', () => LEAVE_SETTINGS);
     this.stubRoute('post', '/push/register', () => ({ usesGateway: false }));
     this.stubRoute('post', '/session', () => ({ accessToken: 'token', expiresAt: '2999-01-01' }));
     this.stubRoute('post', '/enroll', () => ({

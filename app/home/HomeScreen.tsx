@@ -1,3 +1,4 @@
+import { AwayTodaySection } from '@/components/absences/AwayTodaySection';
 import { BalanceSummary } from '@/components/balances/BalanceSummary';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { PendingApprovalsSection } from '@/components/home/PendingApprovalsSection';
@@ -14,6 +15,7 @@ export function HomeScreen() {
     queryKeys.balances,
     queryKeys.approvals,
     queryKeys.myRequests,
+    queryKeys.upcomingTeamAbsences,
   );
 
   return (
@@ -23,6 +25,7 @@ export function HomeScreen() {
         <BalanceSummary />
         {isApprover && <PendingApprovalsSection />}
         <RecentRequestsSection />
+        <AwayTodaySection />
       </ScrollContent>
     </Screen>
   );

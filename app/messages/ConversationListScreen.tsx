@@ -19,7 +19,7 @@ export function ConversationListScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const [searchText, setSearchText] = useState('');
-  useRefetchOnFocus(queryKeys.conversationLists);
+  useRefetchOnFocus(queryKeys.conversationLists, queryKeys.absenceStatuses);
 
   return (
     <Screen>

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ApprovalsScreen } from '@/app/approvals/ApprovalsScreen';
 import { ImageViewerScreen } from '@/app/attachments/ImageViewerScreen';
+import { TeamCalendarScreen } from '@/app/home/TeamCalendarScreen';
 import { AddMembersScreen } from '@/app/messages/AddMembersScreen';
 import { BrowseChannelsScreen } from '@/app/messages/BrowseChannelsScreen';
 import { ChannelMembersScreen } from '@/app/messages/ChannelMembersScreen';
@@ -17,6 +18,7 @@ import { ServerListScreen } from '@/app/onboarding/ServerListScreen';
 import { BalanceScreen } from '@/app/requests/BalanceScreen';
 import { NewRequestScreen } from '@/app/requests/NewRequestScreen';
 import { RequestDetailScreen } from '@/app/requests/RequestDetailScreen';
+import { DelegateScreen } from '@/app/settings/DelegateScreen';
 import { useOptionalSession } from '@/context/SessionContext';
 
 import { TabNavigator } from './TabNavigator';
@@ -65,6 +67,8 @@ export function RootStack() {
           <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
           <Stack.Screen name="Balance" component={BalanceScreen} />
           <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+          <Stack.Screen name="TeamCalendar" component={TeamCalendarScreen} />
+          <Stack.Screen name="Delegate" component={DelegateScreen} />
         </Stack.Group>
       )}
       <Stack.Screen name="ServerList" component={ServerListScreen} />

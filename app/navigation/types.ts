@@ -34,6 +34,8 @@ export type RootStackParamList = {
   NewRequest: undefined;
   Balance: undefined;
   Approvals: undefined;
+  TeamCalendar: undefined;
+  Delegate: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,3 +1,4 @@
+import { TeamOverlapCard } from '@/components/absences/TeamOverlapCard';
 import { DecisionFooter } from '@/components/approvals/DecisionFooter';
 import { Timeline } from '@/components/approvals/Timeline';
 import { CancelFooter } from '@/components/requests/CancelFooter';
@@ -5,6 +6,7 @@ import { RequestCard } from '@/components/requests/RequestCard';
 import {
   Card,
   ErrorState,
+  Notice,
   RowsSkeleton,
   Screen,
   ScrollContent,
@@ -14,6 +16,7 @@ import {
 import { useSession } from '@/context/SessionContext';
 import { useRequest } from '@/hooks/requests/useRequest';
 import { hasErrorCode } from '@/services/api/errors';
+import { describeDelegation } from '@/services/approvals/describeRoute';
 import { buildTimeline } from '@/services/approvals/timeline';
 
 import type { ScreenProps } from '../navigation/types';
@@ -39,10 +42,13 @@ function RequestDetail({ requestId }: { requestId: string }) {
   }
 
   const isOwnRequest = request.requesterId === userId;
+  const delegation = describeDelegation(request, userId);
   return (
     <>
       <ScrollContent onRefresh={refetch}>
+        {delegation && <Notice icon="user-check" tone="accent" message={delegation} />}
         <RequestCard request={request} showsRequester={!isOwnRequest} />
+        {request.teamOverlap && <TeamOverlapCard overlap={request.teamOverlap} />}
         <Section title="Approval steps">
           <Timeline entries={buildTimeline(request, userId)} />
         </Section>

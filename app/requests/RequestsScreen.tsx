@@ -23,6 +23,11 @@ export function RequestsScreen() {
     <Screen>
       <TabHeader title="Requests">
         <IconButton
+          icon="users"
+          label="Team calendar"
+          onPress={() => navigation.navigate('TeamCalendar')}
+        />
+        <IconButton
           icon="pie-chart"
           label="Balance"
           onPress={() => navigation.navigate('Balance')}

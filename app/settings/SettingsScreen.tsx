@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { LeaveSettingsSection } from '@/components/absences/LeaveSettingsSection';
 import { ServerRows } from '@/components/servers/ServerRows';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { AppLockRow } from '@/components/settings/AppLockRow';
@@ -23,7 +24,7 @@ import { queryKeys } from '@/services/cache/queryKeys';
 export function SettingsScreen() {
   const navigation = useNavigation();
   const profile = useActiveProfile();
-  useRefetchOnFocus(queryKeys.currentUser);
+  useRefetchOnFocus(queryKeys.currentUser, queryKeys.leaveSettings);
 
   return (
     <Screen>
@@ -48,6 +49,7 @@ export function SettingsScreen() {
             {profile && <DeviceKeyRow profile={profile} />}
           </RowGroup>
         </Section>
+        <LeaveSettingsSection />
         <Card>{profile && <SignOutRow profile={profile} />}</Card>
       </ScrollContent>
     </Screen>

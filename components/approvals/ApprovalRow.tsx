@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { ApprovalContext } from '@/components/absences/ApprovalContext';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
 import { StatusChip } from '@/components/requests/StatusChip';
-import { Avatar, Text, Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { useDecideRequest } from '@/hooks/approvals/useDecideRequest';
 import { useExitAnimation } from '@/hooks/ui/useExitAnimation';
 import { describeBalancesAfter } from '@/services/balances/describeBalance';
@@ -27,43 +29,47 @@ export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowP
   const navigation = useNavigation();
   const exitAnimation = useExitAnimation();
   const decision = useDecideRequest(request, exitAnimation.startAnimation);
+  const isDecidable = request.ownStep?.state === 'pending';
 
   return (
     <Animated.View onLayout={exitAnimation.onLayout} style={exitAnimation.style}>
-      <View style={[styles.row, style]}>
-        <Touchable
-          onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
-          style={styles.summary}
-        >
-          <Avatar user={request.requester} />
-          <View style={styles.text}>
-            <Text variant="headline" numberOfLines={2}>
-              {request.requester.displayName}
-            </Text>
-            <Text variant="footnote" color="secondary">
-              {joinDetails(request.type.label, describeDuration(request))}
-            </Text>
-            <Text variant="footnote" color="secondary" numberOfLines={3}>
-              {joinDetails(
-                formatDateRange(getDateRange(request)),
-                request.destination,
-                isDetailed && describeBalancesAfter(request.balancesAfter),
-              )}
-            </Text>
-          </View>
-        </Touchable>
-        {request.ownStep?.state === 'pending' ? (
-          <DecisionButtons request={request} decision={decision} />
-        ) : (
-          <StatusChip status={request.status} />
-        )}
+      <View style={[rowPadding, style]}>
+        <View style={styles.row}>
+          <Touchable
+            onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+            style={styles.summary}
+          >
+            <ProfileAvatar user={request.requester} isInsideButton />
+            <View style={styles.text}>
+              <Text variant="headline" numberOfLines={2}>
+                {request.requester.displayName}
+              </Text>
+              <Text variant="footnote" color="secondary">
+                {joinDetails(request.type.label, describeDuration(request))}
+              </Text>
+              <Text variant="footnote" color="secondary" numberOfLines={3}>
+                {joinDetails(
+                  formatDateRange(getDateRange(request)),
+                  request.destination,
+                  isDetailed && describeBalancesAfter(request.balancesAfter),
+                )}
+              </Text>
+            </View>
+          </Touchable>
+          {isDecidable ? (
+            <DecisionButtons request={request} decision={decision} />
+          ) : (
+            <StatusChip status={request.status} />
+          )}
+        </View>
+        {isDecidable && <ApprovalContext request={request} isDetailed={isDetailed} />}
       </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...rowPadding, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

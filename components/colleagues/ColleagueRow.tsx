@@ -1,7 +1,10 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { AbsenceBadge } from '@/components/absences/AbsenceBadge';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
 import { Avatar, Icon, ListRow, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
+import { useAbsenceStatus } from '@/hooks/absences/useAbsenceStatus';
 import type { Colleague } from '@/services/api/types';
 import { createThemedStyles, radii, useTheme } from '@/theme';
 import { joinDetails } from '@/utils/text';
@@ -18,8 +21,10 @@ interface ColleagueRowProps {
 export function ColleagueRow({ colleague, isChecked, isLoading, onPress }: ColleagueRowProps) {
   const { colors } = useTheme();
   const { userId } = useSession();
+  const status = useAbsenceStatus(colleague.id);
   const rowProps = {
     title: colleague.displayName,
+    badge: <AbsenceBadge status={status} />,
     subtitle: joinDetails(colleague.jobTitle, colleague.department),
     leading: <Avatar user={colleague} />,
   };
@@ -27,7 +32,15 @@ export function ColleagueRow({ colleague, isChecked, isLoading, onPress }: Colle
   if (colleague.id === userId) return <ListRow {...rowProps} title={`${rowProps.title} (you)`} />;
   if (isChecked === undefined) {
     const spinner = isLoading && <ActivityIndicator color={colors.secondary} />;
-    return <ListRow {...rowProps} trailing={spinner} disabled={isLoading} onPress={onPress} />;
+    return (
+      <ListRow
+        {...rowProps}
+        leading={<ProfileAvatar user={colleague} isInsideButton />}
+        trailing={spinner}
+        disabled={isLoading}
+        onPress={onPress}
+      />
+    );
   }
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress}>

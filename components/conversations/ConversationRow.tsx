@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AbsenceBadge } from '@/components/absences/AbsenceBadge';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
 import { Chip, CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
+import { useAbsenceStatus } from '@/hooks/absences/useAbsenceStatus';
 import { useDraft } from '@/hooks/messages/useDraft';
 import { describeLastActivity } from '@/services/conversations/describeConversation';
 import type { Conversation } from '@/services/conversations/types';
@@ -21,10 +24,11 @@ export const ConversationRow = memo(function ConversationRow({
   conversation,
   timeLabel,
 }: ConversationRowProps) {
-  const { id, title, isArchived, unreadCount, unreadReplyCount } = conversation;
+  const { id, title, otherUser, isArchived, unreadCount, unreadReplyCount } = conversation;
   const navigation = useNavigation();
   const { userId } = useSession();
   const draft = useDraft(id);
+  const absenceStatus = useAbsenceStatus(otherUser?.id);
 
   const isMuted = conversation.notificationLevel === 'none';
   const isHighlighted = unreadCount > 0 && !isMuted;
@@ -32,6 +36,7 @@ export const ConversationRow = memo(function ConversationRow({
   const preview = collapseWhitespace(draft || describeLastActivity(conversation, userId));
   const labelParts = [
     title,
+    absenceStatus?.label,
     unreadCount > 0 && `${unreadCount} unread`,
     unreadReplyCount > 0 && `${unreadReplyCount} in threads`,
     isMuted && 'muted',
@@ -46,12 +51,17 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={styles.row}
     >
-      <ConversationAvatar conversation={conversation} size={48} />
+      {otherUser ? (
+        <ProfileAvatar user={otherUser} size={48} isInsideButton />
+      ) : (
+        <ConversationAvatar conversation={conversation} size={48} />
+      )}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="headline" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
+          <AbsenceBadge status={absenceStatus} />
           {isMuted && <Icon name="bell-off" size={14} color="secondary" />}
           {isArchived && <Chip label="Archived" tone="secondary" />}
           <Text

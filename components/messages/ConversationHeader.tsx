@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { AbsenceBadge } from '@/components/absences/AbsenceBadge';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
 import { ConversationAvatar } from '@/components/conversations/ConversationAvatar';
 import { IconButton, StackHeader } from '@/components/ui';
+import { useAbsenceStatus } from '@/hooks/absences/useAbsenceStatus';
 import type { Conversation } from '@/services/conversations/types';
 import { formatCount, joinDetails } from '@/utils/text';
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const navigation = useNavigation();
   const { id: conversationId, otherUser } = conversation;
+  const status = useAbsenceStatus(otherUser?.id);
   const subtitle = otherUser
     ? joinDetails(otherUser.jobTitle, otherUser.department)
     : formatCount(conversation.memberCount, 'member');
@@ -16,7 +20,14 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
     <StackHeader
       title={conversation.title}
       subtitle={subtitle}
-      leading={<ConversationAvatar conversation={conversation} size={32} />}
+      badge={<AbsenceBadge status={status} />}
+      leading={
+        otherUser ? (
+          <ProfileAvatar user={otherUser} size={32} />
+        ) : (
+          <ConversationAvatar conversation={conversation} size={32} />
+        )
+      }
       trailing={
         <>
           <IconButton

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow, RowGroup, Text } from '@/components/ui';
+import { MessageButton } from '@/components/absences/MessageButton';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
+import { ListRow, RowGroup, Text } from '@/components/ui';
 import { describeBalancesAfter } from '@/services/balances/describeBalance';
 import { formatLocalTime, getDateRange, getLocalTime } from '@/services/calendars/localDates';
 import { getDayUnit } from '@/services/requests/describeRequest';
@@ -39,7 +41,11 @@ export function RequestCard({ request, showsRequester }: RequestCardProps) {
         <StatusChip status={request.status} />
       </View>
       {showsRequester && (
-        <ListRow leading={<Avatar user={requester} size={32} />} title={requester.displayName} />
+        <ListRow
+          leading={<ProfileAvatar user={requester} size={32} />}
+          title={requester.displayName}
+          trailing={<MessageButton user={requester} />}
+        />
       )}
       <View style={styles.dates}>
         <DateColumn

@@ -7,12 +7,16 @@ import { Text } from './Text';
 interface ChipProps {
   label: string;
   tone: Tone;
+  /** Fits the chip into a line of text, and leaves most of that line to the text. */
+  isInline?: boolean;
 }
 
-export function Chip({ label, tone }: ChipProps) {
+export function Chip({ label, tone, isInline = false }: ChipProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View
+      style={[styles.chip, isInline && styles.inline, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
       <Text variant="caption" weight="semibold" color={tone} numberOfLines={1}>
         {label}
       </Text>
@@ -22,4 +26,5 @@ export function Chip({ label, tone }: ChipProps) {
 
 const styles = StyleSheet.create({
   chip: { paddingVertical: 3, paddingHorizontal: 9, borderRadius: radii.round },
+  inline: { maxWidth: 140, paddingVertical: 1, paddingHorizontal: 8 },
 });

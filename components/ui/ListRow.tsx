@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** Shown beside the title, or below it when both do not fit. */
+  badge?: ReactNode;
   subtitle?: string | null;
   /** The icon of an action or a setting. */
   icon?: IconName;
@@ -26,6 +28,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   icon,
   leading,
@@ -40,9 +43,17 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
-        <Text variant={leading ? 'headline' : 'body'} color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant={leading ? 'headline' : 'body'}
+            color={color}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle ? (
           <Text variant="footnote" color="secondary">
             {subtitle}
@@ -89,6 +100,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   value: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   valueText: { flexShrink: 1 },
 });

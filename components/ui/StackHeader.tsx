@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface StackHeaderProps {
   title: string;
   subtitle?: string | null;
+  /** Shown before the subtitle. */
+  badge?: ReactNode;
   /** `close` is for the first screen of a flow. */
   backAction?: 'back' | 'close';
   leading?: ReactNode;
@@ -20,6 +22,7 @@ interface StackHeaderProps {
 export function StackHeader({
   title,
   subtitle,
+  badge,
   backAction = 'back',
   leading,
   trailing,
@@ -43,11 +46,14 @@ export function StackHeader({
           <Text role="heading" variant="headline" weight="bold" numberOfLines={1}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <View style={styles.details}>
+            {badge}
+            {subtitle ? (
+              <Text variant="caption" color="secondary" numberOfLines={1} style={styles.text}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
         </View>
       </View>
       {trailing}
@@ -60,4 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

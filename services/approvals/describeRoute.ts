@@ -1,3 +1,4 @@
+import type { EmployeeRequest } from '@/services/requests/types';
 import { joinWords } from '@/utils/text';
 
 import type { RouteStep } from './types';
@@ -17,6 +18,13 @@ export function describeCandidates({ candidates }: RouteStep): string {
   if (names.length === 0) return 'an approver';
   if (names.length > MAX_LISTED_NAME_COUNT) return `${names[0]} or ${names.length - 1} others`;
   return joinWords(names, 'or');
+}
+
+/** Names whom the viewer acts for, if they can decide `request` only as a delegate. */
+export function describeDelegation(request: EmployeeRequest, viewerId: string): string | null {
+  const step = request.steps.find(({ order }) => order === request.ownStep?.order);
+  if (step?.state !== 'pending' || step.candidates.some(({ id }) => id === viewerId)) return null;
+  return `You're covering for ${describeCandidates(step)}`;
 }
 
 /** Names who will approve, in order. Nobody is asked twice, so nobody is named twice. */

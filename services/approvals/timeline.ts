@@ -44,7 +44,7 @@ function buildStepEntry(step: ApprovalStep, viewerId: string): TimelineEntry {
 
   if (approver && decidedAt) {
     const time = step.isAutomatic ? 'with the earlier step' : formatTimestamp(decidedAt);
-    const title = `${getActorName(approver, viewerId)} ${state}`;
+    const title = `${getActorName(approver, viewerId)} ${state}${formatDelegator(step, viewerId)}`;
     return { state, title, details: joinDetails(role, time), comment };
   }
   if (state === 'pending') {
@@ -54,6 +54,11 @@ function buildStepEntry(step: ApprovalStep, viewerId: string): TimelineEntry {
   if (state === 'waiting')
     return { state, title: `Then ${describeCandidates(step)}`, details: role };
   return { state, title: `Skipped ${describeCandidates(step)}`, details: role };
+}
+
+function formatDelegator({ onBehalfOf }: ApprovalStep, viewerId: string): string {
+  if (!onBehalfOf) return '';
+  return ` for ${onBehalfOf.id === viewerId ? 'you' : onBehalfOf.displayName}`;
 }
 
 function describePendingCandidates(step: ApprovalStep, viewerId: string): string {

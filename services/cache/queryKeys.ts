@@ -1,4 +1,5 @@
 import type { ApprovalFilter } from '@/services/approvals/types';
+import type { DateRange } from '@/services/calendars/localDates';
 import type { Timeline } from '@/services/messages/types';
 
 /** Every query key. A key that is the prefix of others selects all of them. */
@@ -51,4 +52,12 @@ export const queryKeys = {
   myRequests: ['myRequests'],
   request: (requestId: string) => ['request', requestId],
   requestForm: ['requestForm'],
+
+  absenceStatuses: ['absenceStatuses'],
+  leaveSettings: ['leaveSettings'],
+  profile: (userId: string) => ['profile', userId],
+  teamAbsences: ['teamAbsences'],
+  teamAbsenceRange: (range: DateRange) => ['teamAbsences', range],
+  upcomingTeamAbsences: ['teamAbsences', 'upcoming'],
+  workCalendar: ['workCalendar'],
 };

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 
 import type { Schemas } from '@/services/api/types';
 
-import { type DateRange, includesDate, listDates } from './localDates';
+import { type DateRange, includesDate, intersectRanges, listDates } from './localDates';
 
 export type DayPart = Schemas['DayPart'];
 export type CalendarException = Schemas['CalendarExceptionResponse'];
@@ -68,7 +68,7 @@ export function sumDays(items: { days: number }[]): number {
 
 /** Returns whether both periods cover the same half of any date. */
 export function hasOverlap(first: RequestPeriod, second: RequestPeriod): boolean {
-  return listDates(first).some((date) =>
+  return listDates(intersectRanges(first, second)).some((date) =>
     getCoveredParts(first, date).some((part) => getCoveredParts(second, date).includes(part)),
   );
 }

@@ -23,6 +23,24 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+/** Returns the first and last date of a `YYYY-MM` month. */
+export function getMonthRange(month: string): DateRange {
+  const startDate = `${month}-01`;
+  return { startDate, endDate: dayjs(startDate).endOf('month').format('YYYY-MM-DD') };
+}
+
+export function hasCommonDate(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+/** Without a common date, the result ends before it starts and so includes no date. */
+export function intersectRanges(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
 export function includesDate({ startDate, endDate }: DateRange, date: string): boolean {
   return startDate <= date && date <= endDate;
 }

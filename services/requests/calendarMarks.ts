@@ -4,7 +4,7 @@ import { joinWords, lowercaseInitial } from '@/utils/text';
 
 import type { BookedRequest, RequestCategory, RequestFormContext, RequestType } from './types';
 
-/** A dot under a date of the request form's calendar, or a line of its legend. */
+/** A dot under a date of a calendar, or a line of its legend. */
 export interface CalendarMark {
   kind: CalendarException['kind'] | RequestCategory;
   label: string;
@@ -43,7 +43,7 @@ export function listMonthMarks(
   ];
 }
 
-function createExceptionMark({ kind, name }: CalendarException): CalendarMark {
+export function createExceptionMark({ kind, name }: CalendarException): CalendarMark {
   return { kind, label: name + EXCEPTION_SUFFIXES[kind] };
 }
 
@@ -63,6 +63,6 @@ function listRequestMarks(requests: BookedRequest[]): CalendarMark[] {
   );
 }
 
-function removeDuplicates(marks: CalendarMark[]): CalendarMark[] {
+export function removeDuplicates(marks: CalendarMark[]): CalendarMark[] {
   return [...new Map(marks.map((mark) => [mark.label, mark])).values()];
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { handleAbsenceUpdated, handleStatusesUpdated } from '@/services/absences/absenceCache';
 import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
 import { hasErrorCode } from '@/services/api/errors';
 import { digestText } from '@/services/api/RequestSigner';
@@ -98,6 +99,8 @@ export async function openServerSession(
     realtime.on('request.updated', (event) =>
       handleRequestUpdated(queryClient, profile.userId, event),
     ),
+    realtime.on('absence.updated', (event) => handleAbsenceUpdated(queryClient, event)),
+    realtime.on('statuses.updated', (event) => handleStatusesUpdated(queryClient, event)),
     connection.onReconnect(resynchronize),
     onForeground(resynchronize),
     nativeServices.network.onChange(() => connection.probeServer()),

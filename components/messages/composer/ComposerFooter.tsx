@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LeaveNotice } from '@/components/absences/LeaveNotice';
 import { Notice, ScreenFooter } from '@/components/ui';
 import type { Conversation } from '@/services/conversations/types';
 import { formatConversationName, getReadOnlyReason } from '@/services/messages/messageTexts';
@@ -44,6 +45,7 @@ export function ComposerFooter({
   return (
     <View style={[styles.footer, { paddingBottom }]}>
       <TypingIndicator timelineId={getTimelineId(timeline)} />
+      {conversation.otherUser && <LeaveNotice recipient={conversation.otherUser} />}
       {editedMessage && (
         <MessageEditor key={editedMessage.id} message={editedMessage} onClose={onEditEnd} />
       )}

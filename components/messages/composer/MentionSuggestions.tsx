@@ -1,9 +1,10 @@
 import { ScrollView } from 'react-native';
 
-import { Avatar, Text, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
+
+import { MentionSuggestion } from './MentionSuggestion';
 
 const MAX_SUGGESTION_COUNT = 10;
 
@@ -26,20 +27,7 @@ export function MentionSuggestions({ conversationId, query, onSelect }: MentionS
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {suggestions.map((user) => (
-        <Touchable
-          key={user.id}
-          aria-label={`Mention ${user.displayName}`}
-          onPress={() => onSelect(user.displayName)}
-          style={styles.row}
-        >
-          <Avatar user={user} size={28} />
-          <Text variant="preview" weight="semibold" numberOfLines={1} style={styles.name}>
-            {user.displayName}
-          </Text>
-          <Text variant="footnote" color="secondary" numberOfLines={1} style={styles.jobTitle}>
-            {user.jobTitle}
-          </Text>
-        </Touchable>
+        <MentionSuggestion key={user.id} user={user} onPress={() => onSelect(user.displayName)} />
       ))}
     </ScrollView>
   );
@@ -53,13 +41,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
-  name: { flexShrink: 1 },
-  jobTitle: { flex: 1 },
 }));

@@ -2,7 +2,8 @@ import { impactAsync } from 'expo-haptics';
 import { memo } from 'react';
 import { type AccessibilityProps, Keyboard, Pressable, View } from 'react-native';
 
-import { Avatar, Text } from '@/components/ui';
+import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
+import { Text } from '@/components/ui';
 import { formatDayLabel, formatReplyCount } from '@/services/messages/messageTexts';
 import { isOutboxEntry, type TimelineRow } from '@/services/messages/timelineRows';
 import { createThemedStyles, spacing } from '@/theme';
@@ -60,7 +61,7 @@ export const MessageRow = memo(function MessageRow({
         onLongPress={openMenu}
         style={[styles.row, startsGroup && styles.groupStart, isHighlighted && styles.highlighted]}
       >
-        <View style={styles.avatar}>{startsGroup && <Avatar user={item.author} />}</View>
+        <View style={styles.avatar}>{startsGroup && <ProfileAvatar user={item.author} />}</View>
         <View style={styles.content}>
           {startsGroup && (
             <View accessible {...menuProps} style={styles.heading}>

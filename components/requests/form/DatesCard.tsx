@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AbsentTeammates } from '@/components/absences/AbsentTeammates';
 import { FieldError, RowGroup, Text } from '@/components/ui';
 import { describeOverlap, type DraftPreview } from '@/services/requests/draftPreview';
 import { rowPadding, spacing } from '@/theme';
@@ -40,6 +41,7 @@ export function DatesCard({ preview, ...props }: FormPartProps & { preview: Draf
             {describeOverlap(overlappingRequest)}
           </Text>
         )}
+        <AbsentTeammates draft={draft} context={props.context} />
       </View>
       {(type.allowsHalfDay || draft.halfDayPart !== null) && <HalfDayField {...props} />}
     </RowGroup>

@@ -2,28 +2,16 @@ import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 
 import { DayCell } from '@/components/calendars/DayCell';
-import { type DayMark, MarkLegend } from '@/components/calendars/MarkLegend';
+import { addMarkColor } from '@/components/calendars/markColors';
+import { MarkLegend } from '@/components/calendars/MarkLegend';
 import { MonthGrid } from '@/components/calendars/MonthGrid';
 import { getWorkingParts } from '@/services/calendars/dayCounting';
 import { getMonth } from '@/services/calendars/localDates';
-import {
-  type CalendarMark,
-  listDateMarks,
-  listMonthMarks,
-} from '@/services/requests/calendarMarks';
+import { listDateMarks, listMonthMarks } from '@/services/requests/calendarMarks';
 import { selectDate } from '@/services/requests/requestDraft';
-import type { ColorName } from '@/theme';
 import { logError } from '@/utils/logError';
 
-import { CATEGORY_TONES } from '../RequestTypeTile';
 import type { FormPartProps } from './formProps';
-
-const MARK_COLORS: Record<CalendarMark['kind'], ColorName> = {
-  holiday: 'danger',
-  half_day: 'warningChart',
-  working_day: 'success',
-  ...CATEGORY_TONES,
-};
 
 export function RangeCalendar({ draft, type, context, onChange }: FormPartProps) {
   const { calendar, earliestDate, latestDate } = context;
@@ -56,8 +44,4 @@ export function RangeCalendar({ draft, type, context, onChange }: FormPartProps)
       <MarkLegend marks={listMonthMarks(month, type, context).map(addMarkColor)} />
     </>
   );
-}
-
-function addMarkColor({ kind, label }: CalendarMark): DayMark {
-  return { label, color: MARK_COLORS[kind] };
 }

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/context/SessionContext';
+import { readData } from '@/services/api/readData';
+import { persistAlways } from '@/services/cache/cachePersistence';
+import { queryKeys } from '@/services/cache/queryKeys';
+
+export function useLeaveSettings() {
+  const { api } = useSession();
+  return useQuery({
+    ...persistAlways,
+    queryKey: queryKeys.leaveSettings,
+    queryFn: () => readData(api.GET('/me/leave-settings')),
+  });
+}

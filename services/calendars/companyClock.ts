@@ -1,0 +1,47 @@
+import { onForeground } from '@/utils/appState';
+
+// Every time zone's offset is a multiple of this, so a date or a half day starts only on a tick.
+const TICK_INTERVAL_MS = 15 * 60 * 1000;
+
+const dateFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+
+export function getLastTickMs(): number {
+  return Math.floor(Date.now() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS;
+}
+
+/** Calls `listener` whenever `getLastTickMs` may have changed. Returns the unsubscribe function. */
+export function subscribeToTicks(listener: () => void): () => void {
+  let timer = scheduleTick();
+  // Timers do not run while the app is suspended.
+  const unsubscribe = onForeground(handleTick);
+
+  function scheduleTick() {
+    return setTimeout(handleTick, getLastTickMs() + TICK_INTERVAL_MS - Date.now());
+  }
+
+  function handleTick(): void {
+    clearTimeout(timer);
+    timer = scheduleTick();
+    listener();
+  }
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+/** Returns the `YYYY-MM-DD` date at `timeMs` in `timeZone`, which defaults to the phone's. */
+export function getZonedDate(timeMs: number, timeZone?: string): string {
+  const parts = getDateFormat(timeZone).formatToParts(timeMs);
+  const { year, month, day } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  return `${year}-${month}-${day}`;
+}
+
+/** Creating a format is too slow to repeat for each row of a list. */
+function getDateFormat(timeZone?: string): Intl.DateTimeFormat {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const format = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-US', options);
+  dateFormats.set(timeZone, format);
+  return format;
+}
