@@ -40,14 +40,14 @@ export function ChannelFields({ input, titleError, onChange }: ChannelFieldsProp
         <ListRow
           icon="hash"
           title="Public"
-          subtitle="Any colleague can find and join it"
+          subtitle="Any colleague can join"
           isSelected={!input.isPrivate}
           onPress={() => onChange({ isPrivate: false })}
         />
         <ListRow
           icon="lock"
           title="Private"
-          subtitle="Only people who are added can see it"
+          subtitle="Only people who are added"
           isSelected={input.isPrivate}
           onPress={() => onChange({ isPrivate: true })}
         />

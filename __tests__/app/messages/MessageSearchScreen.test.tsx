@@ -20,7 +20,7 @@ async function searchMessages(...matches: (typeof MESSAGE)[]) {
   server.stubRoute('get', '/messages/search', () => ({
     items: matches.map((match) => ({
       ...match,
-      conversationKind: 'channel',
+      conversationKind: 'channel' as const,
       conversationTitle: 'operations',
     })),
     nextCursor: null,
