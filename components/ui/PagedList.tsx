@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet } from 'react-native';
 
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -55,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={<RefreshControl {...refreshControlProps} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       maintainVisibleContentPosition={UNANCHORED_POSITION}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentContainerStyle}
       {...listProps}

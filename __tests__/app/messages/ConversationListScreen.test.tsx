@@ -150,6 +150,19 @@ test('unread thread replies are named in the row', async () => {
   expect(await screen.findByText('2 new thread replies')).toBeOnTheScreen();
 });
 
+test('a cached conversation opens offline, and its draft appears in the row', async () => {
+  stubList(CHANNEL);
+  await openMessagesTab();
+  await screen.findByText('operations');
+  server.isReachable = false;
+
+  await pressButton(/^operations/);
+  await fillField('Message #operations', 'For February');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Draft: For February')).toBeOnTheScreen();
+});
+
 test('a failed load can be retried', async () => {
   server.stubRoute('get', '/conversations', () => createErrorResponse(429, 'rate_limited'));
   await openMessagesTab();
