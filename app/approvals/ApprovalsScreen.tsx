@@ -16,7 +16,7 @@ export function ApprovalsScreen() {
       <StackHeader title="Approvals" />
       <ApprovalFilters filter={filter} onChange={setFilter} />
       <ApprovalList
-        // Each filter starts at the top of its list.
+        // Each filter starts at the top of its list, with no row state from the previous filter.
         key={`${filter.status}-${filter.category}`}
         filter={filter}
         onClearCategory={() => setFilter({ ...filter, category: 'all' })}

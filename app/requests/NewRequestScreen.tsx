@@ -1,3 +1,4 @@
+import { AttachmentField } from '@/components/requests/form/AttachmentField';
 import { CategoryStep } from '@/components/requests/form/CategoryStep';
 import { FlowHeader } from '@/components/requests/form/FlowHeader';
 import { RequestForm } from '@/components/requests/form/RequestForm';
@@ -7,16 +8,16 @@ import { Dialog, ErrorState, Screen } from '@/components/ui';
 import { useRequestFlow } from '@/hooks/requests/useRequestFlow';
 import { useRequestFormContext } from '@/hooks/requests/useRequestFormContext';
 import { useSubmitRequest } from '@/hooks/requests/useSubmitRequest';
-import type { RequestDraft } from '@/services/requests/requestDraft';
+import { buildRequestFields, type RequestDraft } from '@/services/requests/requestDraft';
 import type { RequestFormContext, RequestFormType } from '@/services/requests/types';
 
 import type { ScreenProps } from '../navigation/types';
 
 export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
   const contextQuery = useRequestFormContext();
-  const submission = useSubmitRequest();
+  const { submission, progressByFileId } = useSubmitRequest();
   const flow = useRequestFlow();
-  const { step, draft } = flow;
+  const { step, draft, pickedFiles } = flow;
 
   function changeDraft(changedDraft: RequestDraft) {
     if (submission.isError) submission.reset();
@@ -30,7 +31,7 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
 
   function submitDraft(type: RequestFormType) {
     submission.mutate(
-      { draft, type },
+      { fields: buildRequestFields(draft, type), files: pickedFiles.files },
       { onSuccess: ({ id }) => navigation.replace('RequestDetail', { requestId: id }) },
     );
   }
@@ -49,7 +50,14 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
         draft={draft}
         type={type}
         context={context}
-        isSubmitting={submission.isPending}
+        attachmentField={
+          <AttachmentField
+            pickedFiles={pickedFiles}
+            progressByFileId={progressByFileId}
+            isSubmitting={submission.isPending}
+          />
+        }
+        isBusy={submission.isPending || pickedFiles.isPicking}
         submitError={submission.error}
         onChange={changeDraft}
         onSelectType={selectType}

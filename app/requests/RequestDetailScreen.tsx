@@ -1,6 +1,7 @@
 import { TeamOverlapCard } from '@/components/absences/TeamOverlapCard';
 import { DecisionFooter } from '@/components/approvals/DecisionFooter';
 import { Timeline } from '@/components/approvals/Timeline';
+import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { CancelFooter } from '@/components/requests/CancelFooter';
 import { RequestCard } from '@/components/requests/RequestCard';
 import {
@@ -49,6 +50,11 @@ function RequestDetail({ requestId }: { requestId: string }) {
         {delegation && <Notice icon="user-check" tone="accent" message={delegation} />}
         <RequestCard request={request} showsRequester={!isOwnRequest} />
         {request.teamOverlap && <TeamOverlapCard overlap={request.teamOverlap} />}
+        {request.attachments.length > 0 && (
+          <Section title="Attachments">
+            <AttachmentList attachments={request.attachments} />
+          </Section>
+        )}
         <Section title="Approval steps">
           <Timeline entries={buildTimeline(request, userId)} />
         </Section>

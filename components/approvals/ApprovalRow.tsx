@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ApprovalContext } from '@/components/absences/ApprovalContext';
@@ -17,6 +23,9 @@ import { joinDetails } from '@/utils/text';
 
 import { DecisionButtons } from './DecisionButtons';
 
+// On a narrower screen, the avatar and both buttons would leave the text one or two words a line.
+const MIN_WIDTH_FOR_AVATAR = 350;
+
 interface ApprovalRowProps {
   request: EmployeeRequest;
   /** Adds what an approver weighs before deciding, such as the balance afterwards. */
@@ -27,9 +36,11 @@ interface ApprovalRowProps {
 /** Holds the state of its request's decision, so a list must key it by the request's ID. */
 export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowProps) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const exitAnimation = useExitAnimation();
   const decision = useDecideRequest(request, exitAnimation.startAnimation);
   const isDecidable = request.ownStep?.state === 'pending';
+  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
 
   return (
     <Animated.View onLayout={exitAnimation.onLayout} style={exitAnimation.style}>
@@ -39,7 +50,7 @@ export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowP
             onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
             style={styles.summary}
           >
-            <ProfileAvatar user={request.requester} isInsideButton />
+            {hasAvatar && <ProfileAvatar user={request.requester} isInsideButton />}
             <View style={styles.text}>
               <Text variant="headline" numberOfLines={2}>
                 {request.requester.displayName}
@@ -62,7 +73,9 @@ export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowP
             <StatusChip status={request.status} />
           )}
         </View>
-        {isDecidable && <ApprovalContext request={request} isDetailed={isDetailed} />}
+        {isDecidable && (
+          <ApprovalContext request={request} isDetailed={isDetailed} isIndented={hasAvatar} />
+        )}
       </View>
     </Animated.View>
   );

@@ -7,6 +7,7 @@ import type { EmployeeRequest } from '@/services/requests/types';
 export function CancelFooter({ request }: { request: EmployeeRequest }) {
   const cancellation = useCancelRequest(request.id);
   const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
 
   return (
     <ScreenFooter>
@@ -24,9 +25,9 @@ export function CancelFooter({ request }: { request: EmployeeRequest }) {
             label: 'Yes, cancel',
             variant: 'danger',
             isLoading: cancellation.isPending,
-            onPress: cancellation.mutate,
+            onPress: () => cancellation.mutate(undefined, { onSettled: closeDialog }),
           }}
-          onClose={() => setIsConfirming(false)}
+          onClose={closeDialog}
         />
       )}
     </ScreenFooter>

@@ -2,14 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/context/SessionContext';
 import { readData } from '@/services/api/readData';
-import { persistRecent } from '@/services/cache/cachePersistence';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { findListedRequest } from '@/services/requests/requestCache';
 
 export function useRequest(requestId: string) {
   const { api, queryClient } = useSession();
   return useQuery({
-    ...persistRecent,
     queryKey: queryKeys.request(requestId),
     queryFn: () =>
       readData(api.GET('/requests/{request_id}', { params: { path: { request_id: requestId } } })),

@@ -1,7 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { adaptDraftToType, EMPTY_DRAFT, hasUnsavedContent } from '@/services/requests/requestDraft';
+import { usePickedFiles } from '@/hooks/attachments/usePickedFiles';
+import { adaptDraftToType, EMPTY_DRAFT, hasTypedText } from '@/services/requests/requestDraft';
 import type { RequestCategory, RequestFormType } from '@/services/requests/types';
 
 export type FlowStep =
@@ -16,8 +17,10 @@ export function useRequestFlow() {
   const [step, setStep] = useState<FlowStep>({ number: 1 });
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const pickedFiles = usePickedFiles();
+  const hasUnsavedContent = hasTypedText(draft) || pickedFiles.files.length > 0;
 
-  usePreventRemove(step.number > 1 || hasUnsavedContent(draft), ({ data: { action } }) => {
+  usePreventRemove(step.number > 1 || hasUnsavedContent, ({ data: { action } }) => {
     // A submitted request replaces this screen with its detail screen.
     if (action.type === 'REPLACE') navigation.dispatch(action);
     else if (step.number === 3) setStep({ number: 2, category: step.type.category });
@@ -34,6 +37,7 @@ export function useRequestFlow() {
     step,
     draft,
     setDraft,
+    pickedFiles,
     selectCategory: (category: RequestCategory) => setStep({ number: 2, category }),
     selectType,
     isConfirmingDiscard: blockedAction !== null,

@@ -60,8 +60,9 @@ export function parseLocalTime(time: string): Dayjs {
   return dayjs(`2020-06-15T${time}`);
 }
 
+/** A no-break space keeps "AM" or "PM" on the line of its time. */
 export function formatLocalTime(time: string): string {
-  return formatTime(parseLocalTime(time));
+  return formatTime(parseLocalTime(time)).replace(' ', '\u00a0');
 }
 
 /** Formats a range as "Fri 15 Jan", "15–19 Feb" or "29 Mar – 2 Apr". */

@@ -16,7 +16,10 @@ export function handleRequestUpdated(
   userId: string,
   event: ServerEvents['request.updated'],
 ): void {
-  void refreshQueries(queryClient, queryKeys.request(event.requestId));
+  const detailKey = queryKeys.request(event.requestId);
+  // A closed detail screen then reopens with the refreshed list's copy, not with its outdated one.
+  queryClient.removeQueries({ queryKey: detailKey, type: 'inactive' });
+  void refreshQueries(queryClient, detailKey);
   if (event.requesterId === userId) {
     refreshOwnRequests(queryClient);
   } else if (!isDecisionInFlight(queryClient)) {

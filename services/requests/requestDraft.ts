@@ -1,8 +1,7 @@
-import type { Schemas } from '@/services/api/types';
 import type { DayPart } from '@/services/calendars/dayCounting';
 import type { DateRange } from '@/services/calendars/localDates';
 
-import type { RequestType } from './types';
+import type { EmployeeRequest, RequestType } from './types';
 
 /** What the user has entered in the request form. It outlives a change of the type. */
 export interface RequestDraft {
@@ -14,7 +13,10 @@ export interface RequestDraft {
   destination: string;
 }
 
-type RequestFields = Omit<Schemas['EmployeeRequestInput'], 'idempotencyKey' | 'attachmentIds'>;
+export type RequestFields = Pick<
+  EmployeeRequest,
+  'typeId' | 'start' | 'end' | 'halfDay' | 'halfDayPart' | 'reason' | 'destination'
+>;
 
 const DEFAULT_TIMES = {
   fullDay: { startTime: '09:00', endTime: '17:00' },
@@ -44,7 +46,12 @@ export function adaptDraftToType(draft: RequestDraft, type: RequestType): Reques
   return draft.halfDayPart && !type.allowsHalfDay ? selectHalfDayPart(draft, null) : draft;
 }
 
-export function hasUnsavedContent(draft: RequestDraft): boolean {
+export function hasRequestFields(request: EmployeeRequest, fields: RequestFields): boolean {
+  const names = Object.keys(fields) as (keyof RequestFields)[];
+  return names.every((name) => request[name] === fields[name]);
+}
+
+export function hasTypedText(draft: RequestDraft): boolean {
   return draft.reason.trim() !== '' || draft.destination.trim() !== '';
 }
 

@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { RowGroup } from '@/components/ui';
 import { MAX_REASON_LENGTH } from '@/services/requests/draftValidation';
 import { countCharacters } from '@/utils/text';
@@ -5,7 +7,13 @@ import { countCharacters } from '@/utils/text';
 import type { FormPartProps } from './formProps';
 import { InputRow } from './InputRow';
 
-export function DetailsCard({ draft, type, errors, onChange }: FormPartProps) {
+export function DetailsCard({
+  draft,
+  type,
+  errors,
+  onChange,
+  children,
+}: PropsWithChildren<FormPartProps>) {
   return (
     <RowGroup>
       {type.needsDestination && (
@@ -28,6 +36,7 @@ export function DetailsCard({ draft, type, errors, onChange }: FormPartProps) {
         onChangeText={(reason) => onChange({ ...draft, reason })}
         error={errors.reason}
       />
+      {children}
     </RowGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { describeError } from '@/services/api/describeError';
+import { describeAttachmentError } from '@/services/attachments/describeAttachmentError';
 import { previewDraft } from '@/services/requests/draftPreview';
 import {
   type FieldErrors,
@@ -27,14 +27,17 @@ import { SubmitFooter } from './SubmitFooter';
 import { TypeCard } from './TypeCard';
 
 interface RequestFormProps extends Omit<FormPartProps, 'errors'> {
-  isSubmitting: boolean;
+  attachmentField: ReactElement;
+  /** True during a submit, and while picked files are being prepared. */
+  isBusy: boolean;
   submitError: Error | null;
   onSelectType: (type: RequestFormType) => void;
   onSubmit: () => void;
 }
 
 export function RequestForm({
-  isSubmitting,
+  attachmentField,
+  isBusy,
   submitError,
   onSelectType,
   onSubmit,
@@ -75,7 +78,9 @@ export function RequestForm({
         contentContainerStyle={styles.content}
       >
         <DatesCard {...partProps} errors={errors} preview={preview} />
-        <DetailsCard {...partProps} errors={errors} />
+        <DetailsCard {...partProps} errors={errors}>
+          {attachmentField}
+        </DetailsCard>
         <TypeCard {...partProps} errors={errors} onSelectType={onSelectType} />
       </KeyboardAwareScrollView>
       <KeyboardStickyView
@@ -85,8 +90,10 @@ export function RequestForm({
         <SubmitFooter
           type={type}
           preview={preview}
-          errorMessage={submitError && !serverViolation ? describeError(submitError) : null}
-          isSubmitting={isSubmitting}
+          errorMessage={
+            submitError && !serverViolation ? describeAttachmentError(submitError) : null
+          }
+          isBusy={isBusy}
           onSubmit={validateAndSubmit}
         />
       </KeyboardStickyView>

@@ -12,17 +12,11 @@ interface SubmitFooterProps {
   type: RequestType;
   preview: DraftPreview | null;
   errorMessage: string | null;
-  isSubmitting: boolean;
+  isBusy: boolean;
   onSubmit: () => void;
 }
 
-export function SubmitFooter({
-  type,
-  preview,
-  errorMessage,
-  isSubmitting,
-  onSubmit,
-}: SubmitFooterProps) {
+export function SubmitFooter({ type, preview, errorMessage, isBusy, onSubmit }: SubmitFooterProps) {
   const styles = useStyles();
   // Above the keyboard of a small phone, the figures would leave no room for the input.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -31,7 +25,7 @@ export function SubmitFooter({
     <ScreenFooter style={styles.footer}>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {!isKeyboardVisible && <PreviewFigures type={type} preview={preview} />}
-      <Button label="Submit request" isLoading={isSubmitting} onPress={onSubmit} />
+      <Button label="Submit request" isLoading={isBusy} onPress={onSubmit} />
     </ScreenFooter>
   );
 }
@@ -76,7 +70,7 @@ function PreviewFigures({ type, preview }: Pick<SubmitFooterProps, 'type' | 'pre
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  footer: { backgroundColor: colors.card },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,7 @@ import type { RequestFormType } from '@/services/requests/types';
 import { rowPadding } from '@/theme';
 
 import { DetailRow } from '../DetailRow';
+import { RequestTypeTile } from '../RequestTypeTile';
 import type { FormPartProps } from './formProps';
 
 interface TypeCardProps extends FormPartProps {
@@ -26,7 +27,11 @@ export function TypeCard({ type, context, errors, onSelectType }: TypeCardProps)
           selectedValue={type.id}
           onSelect={(typeId) => onSelectType(types.find(({ id }) => id === typeId) ?? type)}
         >
-          <ListRow title="Type" value={type.label} />
+          <ListRow
+            leading={<RequestTypeTile type={type} size={32} />}
+            title={type.label}
+            value="Change"
+          />
         </Select>
         {errors.type !== undefined && (
           <View style={styles.error}>
