@@ -18,6 +18,8 @@ interface UserFields {
   displayName?: string;
   managerId?: string;
   department?: string;
+  role?: 'employee' | 'hr';
+  annualDays?: number;
   host?: string;
 }
 
