@@ -8,6 +8,7 @@ import {
   signIn,
   submitSignIn,
 } from './actions';
+import { IMPORT_PAGE_STATES } from './importPageStates';
 import { LEAVE_PAGE_STATES } from './leavePageStates';
 
 interface PageState {
@@ -52,6 +53,7 @@ export const PAGE_STATES: Record<string, PageState> = {
     prepare: (page) => clickLink(page, 'Aylin Demir'),
   },
   'person-new-refused': { path: 'people/new', prepare: (page) => clickButton(page, 'Add person') },
+  ...IMPORT_PAGE_STATES,
   ...LEAVE_PAGE_STATES,
   devices: { path: 'devices' },
   'devices-waiting': { path: 'devices?status=pending' },

@@ -2,13 +2,6 @@
   display: flex;
   padding: 0 20px 16px;
 }
-.date-row {
-  flex-wrap: wrap;
-  justify-content: flex-end;
-}
-.date-row > :first-child {
-  flex: 1 1 200px;
-}
 .date-tile {
   display: grid;
   flex: none;
@@ -16,14 +9,13 @@
   width: 44px;
   height: 44px;
   border-radius: 12px;
-  color: var(--text-heading);
-  background: var(--background);
   font-size: 1rem;
   font-weight: 700;
   line-height: 1.15;
   text-align: center;
 }
 .date-tile small {
+  color: inherit;
   font-size: 0.6875rem;
   font-weight: 600;
   text-transform: uppercase;
@@ -31,6 +23,15 @@
 
 .date-preview {
   max-width: 860px;
+}
+.date-preview section + section {
+  border-top: 1px solid var(--border);
+}
+.date-preview .card-row {
+  flex-wrap: wrap;
+}
+.date-preview .media {
+  flex: 1 1 200px;
 }
 .date-preview .card-footer {
   position: sticky;

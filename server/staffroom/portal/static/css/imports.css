@@ -9,10 +9,10 @@
   min-height: var(--control-height);
   margin: 0 12px 0 0;
   padding: 0 16px;
-  border: 0;
+  border: 1px solid var(--control-border);
   border-radius: 12px;
-  color: var(--accent);
-  background: var(--accent-tint);
+  color: var(--text-heading);
+  background: var(--card);
   font-weight: 600;
 }
 

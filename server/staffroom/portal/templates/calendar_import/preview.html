@@ -6,7 +6,7 @@
 {% set KIND_OPTIONS = labels.EXCEPTION_KIND_LABELS.items() | list + [("", "Ignore")] %}
 
 {% macro date_row(exception, selected_kind, note=none) %}
-  <div class="card-row date-row">
+  <div class="card-row">
     {{ calendars.date_summary(exception, note) }}
     <input type="hidden" name="date" value="{{ exception.date }}">
     <input type="hidden" name="name-{{ exception.date }}" value="{{ exception.name }}">

@@ -11,8 +11,8 @@
 {% block subtitle %}{{ "Company default · " if is_default }}{{ user_count | format_count("person", "people") }}{% endblock %}
 
 {% block actions %}
-  {{ ui.link_button("Import file", url_for("portal.calendar_import.preview_file", calendar_id=calendar.id), icon_name="upload") }}
-  {{ ui.link_button("Add public holidays", url_for("portal.calendar_import.preview_public_holidays", calendar_id=calendar.id), "primary", "globe") }}
+  {{ ui.link_button("Import", url_for("portal.calendar_import.preview_file", calendar_id=calendar.id), icon_name="upload") }}
+  {{ ui.link_button("Add public holidays", url_for("portal.calendar_import.preview_public_holidays", calendar_id=calendar.id), "secondary" if exceptions else "primary", "globe") }}
 {% endblock %}
 
 {% block content %}

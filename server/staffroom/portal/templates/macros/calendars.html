@@ -1,17 +1,12 @@
 {% import "macros/forms.html" as forms %}
-{% import "macros/ui.html" as ui %}
-
-{% set KIND_TONES = {"holiday": "success", "half_day": "warning", "working_day": "duty"} %}
 
 {% macro calendar_url(calendar) -%}
   {{ url_for("portal.calendars.edit_calendar", calendar_id=calendar.id) }}
 {%- endmacro %}
 
-{% macro kind_chip(kind) %}{{ ui.chip(labels.EXCEPTION_KIND_LABELS[kind], KIND_TONES[kind]) }}{% endmacro %}
-
-{% macro date_summary(exception, note=none) %}
+{% macro date_summary(exception, note=none, tone="neutral") %}
   <span class="media">
-    <time class="date-tile" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>
+    <time class="date-tile tone-{{ tone }}" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>
     <span class="text-stack">
       <span class="row-title">{{ exception.name }}</span>
       <small>{{ [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | select | join(" · ") }}</small>

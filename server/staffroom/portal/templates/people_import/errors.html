@@ -11,14 +11,13 @@
   {% for warning in plan.warnings %}{{ ui.notice(warning | truncate(400), "warning") }}{% endfor %}
   <div class="detail-layout">
     <div class="card">
-      {% call(error) people_import.bounded_table(["Cell", "What to correct"], plan.errors) %}
+      {% call(error) people_import.bounded_table(["What to correct"], plan.errors) %}
         <td>
           <span class="media">
             {{ ui.icon_tile("alert-circle", "danger") }}
-            <span class="text-stack text-nowrap"><span class="row-title">Row {{ error.row_number }}</span><small>{{ error.heading }}</small></span>
+            <span class="text-stack"><span class="row-title">Row {{ error.row_number }} · {{ error.heading }}</span>{{ error.message }}</span>
           </span>
         </td>
-        <td class="text-break">{{ error.message }}</td>
       {% endcall %}
     </div>
     {% call forms.post_form(form, class="card", action=url_for(".preview_people"), enctype="multipart/form-data") %}

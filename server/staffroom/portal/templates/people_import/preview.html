@@ -10,7 +10,7 @@
 
 {% block back_link %}{{ ui.back_link("Import people", url_for(".preview_people")) }}{% endblock %}
 {% block title %}Check the import{% endblock %}
-{% block subtitle %}{{ "Nothing is saved yet, and importing emails nobody." if change_count else "Everyone in this file is already up to date." }}{% endblock %}
+{% block subtitle %}{{ "Nothing is saved yet. Nobody gets an email until you invite them." if change_count else "Everyone in this file is already up to date." }}{% endblock %}
 
 {% block actions %}
   {{ ui.link_button("Cancel" if change_count else "Back to People", url_for("portal.people.list_people")) }}
