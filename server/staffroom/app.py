@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from importlib.metadata import version
 from pathlib import Path
 
@@ -44,6 +45,8 @@ def create_app(
     register_portal(app, settings)
     configure_openapi(app)
     app.after_request(add_default_headers)
+    # Otherwise each full garbage collection pauses the process to scan every imported module.
+    gc.freeze()
     return app
 
 

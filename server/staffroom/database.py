@@ -1,5 +1,6 @@
 """The declarative base, and the column types and SQL expressions that features share."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -7,6 +8,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     DateTime,
     Enum,
@@ -14,9 +16,11 @@ from sqlalchemy import (
     Numeric,
     SQLColumnExpression,
     Text,
+    any_,
     func,
+    literal,
 )
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 from staffroom.clock import get_utc_now
 
@@ -48,6 +52,11 @@ class Model(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def equals_any(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Like `in_`, but with one array parameter, which is faster for thousands of values."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def contains_text(column: SQLColumnExpression[Any], text: str) -> ColumnElement[bool]:

@@ -13,6 +13,7 @@ from staffroom.balances.limits import list_limits
 from staffroom.balances.models import OpeningCarryOver, UserAllowance
 from staffroom.balances.schemas import BalancePage, BalanceQuery, BalanceResponse
 from staffroom.company.queries import get_company, get_company_today
+from staffroom.database import equals_any
 from staffroom.extensions import db
 from staffroom.request_types.models import ANNUAL_TYPE_CODE, RequestType
 from staffroom.request_types.queries import list_balance_types
@@ -49,7 +50,7 @@ def get_annual_allowances(user_ids: Collection[UUID]) -> dict[UUID, Decimal | No
     rows = db.session.execute(
         select(UserAllowance.user_id, UserAllowance.annual_days)
         .join(RequestType)
-        .where(UserAllowance.user_id.in_(user_ids), RequestType.code == ANNUAL_TYPE_CODE)
+        .where(equals_any(UserAllowance.user_id, user_ids), RequestType.code == ANNUAL_TYPE_CODE)
         .order_by(UserAllowance.first_year)
     )
     latest_allowances = {row.user_id: row.annual_days for row in rows}
@@ -62,7 +63,7 @@ def get_opening_carry_overs(user_ids: Collection[UUID]) -> dict[UUID, Decimal]:
         select(OpeningCarryOver.user_id, OpeningCarryOver.days)
         .join(RequestType)
         .where(
-            OpeningCarryOver.user_id.in_(user_ids),
+            equals_any(OpeningCarryOver.user_id, user_ids),
             OpeningCarryOver.year == get_company_today().year,
             RequestType.code == ANNUAL_TYPE_CODE,
         )

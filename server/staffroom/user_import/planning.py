@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from staffroom.accounts.models import User
 from staffroom.balances.queries import get_annual_allowances, get_opening_carry_overs
+from staffroom.database import equals_any
 from staffroom.extensions import db
 from staffroom.user_import.columns import COLUMNS
 from staffroom.user_import.parsing import ParsedFile
@@ -36,7 +37,7 @@ def load_named_users(parsed_file: ParsedFile) -> dict[str, User]:
     emails = {email for row in rows for email in (row.email, row.manager_email) if email}
     users = db.session.scalars(
         select(User)
-        .where(User.email.in_(emails))
+        .where(equals_any(User.email, emails))
         .options(joinedload(User.manager))
         .execution_options(populate_existing=True)
     )
