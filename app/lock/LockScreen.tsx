@@ -37,7 +37,7 @@ function UnlockPrompt() {
       <Hero
         image={<Logo />}
         title="Staffroom is locked"
-        message="Unlock with your face, fingerprint or passcode."
+        message="Use your face, fingerprint or passcode to continue."
       />
       <ScreenFooter>
         {lastResult === 'noPasscode' && (

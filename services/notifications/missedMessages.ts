@@ -1,10 +1,9 @@
 import type { ApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
-import type { Schemas } from '@/services/api/types';
+import type { Conversation } from '@/services/conversations/types';
+import { summarizeMessage } from '@/services/messages/messageTexts';
+import type { Message } from '@/services/messages/types';
 import type { NotificationPreview } from '@/services/native/PushService';
-
-type Conversation = Schemas['ConversationResponse'];
-type Message = Schemas['MessageResponse'];
 
 interface MissedMessage {
   sentAt: string;
@@ -72,11 +71,10 @@ async function fetchNewestReply(api: ApiClient, rootId: string): Promise<Message
 
 function buildPreview(message: Message, conversation: Conversation): NotificationPreview {
   const channelSuffix = conversation.kind === 'channel' ? ` in #${conversation.title}` : '';
-  const [attachment] = message.attachments;
   return {
     type: 'message',
     title: message.author.displayName + channelSuffix,
-    body: message.body || (attachment?.kind === 'file' ? attachment.fileName : 'Photo'),
+    body: summarizeMessage(message),
     conversationId: conversation.id,
     // iOS stores a notification's data as a property list, which cannot hold null.
     ...(message.threadRootId && { threadRootId: message.threadRootId }),

@@ -1,11 +1,9 @@
 import type { ApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
-import type { Schemas } from '@/services/api/types';
+import { formatDateRange, getDateRange } from '@/services/calendars/localDates';
 import type { NotificationPreview } from '@/services/native/PushService';
-import { formatDate } from '@/utils/dates';
+import type { EmployeeRequest } from '@/services/requests/types';
 import { formatCount, joinDetails } from '@/utils/text';
-
-type EmployeeRequest = Schemas['EmployeeRequestResponse'];
 
 /** Fetches the steps that became the user's to decide, and the user's outcomes, after `since`. */
 export async function fetchRequestEvents(
@@ -44,6 +42,7 @@ function buildOutcomePreview(request: EmployeeRequest): NotificationPreview {
   return { type: 'request', title, body: formatSummary(request), requestId: request.id };
 }
 
-function formatSummary({ type, start, days }: EmployeeRequest): string {
-  return joinDetails(type.label, formatDate(start), formatCount(days, 'day'));
+function formatSummary(request: EmployeeRequest): string {
+  const dates = formatDateRange(getDateRange(request));
+  return joinDetails(request.type.label, dates, formatCount(request.days, 'day'));
 }

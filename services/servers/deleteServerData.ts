@@ -1,11 +1,11 @@
 import type { NativeServices } from '@/services/native/NativeServices';
 import { dismissNotifications } from '@/services/notifications/dismissNotifications';
+import { deleteStoredEntries } from '@/services/storage/EncryptedStorage';
 import {
   ACTIVE_DEVICE_ID_KEY,
   getPushKeyAlias,
   getSecretKey,
   getSigningKeyAlias,
-  getStoragePrefix,
   SECRET_NAMES,
 } from '@/services/storage/storageKeys';
 
@@ -21,9 +21,7 @@ export async function deleteServerData(
   for (const name of SECRET_NAMES) {
     await secureStore.removeItem(getSecretKey(profile.id, name));
   }
-  for (const key of await keyValueStore.getAllKeys()) {
-    if (key.startsWith(getStoragePrefix(profile.id))) await keyValueStore.removeItem(key);
-  }
+  await deleteStoredEntries(keyValueStore, profile.id);
   await files.deleteServerFiles(profile.id);
   await dismissNotifications(pushService, ({ deviceId }) => deviceId === profile.deviceId);
   if ((await secureStore.getItem(ACTIVE_DEVICE_ID_KEY)) === profile.deviceId) {

@@ -6,6 +6,12 @@ import { TaskQueue } from '@/utils/TaskQueue';
 
 import { getSecretKey, getStoragePrefix } from './storageKeys';
 
+export async function deleteStoredEntries(store: KeyValueStore, serverId: string): Promise<void> {
+  for (const key of await store.getAllKeys()) {
+    if (key.startsWith(getStoragePrefix(serverId))) await store.removeItem(key);
+  }
+}
+
 /** One server's persistent data, encrypted with AES-GCM under a key in the secure store. */
 export class EncryptedStorage {
   private isClosed = false;
@@ -23,6 +29,8 @@ export class EncryptedStorage {
     const secretKey = getSecretKey(serverId, 'storage-key');
     let keyHex = await secureStore.getItem(secretKey);
     if (keyHex === null) {
+      // Entries whose key the system has lost could never be decrypted again.
+      await deleteStoredEntries(keyValueStore, serverId);
       keyHex = await (await AESEncryptionKey.generate()).encoded('hex');
       await secureStore.setItem(secretKey, keyHex);
     }

@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { logError } from '@/utils/logError';
+import { TaskQueue } from '@/utils/TaskQueue';
 
 import type { PushEnvelope, PushService } from '../PushService';
 
@@ -10,13 +11,13 @@ const TASK_NAME = 'remote-push';
 // APNs never answers a phone that has no internet access.
 const TOKEN_TIMEOUT_MS = 5000;
 
+// Without the queue, a registration could receive the token that is being deleted.
+const tokenQueue = new TaskQueue();
+
 /** The part of `PushService` that depends on APNs or FCM. */
 export const expoRemotePush: Pick<PushService, 'register' | 'unregister' | 'onMessage'> = {
-  register: fetchPushToken,
-
-  async unregister() {
-    if (await fetchPushToken()) await Notifications.unregisterForNotificationsAsync();
-  },
+  register: () => tokenQueue.enqueue(fetchPushToken),
+  unregister: () => tokenQueue.enqueue(deletePushToken),
 
   onMessage(handler) {
     async function handlePayload(payload: unknown) {
@@ -54,6 +55,10 @@ function fetchPushToken(): Promise<string | null> {
       () => resolve(null),
     );
   });
+}
+
+async function deletePushToken(): Promise<void> {
+  if (await fetchPushToken()) await Notifications.unregisterForNotificationsAsync();
 }
 
 function isEnvelope(payload: unknown): payload is PushEnvelope {

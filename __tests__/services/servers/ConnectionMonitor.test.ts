@@ -1,0 +1,54 @@
+import { ApiError, NetworkError } from '@/services/api/errors';
+import { ConnectionMonitor } from '@/services/servers/ConnectionMonitor';
+
+const sendProbe = jest.fn();
+let monitor: ConnectionMonitor;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sendProbe.mockReset().mockRejectedValue(new NetworkError());
+  monitor = new ConnectionMonitor(sendProbe);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test.each([
+  ['service_unavailable', 503, 'offline'],
+  ['device_unknown', 401, 'deviceUnknown'],
+  ['not_found', 404, 'online'],
+] as const)('code=%s with status=%d leaves it %s', (code, status, expected) => {
+  monitor.recordError(new ApiError(status, { code, message: code, details: {} }));
+
+  expect(monitor.statusStore.getState()).toBe(expected);
+});
+
+test('probes every 3 s while offline, however many calls fail', async () => {
+  monitor.recordError(new NetworkError());
+  monitor.recordError(new NetworkError());
+
+  await jest.advanceTimersByTimeAsync(9000);
+
+  expect(sendProbe).toHaveBeenCalledTimes(3);
+});
+
+test('a successful probe reports one reconnection', async () => {
+  const listener = jest.fn();
+  monitor.onReconnect(listener);
+  monitor.recordError(new NetworkError());
+  sendProbe.mockResolvedValue(undefined);
+
+  await jest.advanceTimersByTimeAsync(9000);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('sends no probe after it is stopped', async () => {
+  monitor.recordError(new NetworkError());
+
+  monitor.stop();
+  await jest.advanceTimersByTimeAsync(9000);
+
+  expect(sendProbe).not.toHaveBeenCalled();
+});
