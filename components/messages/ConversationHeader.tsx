@@ -13,7 +13,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { id: conversationId, otherUser } = conversation;
   const status = useAbsenceStatus(otherUser?.id);
   const subtitle = otherUser
-    ? joinDetails(otherUser.jobTitle, otherUser.department)
+    ? joinDetails(!status && otherUser.jobTitle, otherUser.department)
     : formatCount(conversation.memberCount, 'member');
 
   return (

@@ -9,6 +9,7 @@ import { useCompanyClock } from '@/hooks/calendars/useCompanyClock';
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
+import type { Absence } from '@/services/absences/types';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { WorkSchedule } from '@/services/calendars/dayCounting';
 import { getMonth, getMonthRange, includesDate } from '@/services/calendars/localDates';
@@ -38,7 +39,9 @@ export function TeamCalendar({ schedule }: { schedule: WorkSchedule }) {
   );
 
   const absences = absencesQuery.data ?? [];
-  const rows = absences.filter((absence) => !selectedDate || includesDate(absence, selectedDate));
+  const rows = selectedDate
+    ? absences.filter((absence) => includesDate(absence, selectedDate))
+    : movePastToEnd(absences, today);
   const periodText = selectedDate
     ? `on ${formatWeekdayDate(selectedDate)}`
     : `in ${dayjs(monthRange.startDate).format('MMMM')}`;
@@ -82,6 +85,13 @@ export function TeamCalendar({ schedule }: { schedule: WorkSchedule }) {
       contentContainerStyle={contentContainerStyle}
     />
   );
+}
+
+function movePastToEnd(absences: Absence[], today: string): Absence[] {
+  return [
+    ...absences.filter(({ endDate }) => endDate >= today),
+    ...absences.filter(({ endDate }) => endDate < today),
+  ];
 }
 
 function EmptyCard() {
