@@ -54,7 +54,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-                "options": "-c timezone=UTC",
+                # Compiling one of our statements takes longer than running it.
+                "options": "-c timezone=UTC -c jit=off",
             },
         },
         "MAIL_SERVER": settings.mail_server,

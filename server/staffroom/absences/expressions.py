@@ -55,6 +55,8 @@ IS_ON_LEAVE = (
     .exists()
 )
 
+IS_PAUSED = User.pauses_notifications & IS_ON_LEAVE
+
 
 def build_active_user_id(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[UUID]:
     """Build a subquery whose value is `user_id`, or null if that user is deactivated."""
@@ -81,6 +83,4 @@ def select_delegator_ids(delegate_id: UserId) -> Select[UUID]:
 
 
 def has_paused_notifications(user_id: UserId) -> ColumnElement[bool]:
-    return (
-        select(User.id).where(User.id == user_id, User.pauses_notifications, IS_ON_LEAVE).exists()
-    )
+    return select(User.id).where(User.id == user_id, IS_PAUSED).exists()

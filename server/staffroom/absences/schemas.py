@@ -80,5 +80,6 @@ class LeaveSettingsInput(ApiInput):
 
 class LeaveSettingsResponse(ApiModel):
     pauses_notifications: bool
+    is_paused: bool = Field(description="Whether the pause is in effect now.")
     chosen_delegate: UserSummary | None
     default_delegate: UserSummary | None = Field(description="The manager.")

@@ -15,6 +15,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    true,
 )
 from sqlalchemy.orm import aliased
 
@@ -25,12 +26,13 @@ from staffroom.absences.expressions import (
     DEFAULT_DELEGATE_ID,
     DELEGATE_ID,
     IS_APPROVED,
+    IS_PAUSED,
     IS_TEAM_MEMBER,
     TeamOwner,
 )
 from staffroom.accounts.models import User
 from staffroom.employee_requests.models import EmployeeRequest
-from staffroom.json_queries import build_json_array, build_json_object
+from staffroom.json_queries import build_json_object
 from staffroom.request_types.models import RequestCategory, RequestType
 
 STATUS_LOOKAHEAD = timedelta(days=7)
@@ -76,24 +78,33 @@ IS_TEAMMATE = IS_TEAM_MEMBER & (User.id != TeamOwner.id)
 
 TEAMMATE_COUNT = select(func.count(User.id)).where(IS_TEAMMATE).correlate(TeamOwner)
 
-OVERLAPPING_ABSENCES = ABSENCES.where(
-    IS_TEAMMATE,
-    EmployeeRequest.period_start < PendingRequest.period_end,
-    EmployeeRequest.period_end > PendingRequest.period_start,
-).correlate(PendingRequest, TeamOwner)
+OVERLAPPING_ABSENCES = (
+    ABSENCES.add_columns(EmployeeRequest.requester_id)
+    .where(
+        IS_TEAMMATE,
+        EmployeeRequest.period_start < PendingRequest.period_end,
+        EmployeeRequest.period_end > PendingRequest.period_start,
+    )
+    .add_columns(func.row_number().over(order_by=ABSENCE_ORDER).label("row_number"))
+    .correlate(PendingRequest, TeamOwner)
+    .subquery()
+)
 
-ABSENT_COUNT = OVERLAPPING_ABSENCES.with_only_columns(func.count(User.id.distinct()))
+FIRST_ABSENCES = (
+    func.json_agg(OVERLAPPING_ABSENCES.table_valued())
+    .aggregate_order_by(OVERLAPPING_ABSENCES.c.row_number)
+    .filter(OVERLAPPING_ABSENCES.c.row_number <= MAX_OVERLAP_ABSENCE_COUNT)
+)
+
+OVERLAP_SUMMARY = select(
+    func.count(OVERLAPPING_ABSENCES.c.requester_id.distinct()).label("absent_count"),
+    func.coalesce(FIRST_ABSENCES, func.json_build_array()).label("absences"),
+).lateral()
 
 TEAM_OVERLAPS = (
-    select(
-        PendingRequest.id,
-        TEAMMATE_COUNT.label("teammate_count"),
-        ABSENT_COUNT.label("absent_count"),
-        build_json_array(
-            OVERLAPPING_ABSENCES.order_by(*ABSENCE_ORDER).limit(MAX_OVERLAP_ABSENCE_COUNT)
-        ).label("absences"),
-    )
-    .join(TeamOwner, TeamOwner.id == PendingRequest.requester_id)
+    select(PendingRequest.id, TEAMMATE_COUNT.label("teammate_count"), OVERLAP_SUMMARY)
+    .join_from(PendingRequest, TeamOwner, TeamOwner.id == PendingRequest.requester_id)
+    .join(OVERLAP_SUMMARY, true())
     .where(PendingRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))))
 )
 
@@ -116,6 +127,7 @@ PROFILES = select(
 
 LEAVE_SETTINGS = select(
     User.pauses_notifications,
+    IS_PAUSED.label("is_paused"),
     build_delegate_summary(CHOSEN_DELEGATE_ID).label("chosen_delegate"),
     build_delegate_summary(DEFAULT_DELEGATE_ID).label("default_delegate"),
 )

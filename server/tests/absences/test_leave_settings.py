@@ -3,6 +3,7 @@ from uuid import uuid4
 from staffroom.accounts.service import deactivate_user
 from tests.support.absences import update_leave_settings
 from tests.support.clients import DeviceClient
+from tests.support.leave import create_approved_request
 from tests.support.messaging import get_refusal
 
 
@@ -13,9 +14,16 @@ def get_delegate_name(user):
 def test_defaults_are_the_pause_and_the_manager(employee_client, manager):
     assert employee_client.get("/me/leave-settings").json == {
         "pausesNotifications": True,
+        "isPaused": False,
         "chosenDelegate": None,
         "defaultDelegate": {"id": str(manager.id), "displayName": "Maya Chen"},
     }
+
+
+def test_pause_is_in_effect_during_leave(employee, employee_client):
+    create_approved_request(employee, "2027-01-04")
+
+    assert employee_client.get("/me/leave-settings").json["isPaused"] is True
 
 
 def test_omitted_field_keeps_its_value(employee, colleague):

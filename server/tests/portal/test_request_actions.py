@@ -2,9 +2,16 @@ from uuid import uuid4
 
 import pytest
 
+from staffroom.approvals.schemas import DecisionInput
+from staffroom.approvals.service import approve_request
 from staffroom.request_types.queries import get_request_type_by_code
 from tests.support.factories import UserFactory
-from tests.support.leave import create_approved_request, create_pending_request, get_balance
+from tests.support.leave import (
+    change_user,
+    create_approved_request,
+    create_pending_request,
+    get_balance,
+)
 
 pytestmark = pytest.mark.usefixtures("fixed_clock")
 
@@ -104,6 +111,17 @@ def test_timeline_shows_the_cancellation_reason_as_text(hr_portal, employee):
     response = post_cancellation(hr_portal, create_approved_request(employee), "<b>Ill</b>")
 
     assert "&lt;b&gt;Ill&lt;/b&gt;" in response.text
+
+
+def test_timeline_says_who_decided_for_whom(hr_portal, hr_user, employee, manager):
+    change_user(manager, manager_id=hr_user.id)
+    create_approved_request(manager, "2027-01-04")
+    employee_request = create_pending_request(employee, code="sick")
+
+    approve_request(employee_request.id, DecisionInput(), approver=hr_user)
+
+    response = hr_portal.get(f"/portal/requests/{employee_request.id}")
+    assert "Aylin Demir approved for Maya Chen" in response.text
 
 
 def test_cancellation_needs_a_reason(hr_portal, employee):

@@ -17,7 +17,8 @@
 {% macro decided_step(step, role) %}
   {% set icon_name, tone = ("check", "success") if step.state == "approved" else ("x", "danger") %}
   {% set timing = "with their earlier approval" if step.is_automatic else step.decided_at | format_instant %}
-  {{ entry(icon_name, tone, step.approver.display_name ~ " " ~ step.state, role ~ " · " ~ timing, step.comment) }}
+  {% set delegation = " for " ~ step.on_behalf_of.display_name if step.on_behalf_of else "" %}
+  {{ entry(icon_name, tone, step.approver.display_name ~ " " ~ step.state ~ delegation, role ~ " · " ~ timing, step.comment) }}
 {% endmacro %}
 
 {% macro open_step(step, role) %}
