@@ -1,0 +1,20 @@
+import { completeMention, findMentionQuery, getBodyError } from '@/services/messages/messageInput';
+
+test.each([
+  ['@', ''],
+  ['Hi @Om', 'Om'],
+  ['Hi @Omar Ha', 'Omar Ha'],
+  ['Hi @Omar Haddad ', null],
+  ['hr@acme', null],
+  ['Meet @ noon', null],
+])('findMentionQuery reads %j as %j', (text, expectedQuery) => {
+  expect(findMentionQuery(text, text.length)).toBe(expectedQuery);
+});
+
+test('completeMention keeps the text after the cursor', () => {
+  expect(completeMention('Ask @om about it', 7, 'Omar Haddad')).toBe('Ask @Omar Haddad about it');
+});
+
+test('getBodyError counts an emoji as one character', () => {
+  expect(getBodyError('👍'.repeat(10_000))).toBeNull();
+});
