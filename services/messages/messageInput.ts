@@ -1,6 +1,8 @@
+import type { UserSummary } from '@/services/api/types';
 import { formatCount } from '@/utils/text';
 
 const MAX_BODY_LENGTH = 10_000;
+const MAX_SUGGESTION_COUNT = 10;
 
 // An "@" that starts a word, and at most two words of a name after it.
 const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]{1,30}(?: [^\s@]{0,30})?)?)$/;
@@ -18,6 +20,16 @@ export function getBodyError(text: string): string | null {
 /** Returns the partial name that is being typed after an "@" at `cursorIndex`, or null. */
 export function findMentionQuery(text: string, cursorIndex: number): string | null {
   return MENTION_QUERY_PATTERN.exec(text.slice(0, cursorIndex))?.[1] ?? null;
+}
+
+/** Selects from the `members` whose name contains `query`, those with a word that starts with it first. */
+export function selectSuggestions<User extends UserSummary>(members: User[], query: string): User[] {
+  const startsWord = ({ displayName }: User) => ` ${displayName}`.toLowerCase().includes(` ${query}`.toLowerCase());
+  // The search ignores a trailing space, so a completed mention would suggest itself again.
+  const candidates = members.filter(({ displayName }) => query !== `${displayName} `);
+  return candidates
+    .sort((first, second) => Number(startsWord(second)) - Number(startsWord(first)))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Replaces the partial name before `cursorIndex` with `displayName`. */

@@ -1,4 +1,6 @@
-import { completeMention, findMentionQuery, getBodyError } from '@/services/messages/messageInput';
+import { completeMention, findMentionQuery, getBodyError, selectSuggestions } from '@/services/messages/messageInput';
+
+import { OMAR } from '../../support/fixtures/timelines';
 
 test.each([
   ['@', ''],
@@ -9,6 +11,12 @@ test.each([
   ['Meet @ noon', null],
 ])('findMentionQuery reads %j as %j', (text, expectedQuery) => {
   expect(findMentionQuery(text, text.length)).toBe(expectedQuery);
+});
+
+test('selectSuggestions lists a name that starts with the query first', () => {
+  const jonas = { id: 'user-jonas', displayName: 'Jonas Berg' };
+
+  expect(selectSuggestions([jonas, OMAR], 'o')).toEqual([OMAR, jonas]);
 });
 
 test('completeMention keeps the text after the cursor', () => {

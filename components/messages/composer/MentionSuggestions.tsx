@@ -2,11 +2,10 @@ import { ScrollView } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
+import { selectSuggestions } from '@/services/messages/messageInput';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { MentionSuggestion } from './MentionSuggestion';
-
-const MAX_SUGGESTION_COUNT = 10;
 
 interface MentionSuggestionsProps {
   conversationId: string;
@@ -18,10 +17,7 @@ export function MentionSuggestions({ conversationId, query, onSelect }: MentionS
   const styles = useStyles();
   const { userId } = useSession();
   const { data: members = [] } = useConversationMembers(conversationId, query);
-  // The search ignores a trailing space, so a completed mention would suggest itself again.
-  const suggestions = members
-    .filter(({ id, displayName }) => id !== userId && query !== `${displayName} `)
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions = selectSuggestions(members, query).filter(({ id }) => id !== userId);
 
   if (suggestions.length === 0) return null;
   return (
