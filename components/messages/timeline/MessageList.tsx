@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { TimelineState } from '@/hooks/messages/useTimeline';
 import { useTimelineScroll } from '@/hooks/messages/useTimelineScroll';
@@ -96,7 +96,7 @@ export function MessageList({
             <PageStatus label="Load more messages" isLoading={isFetching} onLoad={loadNewerPage} />
           ) : null
         }
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
