@@ -4,13 +4,12 @@ import { useEffect } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { readData } from '@/services/api/readData';
 import { persistRecent } from '@/services/cache/cachePersistence';
+import { updateQueries } from '@/services/cache/cacheUpdates';
 import { cursorPagination } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { trimClosedTimeline } from '@/services/messages/messageCache';
+import { evictFarthestPage, type MessageHistory, type PageDirection } from '@/services/messages/messageHistory';
 import type { Timeline } from '@/services/messages/types';
-
-// Scrolling further drops the page at the opposite end.
-const MAX_PAGE_COUNT = 6;
 
 /**
  * Pages `timeline` from its latest message, or from the sequence number `around`.
@@ -19,6 +18,7 @@ const MAX_PAGE_COUNT = 6;
 export function useMessageHistory(timeline: Timeline, around?: number) {
   const { api, queryClient } = useSession();
   const { conversationId, threadRootId } = timeline;
+  const queryKey = queryKeys.messageHistory(timeline, around);
 
   function fetchPage(cursor: string | null) {
     const query = { cursor, around };
@@ -36,10 +36,9 @@ export function useMessageHistory(timeline: Timeline, around?: number) {
   const historyQuery = useInfiniteQuery({
     ...(around === undefined ? persistRecent : { gcTime: 0 }),
     ...cursorPagination,
-    queryKey: queryKeys.messageHistory(timeline, around),
+    queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     getPreviousPageParam: (page) => page.previousCursor,
-    maxPages: MAX_PAGE_COUNT,
   });
 
   useEffect(
@@ -47,5 +46,18 @@ export function useMessageHistory(timeline: Timeline, around?: number) {
     [queryClient, conversationId, threadRootId],
   );
 
-  return historyQuery;
+  async function loadPage(direction: PageDirection) {
+    if (historyQuery.isFetchingNextPage || historyQuery.isFetchingPreviousPage) return;
+    // Fetching a page cancels a refetch in flight, which would lose the missed messages.
+    while (queryClient.isFetching({ queryKey })) await historyQuery.refetch({ cancelRefetch: false });
+    // Not `maxPages`: FlashList loses its position when one update adds and removes as many rows.
+    updateQueries<MessageHistory>(queryClient, queryKey, (history) => evictFarthestPage(history, direction));
+    await (direction === 'older' ? historyQuery.fetchNextPage() : historyQuery.fetchPreviousPage());
+  }
+
+  return {
+    historyQuery,
+    loadOlderPage: () => loadPage('older'),
+    loadNewerPage: () => loadPage('newer'),
+  };
 }

@@ -7,6 +7,10 @@ import type { Message } from './types';
 /** Contiguous pages of one timeline. Pages and their items are ordered newest first. */
 export type MessageHistory = InfiniteData<Schemas['MessagePage']>;
 
+export type PageDirection = 'older' | 'newer';
+
+const MAX_PAGE_COUNT = 6;
+
 export function selectNewerCopy(cached: Message, received: Message): Message {
   return received.revision > cached.revision ? received : cached;
 }
@@ -36,6 +40,13 @@ export function upsertMessage(history: MessageHistory, message: Message): Messag
     (first, second) => second.sequenceNumber - first.sequenceNumber,
   );
   return { ...history, pages: [{ ...firstPage, items }, ...olderPages] };
+}
+
+/** Drops the page at the opposite end when one more page in `direction` would exceed the limit. */
+export function evictFarthestPage(history: MessageHistory, direction: PageDirection): MessageHistory {
+  if (history.pages.length < MAX_PAGE_COUNT) return history;
+  const [start, end] = direction === 'older' ? [1, undefined] : [0, -1];
+  return { pages: history.pages.slice(start, end), pageParams: history.pageParams.slice(start, end) };
 }
 
 function belongsToLatestPage(message: Message, page: Schemas['MessagePage']): boolean {

@@ -1,12 +1,18 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createChannelServer, emitEvent, launchIntoConversation } from '../../support/conversationScreen';
+import { setAppState } from '../../support/appState';
+import type { StubServer } from '../../support/StubServer';
+import { createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH } from '../../support/conversationScreen';
 import { buildMessagePage, buildMessageRange, buildNumberedMessage } from '../../support/fixtures/timelines';
 import { pressButton } from '../../support/TestPhone';
 
 function listReadPositions(markRead: jest.Mock) {
   return markRead.mock.calls.map(([call]) => call.body.sequenceNumber);
+}
+
+async function receiveMessage(server: StubServer, sequenceNumber: number) {
+  await emitEvent(server, 'message.created', buildNumberedMessage(sequenceNumber));
+  await screen.findByText(`Message ${sequenceNumber}`, { includeHiddenElements: true });
 }
 
 test('opening a conversation marks it as read up to its newest message', async () => {
@@ -69,8 +75,3 @@ test('the banner opens an old thread with an unread reply and marks it as read',
   expect(await screen.findByText('Message 92')).toBeOnTheScreen();
   await waitFor(() => expect(listReadPositions(markThreadRead)).toEqual([92]));
 });
-
-async function receiveMessage(server: StubServer, sequenceNumber: number) {
-  await emitEvent(server, 'message.created', buildNumberedMessage(sequenceNumber));
-  await screen.findByText(`Message ${sequenceNumber}`, { includeHiddenElements: true });
-}

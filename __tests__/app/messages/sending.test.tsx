@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildSentMessage, COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH, openConversation, sendText } from '../../support/conversationScreen';
+import { buildSentMessage, COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH, sendText } from '../../support/conversationScreen';
 import { PHOTO_ASSET } from '../../support/fixtures/attachments';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';

@@ -23,11 +23,12 @@ test('paging through 10,000 messages keeps 300 of them in memory', async () => {
   const { result } = renderHook(() => useMessageHistory(TIMELINE), {
     wrapper: ({ children }) => <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>,
   });
-  const listMessages = () => result.current.data?.pages.flatMap((page) => page.items);
+  const listMessages = () => result.current.historyQuery.data?.pages.flatMap((page) => page.items);
   await waitFor(() => expect(listMessages()).toHaveLength(50));
+  const { loadOlderPage } = result.current;
 
   for (let pageCount = 1; pageCount < 200; pageCount++) {
-    await act(() => result.current.fetchNextPage());
+    await act(loadOlderPage);
   }
 
   await waitFor(() => expect(listMessages()?.at(-1)?.body).toBe('Message 1'));

@@ -32,6 +32,8 @@ export function MessageList({
   historyQuery,
   unreadThreads,
   anchorSequenceNumber,
+  loadOlderPage,
+  loadNewerPage,
   loadLatestPage,
   actions,
 }: MessageListProps) {
@@ -46,14 +48,6 @@ export function MessageList({
     const timer = setTimeout(() => setIsAnchorHighlighted(false), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isAnchorHighlighted]);
-
-  /** Waits for a refetch in flight, because cancelling it would lose the missed messages. */
-  async function loadPage(fetchPage: typeof historyQuery.fetchNextPage) {
-    if (historyQuery.isRefetching) await historyQuery.refetch({ cancelRefetch: false });
-    await fetchPage({ cancelRefetch: false });
-  }
-  const loadOlderPage = () => loadPage(historyQuery.fetchNextPage);
-  const loadNewerPage = () => loadPage(historyQuery.fetchPreviousPage);
 
   function renderRow({ item: { key, ...row } }: { item: TimelineRow }) {
     const unreadThread = unreadThreads.find(({ root }) => getItemKey(root) === key);
