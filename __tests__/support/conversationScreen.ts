@@ -4,8 +4,8 @@ import type { Schemas, ServerEvents } from '@/services/api/types';
 import type { Conversation } from '@/services/conversations/types';
 import type { Message } from '@/services/messages/types';
 
-import { buildConversation } from './fixtures/conversations';
-import { buildMessagePage, buildNumberedMessage, MAYA } from './fixtures/timelines';
+import { buildConversation, buildMessage } from './fixtures/conversations';
+import { buildMessagePage, OWN_AUTHOR_FIELDS } from './fixtures/timelines';
 import { StubServer } from './StubServer';
 import { fillField, pressButton, pressTab } from './TestPhone';
 
@@ -38,7 +38,7 @@ export function createChannelServer(messages: Message[], fields: Partial<Convers
 /** Builds the message that the server stores for the request body of a send. */
 export function buildSentMessage(requestBody: unknown): Message {
   const { idempotencyKey, body, threadRootId } = requestBody as Required<Schemas['MessageInput']>;
-  return buildNumberedMessage(1000, { id: idempotencyKey, idempotencyKey, body, threadRootId, author: MAYA });
+  return buildMessage(1000, { id: idempotencyKey, idempotencyKey, body, threadRootId, ...OWN_AUTHOR_FIELDS });
 }
 
 export async function openConversation(title = 'operations') {

@@ -1,10 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation, openConversation } from '../../support/conversationScreen';
-import { buildNumberedMessage, OMAR } from '../../support/fixtures/timelines';
+import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { fillField, pressButton } from '../../support/TestPhone';
 
-const COLLEAGUE = { ...OMAR, jobTitle: 'Dispatcher', department: 'Operations' };
 const TYPING_EVENT = { conversationId: 'conversation-1', threadRootId: null, user: OMAR };
 
 afterEach(() => jest.useRealTimers());
@@ -21,7 +20,7 @@ test('a draft survives a restart', async () => {
 
 test('selecting a suggestion completes the mention', async () => {
   const { server } = createChannelServer([]);
-  server.stubRoute('get', '/conversations/{conversation_id}/members', () => ({ items: [COLLEAGUE], nextCursor: null }));
+  server.stubRoute('get', '/conversations/{conversation_id}/members', () => ({ items: [OMAR], nextCursor: null }));
   await launchIntoConversation(server);
 
   await userEvent.type(screen.getByLabelText(COMPOSER_LABEL), 'Hi @om');
@@ -47,7 +46,7 @@ test("a colleague's message ends their typing indicator", async () => {
   await emitEvent(server, 'typing', TYPING_EVENT);
   await screen.findByText('Omar is typing…');
 
-  await emitEvent(server, 'message.created', buildNumberedMessage(1));
+  await emitEvent(server, 'message.created', buildMessage(1));
 
   expect(screen.queryByText('Omar is typing…')).not.toBeOnTheScreen();
 });
@@ -66,7 +65,7 @@ test('a typing indicator ends after 5 s', async () => {
 
 test.each([
   ['Only HR and administrators can post here.', { isAnnouncement: true, canPost: false }],
-  ['Omar Haddad no longer has an account.', { otherUser: { ...COLLEAGUE, isActive: false } }],
+  ['Omar Haddad no longer has an account.', { otherUser: { ...OMAR, isActive: false } }],
   ['This channel is archived.', { isArchived: true, canPost: false }],
 ])('the notice %j replaces the composer', async (expectedNotice, fields) => {
   const { server, conversation } = createChannelServer([]);

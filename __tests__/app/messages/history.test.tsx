@@ -3,7 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { TimelineRow } from '@/services/messages/timelineRows';
 
 import { createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH, openConversation, scrollMessages } from '../../support/conversationScreen';
-import { buildMessagePage, buildMessageRange, buildNumberedMessage, OMAR } from '../../support/fixtures/timelines';
+import { buildMessage, OMAR } from '../../support/fixtures/conversations';
+import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
 import { pressButton } from '../../support/TestPhone';
 
@@ -49,7 +50,7 @@ test('edits and reactions made while the socket was down appear after it reconne
   await launchIntoConversation(server);
   await screen.findByText('Message 1');
   const reactions = [{ emoji: '🎉', userIds: [OMAR.id], users: [OMAR] }];
-  const changedMessage = buildNumberedMessage(1, { revision: 3, body: 'Corrected', reactions });
+  const changedMessage = buildMessage(1, { revision: 3, body: 'Corrected', reactions });
   server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage([changedMessage]));
 
   await act(async () => server.realtime.simulateReconnection());
@@ -81,8 +82,8 @@ test('a refetch does not overwrite the events that arrived during it', async () 
   await launchIntoConversation(server);
   await screen.findByText('Message 1');
   server.stubRoute('get', MESSAGES_PATH, () => {
-    server.realtime.emitServerEvent('message.created', buildNumberedMessage(3));
-    server.realtime.emitServerEvent('message.updated', buildNumberedMessage(1, { revision: 4, body: 'Corrected' }));
+    server.realtime.emitServerEvent('message.created', buildMessage(3));
+    server.realtime.emitServerEvent('message.updated', buildMessage(1, { revision: 4, body: 'Corrected' }));
     return buildMessagePage(buildMessageRange(1, 2));
   });
 

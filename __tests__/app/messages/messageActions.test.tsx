@@ -3,19 +3,20 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { createChannelServer, launchIntoConversation, openMessageMenu } from '../../support/conversationScreen';
-import { buildNumberedMessage, MAYA, OMAR } from '../../support/fixtures/timelines';
+import { buildMessage, OMAR } from '../../support/fixtures/conversations';
+import { MAYA, OWN_AUTHOR_FIELDS } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
 import { fillField, pressButton } from '../../support/TestPhone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const REACTIONS_PATH = '/messages/{message_id}/reactions';
-const OWN_MESSAGE = buildNumberedMessage(1, { author: MAYA });
-const REACTED_MESSAGE = buildNumberedMessage(1, {
+const OWN_MESSAGE = buildMessage(1, OWN_AUTHOR_FIELDS);
+const REACTED_MESSAGE = buildMessage(1, {
   reactions: [{ emoji: '👍', userIds: [OMAR.id, MAYA.id], users: [OMAR, MAYA] }],
 });
 
-async function launchWithMessage(message = buildNumberedMessage(1)) {
+async function launchWithMessage(message = buildMessage(1)) {
   const { server } = createChannelServer([message]);
   await launchIntoConversation(server);
   return server;
@@ -39,7 +40,7 @@ test('a reaction shows before the response, and is undone by a refusal', async (
 test('pressing an own reaction removes it', async () => {
   const server = await launchWithMessage(REACTED_MESSAGE);
   const removeReaction = server.stubRoute('delete', REACTIONS_PATH, () =>
-    buildNumberedMessage(1, { revision: 2, reactions: [{ emoji: '👍', userIds: [OMAR.id], users: [OMAR] }] }),
+    buildMessage(1, { revision: 2, reactions: [{ emoji: '👍', userIds: [OMAR.id], users: [OMAR] }] }),
   );
 
   await pressButton('👍 Omar Haddad, You');
@@ -140,7 +141,7 @@ test('a message is deleted after a confirmation', async () => {
 
 test('pressing a link opens it', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-  await launchWithMessage(buildNumberedMessage(1, { body: 'See https://acme.example/plan.' }));
+  await launchWithMessage(buildMessage(1, { body: 'See https://acme.example/plan.' }));
 
   await userEvent.press(await screen.findByRole('link'));
 

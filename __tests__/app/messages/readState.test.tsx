@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/appState';
 import type { StubServer } from '../../support/StubServer';
 import { createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH } from '../../support/conversationScreen';
-import { buildMessagePage, buildMessageRange, buildNumberedMessage } from '../../support/fixtures/timelines';
+import { buildMessage } from '../../support/fixtures/conversations';
+import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { pressButton } from '../../support/TestPhone';
 
 function listReadPositions(markRead: jest.Mock) {
@@ -11,7 +12,7 @@ function listReadPositions(markRead: jest.Mock) {
 }
 
 async function receiveMessage(server: StubServer, sequenceNumber: number) {
-  await emitEvent(server, 'message.created', buildNumberedMessage(sequenceNumber));
+  await emitEvent(server, 'message.created', buildMessage(sequenceNumber));
   await screen.findByText(`Message ${sequenceNumber}`, { includeHiddenElements: true });
 }
 
@@ -62,11 +63,11 @@ test('a message that arrives under another screen is marked as read only on retu
 
 test('the banner opens an old thread with an unread reply and marks it as read', async () => {
   const { server, conversation } = createChannelServer(buildMessageRange(90, 91), { unreadCount: 1, unreadReplyCount: 1 });
-  const root = buildNumberedMessage(1, { replyCount: 1 });
+  const root = buildMessage(1, { replyCount: 1 });
   const items = [{ root, unreadCount: 1, lastReadSequenceNumber: 1 }];
   server.stubRoute('get', '/conversations/{conversation_id}/unread-threads', () => ({ items, nextCursor: null }));
   server.stubRoute('get', '/messages/{message_id}', () => root);
-  server.stubRoute('get', '/messages/{message_id}/replies', () => buildMessagePage([buildNumberedMessage(92, { threadRootId: root.id })]));
+  server.stubRoute('get', '/messages/{message_id}/replies', () => buildMessagePage([buildMessage(92, { threadRootId: root.id })]));
   const markThreadRead = server.stubRoute('post', '/messages/{message_id}/replies/read', () => conversation);
   await launchIntoConversation(server);
 

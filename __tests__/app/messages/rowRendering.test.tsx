@@ -3,7 +3,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import * as SentMessageModule from '@/components/messages/row/SentMessageContent';
 
 import { COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation } from '../../support/conversationScreen';
-import { buildMessageRange, buildNumberedMessage, OMAR } from '../../support/fixtures/timelines';
+import { buildMessage, OMAR } from '../../support/fixtures/conversations';
+import { buildMessageRange } from '../../support/fixtures/timelines';
 import type { StubServer } from '../../support/StubServer';
 
 const renderContent = jest.spyOn(SentMessageModule, 'SentMessageContent');
@@ -21,7 +22,7 @@ beforeEach(async () => {
 });
 
 test('a new message renders only its own row', async () => {
-  await emitEvent(server, 'message.created', buildNumberedMessage(9));
+  await emitEvent(server, 'message.created', buildMessage(9));
   await screen.findByText('Message 9');
 
   expect(listRenderedBodies()).toEqual(['Message 9']);
@@ -30,7 +31,7 @@ test('a new message renders only its own row', async () => {
 test('a reaction re-renders only its row', async () => {
   const reactions = [{ emoji: '🎉', userIds: [OMAR.id], users: [OMAR] }];
 
-  await emitEvent(server, 'reaction.changed', buildNumberedMessage(4, { revision: 9, reactions }));
+  await emitEvent(server, 'reaction.changed', buildMessage(4, { revision: 9, reactions }));
   await screen.findByText('🎉 1');
 
   expect(listRenderedBodies()).toEqual(['Message 4']);

@@ -1,6 +1,6 @@
 import { completeMention, findMentionQuery, getBodyError, selectSuggestions } from '@/services/messages/messageInput';
 
-import { OMAR } from '../../support/fixtures/timelines';
+import { OMAR } from '../../support/fixtures/conversations';
 
 test.each([
   ['@', ''],

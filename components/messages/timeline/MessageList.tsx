@@ -39,7 +39,7 @@ export function MessageList({
 }: MessageListProps) {
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer, isFetching } = historyQuery;
   const anchorRow = findAnchorRow(rows, anchorSequenceNumber);
-  const [initialIndex] = useState(() => findInitialIndex(rows, anchorRow));
+  const initialIndex = findInitialIndex(rows, anchorRow);
   const [isAnchorHighlighted, setIsAnchorHighlighted] = useState(anchorRow !== undefined);
   const scroll = useTimelineScroll(hasNewer ? undefined : rows.at(-1), initialIndex);
 
