@@ -3,7 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { ApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
 
-import { MESSAGES_PATH, openConversation, openMessageMenu, sendText } from '../support/conversationScreen';
+import {
+  MESSAGES_PATH,
+  openConversation,
+  openMessageMenu,
+  sendText,
+} from '../support/conversationScreen';
 import { PHOTO_ASSET } from '../support/fixtures/attachments';
 import { createUser, enrollUser } from '../support/realServer';
 import { pressButton, TestPhone } from '../support/TestPhone';
@@ -13,7 +18,10 @@ let colleagueApi: ApiClient;
 let params: { path: { conversation_id: string } };
 
 async function sendAsColleague(body: string) {
-  await colleagueApi.POST(MESSAGES_PATH, { params, body: { idempotencyKey: crypto.randomUUID(), body } });
+  await colleagueApi.POST(MESSAGES_PATH, {
+    params,
+    body: { idempotencyKey: crypto.randomUUID(), body },
+  });
 }
 
 /** Holds back the phone's uploads. Returns the function that lets them continue. */
@@ -54,7 +62,9 @@ test('check 5: a photo appears as sending, then as sent with a thumbnail', async
   expect(await screen.findByHintText('Sending')).toBeOnTheScreen();
   resumeUploads();
 
-  expect(await screen.findByRole('button', { name: 'Photo dock.png', busy: false })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Photo dock.png', busy: false }),
+  ).toBeOnTheScreen();
   expect(screen.queryByHintText('Sending')).not.toBeOnTheScreen();
 });
 

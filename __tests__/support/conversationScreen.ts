@@ -30,7 +30,11 @@ export function createChannelServer(messages: Message[], fields: Partial<Convers
   server.stubRoute('get', '/conversations/unread-count', () => ({ totalUnreadCount: 0 }));
   server.stubRoute('get', '/conversations', () => ({ items: [conversation], nextCursor: null }));
   server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage(messages));
-  const markRead = server.stubRoute('post', '/conversations/{conversation_id}/read', () => conversation);
+  const markRead = server.stubRoute(
+    'post',
+    '/conversations/{conversation_id}/read',
+    () => conversation,
+  );
   const postMessage = server.stubRoute('post', MESSAGES_PATH, ({ body }) => buildSentMessage(body));
   return { server, conversation, markRead, postMessage };
 }
@@ -38,7 +42,13 @@ export function createChannelServer(messages: Message[], fields: Partial<Convers
 /** Builds the message that the server stores for the request body of a send. */
 export function buildSentMessage(requestBody: unknown): Message {
   const { idempotencyKey, body, threadRootId } = requestBody as Required<Schemas['MessageInput']>;
-  return buildMessage(1000, { id: idempotencyKey, idempotencyKey, body, threadRootId, ...OWN_AUTHOR_FIELDS });
+  return buildMessage(1000, {
+    id: idempotencyKey,
+    idempotencyKey,
+    body,
+    threadRootId,
+    ...OWN_AUTHOR_FIELDS,
+  });
 }
 
 export async function openConversation(title = 'operations') {
@@ -62,7 +72,11 @@ export async function openMessageMenu(body: string) {
   await userEvent.longPress(await screen.findByText(body), { duration: 400 });
 }
 
-export async function emitEvent<Name extends keyof ServerEvents>(server: StubServer, name: Name, payload: ServerEvents[Name]) {
+export async function emitEvent<Name extends keyof ServerEvents>(
+  server: StubServer,
+  name: Name,
+  payload: ServerEvents[Name],
+) {
   await act(async () => server.realtime.emitServerEvent(name, payload));
 }
 

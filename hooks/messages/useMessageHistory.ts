@@ -8,7 +8,11 @@ import { updateQueries } from '@/services/cache/cacheUpdates';
 import { cursorPagination } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { trimClosedTimeline } from '@/services/messages/messageCache';
-import { evictFarthestPage, type MessageHistory, type PageDirection } from '@/services/messages/messageHistory';
+import {
+  evictFarthestPage,
+  type MessageHistory,
+  type PageDirection,
+} from '@/services/messages/messageHistory';
 import type { Timeline } from '@/services/messages/types';
 
 /**
@@ -49,9 +53,12 @@ export function useMessageHistory(timeline: Timeline, around?: number) {
   async function loadPage(direction: PageDirection) {
     if (historyQuery.isFetchingNextPage || historyQuery.isFetchingPreviousPage) return;
     // Fetching a page cancels a refetch in flight, which would lose the missed messages.
-    while (queryClient.isFetching({ queryKey })) await historyQuery.refetch({ cancelRefetch: false });
+    while (queryClient.isFetching({ queryKey }))
+      await historyQuery.refetch({ cancelRefetch: false });
     // Not `maxPages`: FlashList loses its position when one update adds and removes as many rows.
-    updateQueries<MessageHistory>(queryClient, queryKey, (history) => evictFarthestPage(history, direction));
+    updateQueries<MessageHistory>(queryClient, queryKey, (history) =>
+      evictFarthestPage(history, direction),
+    );
     await (direction === 'older' ? historyQuery.fetchNextPage() : historyQuery.fetchPreviousPage());
   }
 

@@ -29,7 +29,10 @@ export function useTimeline({ conversation, threadRoot, sequenceNumber }: Timeli
   const { queryClient } = useSession();
   const timeline = { conversationId: conversation.id, threadRootId: threadRoot?.id ?? null };
   const [anchorSequenceNumber, setAnchorSequenceNumber] = useState(sequenceNumber);
-  const { historyQuery, loadOlderPage, loadNewerPage } = useMessageHistory(timeline, anchorSequenceNumber);
+  const { historyQuery, loadOlderPage, loadNewerPage } = useMessageHistory(
+    timeline,
+    anchorSequenceNumber,
+  );
   const { data: history, hasNextPage: hasOlder, hasPreviousPage: hasNewer } = historyQuery;
 
   const messages = useMemo(() => (history ? flattenPages(history).reverse() : []), [history]);
@@ -57,5 +60,14 @@ export function useTimeline({ conversation, threadRoot, sequenceNumber }: Timeli
     else void queryClient.resetQueries({ queryKey: queryKeys.messageHistory(timeline) });
   }
 
-  return { timeline, rows, historyQuery, unreadThreads, anchorSequenceNumber, loadOlderPage, loadNewerPage, loadLatestPage };
+  return {
+    timeline,
+    rows,
+    historyQuery,
+    unreadThreads,
+    anchorSequenceNumber,
+    loadOlderPage,
+    loadNewerPage,
+    loadLatestPage,
+  };
 }

@@ -43,10 +43,16 @@ export function upsertMessage(history: MessageHistory, message: Message): Messag
 }
 
 /** Drops the page at the opposite end when one more page in `direction` would exceed the limit. */
-export function evictFarthestPage(history: MessageHistory, direction: PageDirection): MessageHistory {
+export function evictFarthestPage(
+  history: MessageHistory,
+  direction: PageDirection,
+): MessageHistory {
   if (history.pages.length < MAX_PAGE_COUNT) return history;
   const [start, end] = direction === 'older' ? [1, undefined] : [0, -1];
-  return { pages: history.pages.slice(start, end), pageParams: history.pageParams.slice(start, end) };
+  return {
+    pages: history.pages.slice(start, end),
+    pageParams: history.pageParams.slice(start, end),
+  };
 }
 
 function belongsToLatestPage(message: Message, page: Schemas['MessagePage']): boolean {

@@ -23,8 +23,12 @@ export function findMentionQuery(text: string, cursorIndex: number): string | nu
 }
 
 /** Selects from the `members` whose name contains `query`, those with a word that starts with it first. */
-export function selectSuggestions<User extends UserSummary>(members: User[], query: string): User[] {
-  const startsWord = ({ displayName }: User) => ` ${displayName}`.toLowerCase().includes(` ${query}`.toLowerCase());
+export function selectSuggestions<User extends UserSummary>(
+  members: User[],
+  query: string,
+): User[] {
+  const startsWord = ({ displayName }: User) =>
+    ` ${displayName}`.toLowerCase().includes(` ${query}`.toLowerCase());
   // The search ignores a trailing space, so a completed mention would suggest itself again.
   const candidates = members.filter(({ displayName }) => query !== `${displayName} `);
   return candidates

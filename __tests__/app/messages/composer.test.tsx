@@ -1,12 +1,17 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation, openConversation } from '../../support/conversationScreen';
+import {
+  COMPOSER_LABEL,
+  createChannelServer,
+  emitEvent,
+  launchIntoConversation,
+  openConversation,
+} from '../../support/conversationScreen';
+import { advanceTime, installFakeTimeouts } from '../../support/fakeTimeouts';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { fillField, pressButton } from '../../support/TestPhone';
 
 const TYPING_EVENT = { conversationId: 'conversation-1', threadRootId: null, user: OMAR };
-
-afterEach(() => jest.useRealTimers());
 
 test('a draft survives a restart', async () => {
   const phone = await launchIntoConversation(createChannelServer([]).server);
@@ -20,7 +25,10 @@ test('a draft survives a restart', async () => {
 
 test('selecting a suggestion completes the mention', async () => {
   const { server } = createChannelServer([]);
-  server.stubRoute('get', '/conversations/{conversation_id}/members', () => ({ items: [OMAR], nextCursor: null }));
+  server.stubRoute('get', '/conversations/{conversation_id}/members', () => ({
+    items: [OMAR],
+    nextCursor: null,
+  }));
   await launchIntoConversation(server);
 
   await userEvent.type(screen.getByLabelText(COMPOSER_LABEL), 'Hi @om');
@@ -54,11 +62,11 @@ test("a colleague's message ends their typing indicator", async () => {
 test('a typing indicator ends after 5 s', async () => {
   const { server } = createChannelServer([]);
   await launchIntoConversation(server);
-  jest.useFakeTimers();
+  installFakeTimeouts();
   await emitEvent(server, 'typing', TYPING_EVENT);
   await screen.findByText('Omar is typing…');
 
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(screen.queryByText('Omar is typing…')).not.toBeOnTheScreen();
 });

@@ -2,7 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { TimelineRow } from '@/services/messages/timelineRows';
 
-import { createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH, openConversation, scrollMessages } from '../../support/conversationScreen';
+import {
+  createChannelServer,
+  emitEvent,
+  launchIntoConversation,
+  MESSAGES_PATH,
+  openConversation,
+  scrollMessages,
+} from '../../support/conversationScreen';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
@@ -83,7 +90,10 @@ test('a refetch does not overwrite the events that arrived during it', async () 
   await screen.findByText('Message 1');
   server.stubRoute('get', MESSAGES_PATH, () => {
     server.realtime.emitServerEvent('message.created', buildMessage(3));
-    server.realtime.emitServerEvent('message.updated', buildMessage(1, { revision: 4, body: 'Corrected' }));
+    server.realtime.emitServerEvent(
+      'message.updated',
+      buildMessage(1, { revision: 4, body: 'Corrected' }),
+    );
     return buildMessagePage(buildMessageRange(1, 2));
   });
 
@@ -96,10 +106,18 @@ test('a removed member no longer sees the messages', async () => {
   const { server } = createChannelServer(buildMessageRange(1, 1));
   await launchIntoConversation(server);
   await screen.findByText('Message 1');
-  server.stubRoute('get', '/conversations/{conversation_id}', () => createErrorResponse(404, 'not_found'));
+  server.stubRoute('get', '/conversations/{conversation_id}', () =>
+    createErrorResponse(404, 'not_found'),
+  );
 
-  await emitEvent(server, 'conversation.updated', { conversationId: 'conversation-1', isMember: false, conversation: null });
+  await emitEvent(server, 'conversation.updated', {
+    conversationId: 'conversation-1',
+    isMember: false,
+    conversation: null,
+  });
 
-  expect(await screen.findByText('You are no longer a member of this conversation.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You are no longer a member of this conversation.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
 });

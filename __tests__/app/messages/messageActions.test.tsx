@@ -2,13 +2,19 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-import { createChannelServer, launchIntoConversation, openMessageMenu } from '../../support/conversationScreen';
+import {
+  createChannelServer,
+  launchIntoConversation,
+  openMessageMenu,
+} from '../../support/conversationScreen';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { MAYA, OWN_AUTHOR_FIELDS } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
 import { fillField, pressButton } from '../../support/TestPhone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+// rn-emoji-keyboard uses `InteractionManager`, for which React Native logs a deprecation warning.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 const REACTIONS_PATH = '/messages/{message_id}/reactions';
 const OWN_MESSAGE = buildMessage(1, OWN_AUTHOR_FIELDS);
@@ -40,13 +46,18 @@ test('a reaction shows before the response, and is undone by a refusal', async (
 test('pressing an own reaction removes it', async () => {
   const server = await launchWithMessage(REACTED_MESSAGE);
   const removeReaction = server.stubRoute('delete', REACTIONS_PATH, () =>
-    buildMessage(1, { revision: 2, reactions: [{ emoji: '👍', userIds: [OMAR.id], users: [OMAR] }] }),
+    buildMessage(1, {
+      revision: 2,
+      reactions: [{ emoji: '👍', userIds: [OMAR.id], users: [OMAR] }],
+    }),
   );
 
   await pressButton('👍 Omar Haddad, You');
 
   expect(await screen.findByText('👍 1')).toBeOnTheScreen();
-  await waitFor(() => expect(removeReaction.mock.lastCall?.[0].url.searchParams.get('emoji')).toBe('👍'));
+  await waitFor(() =>
+    expect(removeReaction.mock.lastCall?.[0].url.searchParams.get('emoji')).toBe('👍'),
+  );
 });
 
 test('the emoji picker adds the selected emoji', async () => {
@@ -71,7 +82,9 @@ test('the menu shows who reacted', async () => {
 test('a screen reader action opens the menu', async () => {
   await launchWithMessage();
 
-  fireEvent(await screen.findByText('Message 1'), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+  fireEvent(await screen.findByText('Message 1'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'longpress' },
+  });
 
   expect(screen.getByRole('button', { name: 'Reply in thread' })).toBeOnTheScreen();
 });
@@ -129,7 +142,12 @@ test('a failed edit keeps the typed text', async () => {
 
 test('a message is deleted after a confirmation', async () => {
   const server = await launchWithMessage(OWN_MESSAGE);
-  server.stubRoute('delete', '/messages/{message_id}', () => ({ ...OWN_MESSAGE, revision: 2, body: '', deletedAt: '2020-03-02T12:05:00Z' }));
+  server.stubRoute('delete', '/messages/{message_id}', () => ({
+    ...OWN_MESSAGE,
+    revision: 2,
+    body: '',
+    deletedAt: '2020-03-02T12:05:00Z',
+  }));
   await openMessageMenu('Message 1');
   await pressButton('Delete');
   await screen.findByText('Delete this message?');

@@ -1,10 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setAppState } from '../../support/appState';
-import type { StubServer } from '../../support/StubServer';
-import { createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH } from '../../support/conversationScreen';
+import {
+  createChannelServer,
+  emitEvent,
+  launchIntoConversation,
+  MESSAGES_PATH,
+} from '../../support/conversationScreen';
 import { buildMessage } from '../../support/fixtures/conversations';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
+import type { StubServer } from '../../support/StubServer';
 import { pressButton } from '../../support/TestPhone';
 
 function listReadPositions(markRead: jest.Mock) {
@@ -17,7 +22,10 @@ async function receiveMessage(server: StubServer, sequenceNumber: number) {
 }
 
 test('opening a conversation marks it as read up to its newest message', async () => {
-  const { server, markRead } = createChannelServer(buildMessageRange(1, 3), { unreadCount: 2, lastReadSequenceNumber: 1 });
+  const { server, markRead } = createChannelServer(buildMessageRange(1, 3), {
+    unreadCount: 2,
+    lastReadSequenceNumber: 1,
+  });
 
   await launchIntoConversation(server);
 
@@ -25,7 +33,10 @@ test('opening a conversation marks it as read up to its newest message', async (
 });
 
 test('the New divider precedes the first unread message', async () => {
-  const { server } = createChannelServer(buildMessageRange(1, 3), { unreadCount: 2, lastReadSequenceNumber: 1 });
+  const { server } = createChannelServer(buildMessageRange(1, 3), {
+    unreadCount: 2,
+    lastReadSequenceNumber: 1,
+  });
 
   await launchIntoConversation(server);
   await screen.findByText('New');
@@ -62,13 +73,25 @@ test('a message that arrives under another screen is marked as read only on retu
 });
 
 test('the banner opens an old thread with an unread reply and marks it as read', async () => {
-  const { server, conversation } = createChannelServer(buildMessageRange(90, 91), { unreadCount: 1, unreadReplyCount: 1 });
+  const { server, conversation } = createChannelServer(buildMessageRange(90, 91), {
+    unreadCount: 1,
+    unreadReplyCount: 1,
+  });
   const root = buildMessage(1, { replyCount: 1 });
   const items = [{ root, unreadCount: 1, lastReadSequenceNumber: 1 }];
-  server.stubRoute('get', '/conversations/{conversation_id}/unread-threads', () => ({ items, nextCursor: null }));
+  server.stubRoute('get', '/conversations/{conversation_id}/unread-threads', () => ({
+    items,
+    nextCursor: null,
+  }));
   server.stubRoute('get', '/messages/{message_id}', () => root);
-  server.stubRoute('get', '/messages/{message_id}/replies', () => buildMessagePage([buildMessage(92, { threadRootId: root.id })]));
-  const markThreadRead = server.stubRoute('post', '/messages/{message_id}/replies/read', () => conversation);
+  server.stubRoute('get', '/messages/{message_id}/replies', () =>
+    buildMessagePage([buildMessage(92, { threadRootId: root.id })]),
+  );
+  const markThreadRead = server.stubRoute(
+    'post',
+    '/messages/{message_id}/replies/read',
+    () => conversation,
+  );
   await launchIntoConversation(server);
 
   await pressButton('1 new reply in 1 thread');

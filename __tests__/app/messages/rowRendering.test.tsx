@@ -2,7 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import * as SentMessageModule from '@/components/messages/row/SentMessageContent';
 
-import { COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation } from '../../support/conversationScreen';
+import {
+  COMPOSER_LABEL,
+  createChannelServer,
+  emitEvent,
+  launchIntoConversation,
+} from '../../support/conversationScreen';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { buildMessageRange } from '../../support/fixtures/timelines';
 import type { StubServer } from '../../support/StubServer';

@@ -1,6 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildSentMessage, COMPOSER_LABEL, createChannelServer, emitEvent, launchIntoConversation, MESSAGES_PATH, sendText } from '../../support/conversationScreen';
+import {
+  buildSentMessage,
+  COMPOSER_LABEL,
+  createChannelServer,
+  emitEvent,
+  launchIntoConversation,
+  MESSAGES_PATH,
+  sendText,
+} from '../../support/conversationScreen';
+import { advanceTime, installFakeTimeouts } from '../../support/fakeTimeouts';
 import { PHOTO_ASSET } from '../../support/fixtures/attachments';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
@@ -8,19 +17,21 @@ import { fillField, pressButton } from '../../support/TestPhone';
 
 const RETRY_LABEL = 'Not sent. Tap to retry';
 
-afterEach(() => jest.useRealTimers());
-
 /** Sends "Hello", loses the response, and lets the entry time out. */
 async function sendWithLostResponse() {
   const { server, postMessage } = createChannelServer(buildMessageRange(1, 1));
   postMessage.mockRejectedValue(new TypeError('Network request failed') as never);
   await launchIntoConversation(server);
-  jest.useFakeTimers({ advanceTimers: true });
+  installFakeTimeouts();
   await sendText('Hello');
   await waitFor(() => expect(postMessage).toHaveBeenCalled());
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceTime(30_000);
   await screen.findByText(RETRY_LABEL);
-  return { server, postMessage, storedMessage: buildSentMessage(postMessage.mock.lastCall?.[0].body) };
+  return {
+    server,
+    postMessage,
+    storedMessage: buildSentMessage(postMessage.mock.lastCall?.[0].body),
+  };
 }
 
 async function expectOneSentMessage(body: string) {
@@ -78,27 +89,40 @@ test('messages written offline are sent in order after a restart', async () => {
   await phone.launchApp();
 
   await waitFor(() => expect(postMessage).toHaveBeenCalledTimes(2));
-  expect(postMessage.mock.calls.map(([call]) => call.body)).toMatchObject([{ body: 'One' }, { body: 'Two' }]);
+  expect(postMessage.mock.calls.map(([call]) => call.body)).toMatchObject([
+    { body: 'One' },
+    { body: 'Two' },
+  ]);
 });
 
 test.each([
   [403, 'forbidden', 'channel_archived', 'This channel is archived.'],
   [422, 'validation_failed', 'thread_root_invalid', 'This thread is no longer available.'],
-  [422, 'validation_failed', 'attachment_unavailable', 'A file is no longer available. Attach it again.'],
-] as const)('a message refused with %i %s %s says why and keeps its text', async (status, code, reason, expectedText) => {
-  const { server, postMessage } = createChannelServer([]);
-  postMessage.mockReturnValue(createErrorResponse(status, code, { reason }));
-  await launchIntoConversation(server);
+  [
+    422,
+    'validation_failed',
+    'attachment_unavailable',
+    'A file is no longer available. Attach it again.',
+  ],
+] as const)(
+  'a message refused with %i %s %s says why and keeps its text',
+  async (status, code, reason, expectedText) => {
+    const { server, postMessage } = createChannelServer([]);
+    postMessage.mockReturnValue(createErrorResponse(status, code, { reason }));
+    await launchIntoConversation(server);
 
-  await sendText('Hello');
+    await sendText('Hello');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  expect(screen.getByText('Hello')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText('Hello')).toBeOnTheScreen();
+  },
+);
 
 test('a refused photo says why and keeps its caption', async () => {
   const { server } = createChannelServer([]);
-  server.stubRoute('post', '/uploads', () => createErrorResponse(422, 'validation_failed', { reason: 'image_corrupt' }));
+  server.stubRoute('post', '/uploads', () =>
+    createErrorResponse(422, 'validation_failed', { reason: 'image_corrupt' }),
+  );
   const phone = await launchIntoConversation(server);
   phone.mediaPicker.assets = [PHOTO_ASSET];
   await pressButton('Attach');
@@ -112,7 +136,11 @@ test('a refused photo says why and keeps its caption', async () => {
 });
 
 test.each([
-  ['10,001 characters', 'a'.repeat(10_001), 'A message can have up to 10,000 characters. Remove 1 character.'],
+  [
+    '10,001 characters',
+    'a'.repeat(10_001),
+    'A message can have up to 10,000 characters. Remove 1 character.',
+  ],
   ['a NUL character', 'a\0b', "This text contains an invisible character that can't be sent."],
 ])('a text with %s stays in the composer with an explanation', async (_, text, expectedError) => {
   await launchIntoConversation(createChannelServer([]).server);

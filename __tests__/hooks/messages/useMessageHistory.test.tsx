@@ -21,7 +21,9 @@ test('paging through 10,000 messages keeps 300 of them in memory', async () => {
   const session = await openServerSession(profile, phone, jest.fn());
   jest.spyOn(SessionContext, 'useSession').mockReturnValue(session);
   const { result } = renderHook(() => useMessageHistory(TIMELINE), {
-    wrapper: ({ children }) => <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>,
+    wrapper: ({ children }) => (
+      <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>
+    ),
   });
   const listMessages = () => result.current.historyQuery.data?.pages.flatMap((page) => page.items);
   await waitFor(() => expect(listMessages()).toHaveLength(50));

@@ -120,11 +120,17 @@ test('a retry reuses the idempotency key and the uploaded files', async () => {
   outbox.retryEntry(key);
 
   expect(attachments.uploadFile).toHaveBeenCalledTimes(1);
-  expect(postMessage.mock.calls[1]).toMatchObject([{ idempotencyKey: key, attachmentIds: ['attachment-1'] }]);
+  expect(postMessage.mock.calls[1]).toMatchObject([
+    { idempotencyKey: key, attachmentIds: ['attachment-1'] },
+  ]);
 });
 
 test('a refused entry does not block the next one', async () => {
-  const body = { code: 'validation_failed', message: '', details: { reason: 'image_corrupt' } } as const;
+  const body = {
+    code: 'validation_failed',
+    message: '',
+    details: { reason: 'image_corrupt' },
+  } as const;
   attachments.uploadFile.mockRejectedValue(new ApiError(422, body));
 
   await Promise.all([enqueueMessage('Photo', [FILE]), enqueueMessage('Caption')]);

@@ -12,11 +12,14 @@ test.each([
   expect(links).toMatchObject([{ url: expectedUrl }]);
 });
 
-test.each(['file:///notes.txt', 'javascript:alert(1)', '<b>Bold</b>\n测试 👍'])('parseBody leaves %j as text', (body) => {
-  const textSegments = parseBody(body, []).filter(({ kind }) => kind === 'text');
+test.each(['file:///notes.txt', 'javascript:alert(1)', '<b>Bold</b>\n测试 👍'])(
+  'parseBody leaves %j as text',
+  (body) => {
+    const textSegments = parseBody(body, []).filter(({ kind }) => kind === 'text');
 
-  expect(textSegments.map(({ text }) => text).join('')).toBe(body);
-});
+    expect(textSegments.map(({ text }) => text).join('')).toBe(body);
+  },
+);
 
 test('parseBody prefers the longest mentioned name', () => {
   const users = [

@@ -13,7 +13,10 @@ afterEach(() => queryClient.clear());
 test('a closed timeline keeps only its latest page', () => {
   const latestPage = buildMessagePage(buildMessageRange(51, 100), { nextCursor: 'older' });
   const olderPage = buildMessagePage(buildMessageRange(1, 50));
-  queryClient.setQueryData(QUERY_KEY, { pages: [latestPage, olderPage], pageParams: ['newer', 'older'] });
+  queryClient.setQueryData(QUERY_KEY, {
+    pages: [latestPage, olderPage],
+    pageParams: ['newer', 'older'],
+  });
 
   trimClosedTimeline(queryClient, TIMELINE);
 

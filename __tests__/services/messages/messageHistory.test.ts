@@ -46,7 +46,9 @@ test('upsertMessage ignores a message that is older than the loaded pages', () =
 });
 
 test('upsertMessage ignores a new message while newer pages are not loaded', () => {
-  const history = buildHistory(buildMessagePage(buildMessageRange(1, 2), { previousCursor: 'newer' }));
+  const history = buildHistory(
+    buildMessagePage(buildMessageRange(1, 2), { previousCursor: 'newer' }),
+  );
 
   expect(upsertMessage(history, buildMessage(90))).toBe(history);
 });

@@ -1,4 +1,9 @@
-import { completeMention, findMentionQuery, getBodyError, selectSuggestions } from '@/services/messages/messageInput';
+import {
+  completeMention,
+  findMentionQuery,
+  getBodyError,
+  selectSuggestions,
+} from '@/services/messages/messageInput';
 
 import { OMAR } from '../../support/fixtures/conversations';
 

@@ -4,7 +4,11 @@ import { buildMessage } from '../../support/fixtures/conversations';
 import { MAYA, OWN_AUTHOR_FIELDS } from '../../support/fixtures/timelines';
 
 const DELETED_AT = '2020-03-03T12:00:00Z';
-const READ_POSITION = { userId: MAYA.id, lastReadSequenceNumber: 1, openedAtMs: Date.parse('2020-06-01T12:00:00Z') };
+const READ_POSITION = {
+  userId: MAYA.id,
+  lastReadSequenceNumber: 1,
+  openedAtMs: Date.parse('2020-06-01T12:00:00Z'),
+};
 
 test.each([
   ['the same author after 4 minutes', { sentAt: '2020-03-02T09:04:00' }, false],
