@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useConnectionStatus } from '@/hooks/servers/useConnectionStatus';
 import { useIsScreenVisible } from '@/hooks/ui/useIsScreenVisible';
+import { isConnectionError } from '@/services/api/errors';
 import { readData } from '@/services/api/readData';
 import type { Schemas } from '@/services/api/types';
 import type { Conversation } from '@/services/conversations/types';
@@ -35,7 +36,10 @@ export function useMarkRead(
             }),
       ),
     onSuccess: (readConversation) => conversations.storeConversation(readConversation),
-    onError: logError,
+    onError(error) {
+      // After a connection error, the effect below repeats the call once the server is reachable.
+      if (!isConnectionError(error)) logError(error);
+    },
   });
 
   useEffect(() => {
