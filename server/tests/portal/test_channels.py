@@ -9,7 +9,7 @@ from staffroom.messaging.channels.schemas import ChannelInput
 
 @pytest.fixture
 def channel(manager):
-    return create_channel(ChannelInput(title="payroll", is_private=True), actor=manager)
+    return create_channel(ChannelInput(title="treasury", is_private=True), actor=manager)
 
 
 def list_conversation_titles(device_client):
@@ -35,7 +35,7 @@ def test_invalid_channel_is_explained(admin_portal, values, expected_message):
 
 
 def test_unchecked_flag_is_cleared(admin_portal, channel):
-    admin_portal.post(f"/portal/channels/{channel.id}", {"title": "payroll"})
+    admin_portal.post(f"/portal/channels/{channel.id}", {"title": "treasury"})
 
     assert not channel.is_private
 
@@ -43,7 +43,7 @@ def test_unchecked_flag_is_cleared(admin_portal, channel):
 def test_admin_adds_a_member(admin_portal, channel, employee, employee_client):
     admin_portal.post(f"/portal/channels/{channel.id}/members", {"member_ids": [employee.id]})
 
-    assert list_conversation_titles(employee_client) == ["general", "payroll"]
+    assert list_conversation_titles(employee_client) == ["general", "treasury"]
 
 
 def test_adding_nobody_is_refused(admin_portal, channel):
@@ -59,8 +59,8 @@ def test_admin_removes_a_member(admin_portal, channel, manager, manager_client):
 def test_archived_channel_is_listed_separately(admin_portal, channel):
     admin_portal.post(f"/portal/channels/{channel.id}/archive", follow_redirects=True)
 
-    assert "payroll" not in admin_portal.get("/portal/channels").text
-    assert "payroll" in admin_portal.get("/portal/channels?is_archived=true").text
+    assert "treasury" not in admin_portal.get("/portal/channels").text
+    assert "treasury" in admin_portal.get("/portal/channels?is_archived=true").text
 
 
 def test_channel_page_shows_members_but_no_message(admin_portal, channel, manager_client):
@@ -87,4 +87,4 @@ def test_form_shows_the_stored_flags(admin_portal, channel):
 def test_audit_log_names_an_admin_who_joins_a_private_channel(admin_portal, admin, channel):
     admin_portal.post(f"/portal/channels/{channel.id}/members", {"member_ids": [admin.id]})
 
-    assert "payroll · Noah Weber" in admin_portal.get("/portal/audit-log").text
+    assert "treasury · Noah Weber" in admin_portal.get("/portal/audit-log").text
