@@ -50,8 +50,8 @@ test('HR gives a waiting step to someone else', async ({ page }) => {
 });
 
 test('HR adjusts a balance from a person’s page', async ({ page }) => {
-  await page.goto('/portal/people?query=kenji');
-  await clickLink(page, 'Kenji Watanabe');
+  await page.goto('/portal/people?query=priya');
+  await clickLink(page, 'Priya Nair');
   await clickLink(page, 'Annual leave');
 
   await page.getByLabel('Days').fill('1.5');
