@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   context: { flexDirection: 'row', alignItems: 'center' },
   // Aligns with the text beside the row's avatar.
   indented: { marginLeft: 40 + spacing.md },
-  lines: { flex: 1, gap: 2, paddingTop: 4 },
+  lines: { flex: 1, gap: 2, paddingTop: spacing.xs },
 });

@@ -47,8 +47,10 @@ export class NotificationFeed {
       fetchMissedMessages(api, profile.userId, registration.lastMessageAt),
       fetchRequestEvents(api, registration.registeredAt),
     ]);
+    const isPaused =
+      messages.length > 0 && (await readData(api.GET('/me/leave-settings'))).isPaused;
     const previews = [
-      ...messages.map(({ preview }) => preview),
+      ...(isPaused ? [] : messages.map(({ preview }) => preview)),
       ...requestEvents.filter(
         (event) => !registration.requestEventKeys.includes(getRequestEventKey(event)),
       ),

@@ -2,7 +2,7 @@ import type { Conversation } from '@/services/conversations/types';
 
 import { setAppState } from '../../support/appState';
 import { buildConversation, buildMessage } from '../../support/fixtures/conversations';
-import { CURRENT_USER } from '../../support/fixtures/users';
+import { CURRENT_USER, LEAVE_SETTINGS } from '../../support/fixtures/users';
 import { listNotificationTexts, saveSettings } from '../../support/phoneState';
 import { StubServer } from '../../support/StubServer';
 
@@ -66,6 +66,15 @@ test('the check skips messages that were read on another phone', async () => {
 
 test('the check skips messages from before the registration', async () => {
   const phone = await runPeriodicCheck(createServer({}, '2000-01-01T00:00:00Z'));
+
+  expect(listNotificationTexts(phone)).toEqual([]);
+});
+
+test('the check skips messages while notifications are paused for leave', async () => {
+  const server = createServer();
+  server.stubRoute('get', '/me/leave-settings', () => ({ ...LEAVE_SETTINGS, isPaused: true }));
+
+  const phone = await runPeriodicCheck(server);
 
   expect(listNotificationTexts(phone)).toEqual([]);
 });

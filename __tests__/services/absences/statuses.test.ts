@@ -1,0 +1,36 @@
+import { findCurrentStatus, formatStatusLabel } from '@/services/absences/statuses';
+import { getZonedDate } from '@/services/calendars/companyClock';
+
+import { buildStatus } from '../../support/fixtures/absences';
+import { OMAR } from '../../support/fixtures/conversations';
+
+const LEAVE = buildStatus();
+const DUTY = buildStatus({ dutyLabel: 'Remote work' });
+
+test.each([
+  ['2021-02-28T22:45Z', undefined],
+  ['2021-02-28T23:00Z', LEAVE],
+  ['2021-03-05T22:45Z', LEAVE],
+  ['2021-03-05T23:00Z', undefined],
+])('a status includes its start and excludes its end: %s', (instant, expectedStatus) => {
+  expect(findCurrentStatus([LEAVE], OMAR.id, Date.parse(instant))).toBe(expectedStatus);
+});
+
+test('leave takes precedence over duty', () => {
+  expect(findCurrentStatus([DUTY, LEAVE], OMAR.id, Date.parse(LEAVE.startsAt))).toBe(LEAVE);
+});
+
+test.each([
+  ['Remote', DUTY],
+  ['Business trip', buildStatus({ dutyLabel: 'Business trip' })],
+  ['Back today', buildStatus({ returnDate: '2021-03-02' })],
+])('a badge reads %s', (expectedLabel, status) => {
+  expect(formatStatusLabel(status, '2021-03-02')).toBe(expectedLabel);
+});
+
+test.each([
+  ['Europe/Berlin', '2022-01-01'],
+  ['America/Los_Angeles', '2021-12-31'],
+])("the company's date in %s is %s", (timeZone, expectedDate) => {
+  expect(getZonedDate(Date.parse('2021-12-31T23:00Z'), timeZone)).toBe(expectedDate);
+});
