@@ -1,4 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -9,6 +9,14 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 // Responses and navigator timers arrive at any moment, which React would report as a missing `act`.
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// A query that settles after its session has closed starts a timer that would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
 });
 
 jest.mock('react-native-worklets', () =>
