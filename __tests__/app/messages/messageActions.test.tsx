@@ -13,8 +13,6 @@ import { createErrorResponse } from '../../support/StubServer';
 import { fillField, pressButton } from '../../support/TestPhone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-// rn-emoji-keyboard uses `InteractionManager`, for which React Native logs a deprecation warning.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 const REACTIONS_PATH = '/messages/{message_id}/reactions';
 const OWN_MESSAGE = buildMessage(1, OWN_AUTHOR_FIELDS);
@@ -61,6 +59,8 @@ test('pressing an own reaction removes it', async () => {
 });
 
 test('the emoji picker adds the selected emoji', async () => {
+  // rn-emoji-keyboard uses `InteractionManager`, which logs one deprecation warning.
+  jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
   const server = await launchWithMessage(REACTED_MESSAGE);
   const addReaction = server.stubRoute('post', REACTIONS_PATH, () => REACTED_MESSAGE);
 
