@@ -21,9 +21,9 @@ def get_database_url(suffix: str) -> URL:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[URL]:
+def create_temporary_database(template_url: URL | None = None) -> Iterator[URL]:
     url = get_database_url(f"temporary_{secrets.token_hex(4)}")
-    create_missing_database(url)
+    create_missing_database(url, template_url)
     try:
         yield url
     finally:
@@ -32,12 +32,13 @@ def create_temporary_database() -> Iterator[URL]:
             connection.execute(statement.format(Identifier(str(url.database))))
 
 
-def create_missing_database(url: URL) -> None:
+def create_missing_database(url: URL, template_url: URL | None = None) -> None:
+    template = Identifier(str(template_url.database) if template_url else "template0")
     with connect_to_server() as connection:
         result = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [url.database])
         if result.fetchone() is None:
-            statement = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(Identifier(str(url.database))))
+            statement = SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+            connection.execute(statement.format(Identifier(str(url.database)), template))
 
 
 def connect_to_server() -> psycopg.Connection:
