@@ -8,6 +8,7 @@ from apiflask import APIFlask
 
 from staffroom.api.error_handlers import register_error_handlers
 from staffroom.api.headers import add_default_headers
+from staffroom.api.json_provider import PydanticJsonProvider
 from staffroom.config import Settings, build_flask_config, load_settings
 from staffroom.extensions import db, limiter, mail, migrate, socketio
 from staffroom.features import register_features
@@ -37,6 +38,7 @@ def create_app(
     )
     app.config.update(build_flask_config(settings), **infrastructure.rate_limit_config)
     app.extensions["infrastructure"] = infrastructure
+    app.json = PydanticJsonProvider(app)
 
     register_request_logging(app)
     init_extensions(app, infrastructure)

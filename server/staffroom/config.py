@@ -4,11 +4,20 @@ from pathlib import Path
 from typing import Any
 
 from pydantic import Field, HttpUrl, ValidationError
+from pydantic_core import from_json
 from pydantic_settings import BaseSettings
 from sqlalchemy import make_url
 
 MAX_JSON_BODY_BYTES = 1024**2
 DATABASE_TIMEOUT_SECONDS = 5
+
+CONNECTION_SETTINGS = [
+    "timezone=UTC",
+    # The default of 4 assumes a hard disk, and makes a page of 50 rows scan all users.
+    "random_page_cost=1.1",
+    # Compiling a statement takes longer than running any of ours.
+    "jit=off",
+]
 
 
 class Settings(BaseSettings):
@@ -48,14 +57,17 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set("postgresql+psycopg"),
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": 10,
+            "pool_size": 20,
+            # An overflow connection would be opened, and plan every statement, for a single call.
+            "max_overflow": 0,
+            "pool_use_lifo": True,
+            "json_deserializer": from_json,
             "pool_timeout": DATABASE_TIMEOUT_SECONDS,
             # Bound parameters hold message text, which must not reach the logs.
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-                # Compiling one of our statements takes longer than running it.
-                "options": "-c timezone=UTC -c jit=off",
+                "options": " ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
             },
         },
         "MAIL_SERVER": settings.mail_server,

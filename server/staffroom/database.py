@@ -19,6 +19,7 @@ from sqlalchemy import (
     any_,
     func,
     literal,
+    literal_column,
 )
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
@@ -59,10 +60,17 @@ def equals_any(column: QueryableAttribute[Any], values: Iterable[object]) -> Col
     return column == any_(literal(list(values), ARRAY(column.type)))
 
 
-def contains_text(column: SQLColumnExpression[Any], text: str) -> ColumnElement[bool]:
+def contains_text(
+    column: SQLColumnExpression[Any], text: SQLColumnExpression[str] | str
+) -> ColumnElement[bool]:
     """Build the condition that `column` contains `text`, ignoring case and accents."""
     return func.strpos(normalize_text(column), normalize_text(text)) > 0
 
 
 def normalize_text(value: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
     return func.lower(func.unaccent(value, type_=Text).collate(UNICODE_COLLATION))
+
+
+def inline_constant(value: int | StrEnum) -> ColumnElement[Any]:
+    """Write `value` into the SQL, so that a generic plan can use it for a limit or an index."""
+    return literal_column(f"'{value}'" if isinstance(value, StrEnum) else f"{value:d}")

@@ -10,7 +10,6 @@ from sqlalchemy import (
     SQLColumnExpression,
     bindparam,
     func,
-    literal,
     or_,
     select,
 )
@@ -19,6 +18,7 @@ from sqlalchemy.orm import aliased
 from staffroom.accounts.models import User
 from staffroom.clock import get_utc_now
 from staffroom.company.models import Company
+from staffroom.database import inline_constant
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.request_types.models import RequestCategory
 
@@ -28,8 +28,7 @@ COMPANY_TIME_ZONE = select(Company.time_zone).scalar_subquery()
 UTC_NOW = bindparam("utc_now", callable_=get_utc_now, type_=DateTime(timezone=True))
 COMPANY_NOW = select(func.timezone(Company.time_zone, UTC_NOW, type_=DateTime)).scalar_subquery()
 
-# A prepared statement can use the partial indexes only if the status is not a parameter.
-IS_APPROVED = EmployeeRequest.status == literal(RequestStatus.APPROVED.value, literal_execute=True)
+IS_APPROVED = EmployeeRequest.status == inline_constant(RequestStatus.APPROVED)
 
 TeamOwner = aliased(User, name="team_owner")
 

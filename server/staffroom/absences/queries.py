@@ -1,5 +1,6 @@
 from collections.abc import Collection
 from datetime import datetime, time
+from functools import lru_cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -12,6 +13,7 @@ from staffroom.absences.schemas import (
     AbsenceQuery,
     LeaveSettingsResponse,
     ProfileResponse,
+    StatusPage,
     StatusResponse,
     TeamOverlapResponse,
 )
@@ -26,6 +28,7 @@ from staffroom.json_queries import select_json_text
 ABSENCE_PAGE_SIZE = 500
 MAX_RANGE_DAYS = 366
 
+ALL_STATUSES = select_json_text(statements.STATUSES)
 STATUSES_ADAPTER = TypeAdapter(list[StatusResponse])
 
 
@@ -42,7 +45,7 @@ def list_team_absences(query: AbsenceQuery, *, user: User) -> AbsencePage:
         cursor=query.cursor,
         page_size=ABSENCE_PAGE_SIZE,
     )
-    return AbsencePage(items=page.rows, next_cursor=page.next_cursor)
+    return AbsencePage(items=[row._asdict() for row in page.rows], next_cursor=page.next_cursor)
 
 
 def check_date_range(query: AbsenceQuery) -> None:
@@ -65,11 +68,22 @@ def list_statuses(*conditions: ColumnElement[bool]) -> list[StatusResponse]:
     return STATUSES_ADAPTER.validate_json(db.session.execute(statement).scalar_one())
 
 
+def get_status_page_json() -> str:
+    return render_status_page(db.session.execute(ALL_STATUSES).scalar_one())
+
+
+# Every phone fetches the same page when it connects, and a large company's has 1,000 items.
+@lru_cache(maxsize=1)
+def render_status_page(document: str) -> str:
+    page = StatusPage(items=STATUSES_ADAPTER.validate_json(document), next_cursor=None)
+    return page.model_dump_json()
+
+
 def load_team_overlaps(request_ids: Collection[UUID]) -> dict[UUID, TeamOverlapResponse]:
     if not request_ids:
         return {}
     rows = db.session.execute(statements.TEAM_OVERLAPS, {"request_ids": list(request_ids)})
-    return {row.id: TeamOverlapResponse.model_validate(row) for row in rows}
+    return {row.id: TeamOverlapResponse(**row._asdict()) for row in rows}
 
 
 def get_colleague_profile(user_id: UUID) -> ProfileResponse:

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from flask import Response
+
 from staffroom.absences import queries, service
 from staffroom.absences.schemas import (
     AbsencePage,
@@ -24,9 +26,9 @@ def list_team_absences(query: AbsenceQuery) -> AbsencePage:
 
 @blueprint.get("/absences/statuses")
 @blueprint.output(StatusPage)
-def list_statuses() -> StatusPage:
+def list_statuses() -> Response:
     """List the company's absences that are in effect or start within 7 days, in one page."""
-    return StatusPage(items=queries.list_statuses(), next_cursor=None)
+    return Response(queries.get_status_page_json(), mimetype="application/json")
 
 
 @blueprint.get("/users/<uuid:user_id>")

@@ -41,7 +41,7 @@ def list_active_users(query: ColleagueQuery, condition: ColumnElement[bool]) -> 
     if query.query:
         statement = statement.where(contains_text(User.display_name, query.query))
     page = fetch_page(statement, order_by=[User.display_name, User.id], cursor=query.cursor)
-    return UserPage(items=page.rows, next_cursor=page.next_cursor)
+    return UserPage(items=[row._asdict() for row in page.rows], next_cursor=page.next_cursor)
 
 
 def get_profile(user: User) -> CurrentUserResponse:

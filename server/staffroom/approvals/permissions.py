@@ -1,25 +1,30 @@
 """Who may decide a step, and who may see a request."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, func, or_, select, true
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from staffroom.absences.expressions import UserId, select_delegator_ids
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
+from staffroom.database import inline_constant
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestType, RouteStep
 
 OtherStep = aliased(ApprovalStep, name="other_step")
 
+USER_ID = bindparam("user_id", type_=Uuid)
+IS_PENDING = ApprovalStep.state == inline_constant(StepState.PENDING)
+IS_OPEN = ApprovalStep.state.in_([inline_constant(state) for state in OPEN_STATES])
+
 
 def is_decidable_by(user_id: UserId) -> ColumnElement[bool]:
     """Build the condition that the user may decide an `ApprovalStep` now."""
-    is_pending = ApprovalStep.state == StepState.PENDING
-    return is_pending & (has_candidate(user_id) | has_delegate(user_id))
+    return IS_PENDING & (has_candidate(user_id) | has_delegate(user_id))
 
 
 def has_delegate(user_id: UserId) -> ColumnElement[bool]:
@@ -48,10 +53,14 @@ def has_candidate(user_id: UserId) -> ColumnElement[bool]:
 
 def is_visible_to(user: User) -> ColumnElement[bool]:
     """Build the condition that the user may see an `EmployeeRequest`."""
-    if user.role is Role.HR:
+    return build_visibility_condition(user.id, user.role)
+
+
+def build_visibility_condition(user_id: UserId, role: Role) -> ColumnElement[bool]:
+    if role is Role.HR:
         return true()
-    is_approver_step = has_candidate(user.id) | is_decided_by(user.id) | is_decidable_by(user.id)
-    return (EmployeeRequest.requester_id == user.id) | EmployeeRequest.steps.any(is_approver_step)
+    is_approver_step = has_candidate(user_id) | is_decided_by(user_id) | is_decidable_by(user_id)
+    return (EmployeeRequest.requester_id == user_id) | EmployeeRequest.steps.any(is_approver_step)
 
 
 def list_participant_ids(employee_request: EmployeeRequest) -> set[UUID]:
@@ -65,8 +74,14 @@ def list_participant_ids(employee_request: EmployeeRequest) -> set[UUID]:
 
 
 def can_view_request(request_id: UUID, user: User) -> bool:
-    is_visible = exists().where(EmployeeRequest.id == request_id, is_visible_to(user))
-    return db.session.execute(select(is_visible)).scalar_one()
+    parameters = {"request_id": request_id, "user_id": user.id}
+    return db.session.execute(select_is_visible(user.role), parameters).scalar_one()
+
+
+@cache
+def select_is_visible(role: Role) -> Select[bool]:
+    has_id = EmployeeRequest.id == bindparam("request_id")
+    return select(exists().where(has_id, build_visibility_condition(USER_ID, role)))
 
 
 def has_closed_delegated_step(request_id: UUID, user: User) -> bool:
@@ -85,7 +100,7 @@ def has_approval_duty(user_id: UserId) -> ColumnElement[bool]:
     return or_(
         exists().where(User.manager_id == user_id, User.is_active | has_active_report),
         exists().where(~RequestType.is_archived, RequestType.route.any(is_named(user_id))),
-        exists().where(ApprovalStep.state.in_(OPEN_STATES), has_candidate(user_id)),
+        exists().where(IS_OPEN, has_candidate(user_id)),
         exists().where(is_decided_by(user_id)),
         exists().where(is_decidable_by(user_id)),
     )
@@ -95,7 +110,7 @@ def is_named(user_id: UserId) -> ColumnElement[bool]:
     return RouteStep.named_user_id == user_id
 
 
-HAS_APPROVAL_DUTY = select(has_approval_duty(bindparam("user_id", type_=Uuid)))
+HAS_APPROVAL_DUTY = select(has_approval_duty(USER_ID))
 
 
 def is_approver(user: User) -> bool:

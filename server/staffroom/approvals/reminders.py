@@ -29,16 +29,16 @@ def send_due_reminders(company_now: datetime) -> None:
 
     # The first pass only selects whom to lock; another run can remind until the lock is held.
     lock_users(requester_ids)
-    notifications = []
+    notification_ids = []
     for employee_request, step, recipient_ids in list_due_reminders(company_now):
         if employee_request.requester_id in requester_ids:
             step.reminded_on = company_now.date()
             step.notified_ids = sorted({*step.notified_ids, *recipient_ids})
             preview = build_reminder_preview(employee_request)
-            notifications.append(queue_notification(preview, recipient_ids))
+            notification_ids.append(queue_notification(preview, recipient_ids))
     db.session.commit()
-    for notification in notifications:
-        dispatch_notification(notification)
+    for notification_id in notification_ids:
+        dispatch_notification(notification_id)
 
 
 def list_due_reminders(company_now: datetime) -> list[Reminder]:

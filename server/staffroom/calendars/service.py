@@ -93,7 +93,7 @@ def set_calendar_exceptions(
     record_audit_event(
         "calendar.dates_set", actor=actor, name=calendar.name, date_count=len(rows_by_date)
     )
-    commit_calendar_change(calendar)
+    commit_calendar_change(calendar, changed_dates=rows_by_date)
 
 
 def remove_calendar_exceptions(
@@ -108,7 +108,7 @@ def remove_calendar_exceptions(
     record_audit_event(
         "calendar.dates_removed", actor=actor, name=calendar.name, dates=sorted(dates)
     )
-    commit_calendar_change(calendar)
+    commit_calendar_change(calendar, changed_dates=dates)
 
 
 def check_name_available(name: str) -> None:
@@ -118,9 +118,13 @@ def check_name_available(name: str) -> None:
         )
 
 
-def commit_calendar_change(calendar: Calendar) -> None:
+def commit_calendar_change(
+    calendar: Calendar, changed_dates: Collection[date] | None = None
+) -> None:
     db.session.expire(calendar, ["exceptions"])
     user_calendar_id = func.coalesce(User.calendar_id, get_company().default_calendar_id)
-    updates = recount_requests(select(User.id).where(user_calendar_id == calendar.id))
+    updates = recount_requests(
+        select(User.id).where(user_calendar_id == calendar.id), changed_dates
+    )
     db.session.commit()
     publish_updates(updates)

@@ -1,19 +1,21 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from flask import g
+from sqlalchemy import select
 
-from staffroom.company.models import COMPANY_ID, Company
+from staffroom.company.models import Company
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 
+COMPANY = select(Company)
+
 
 def get_company() -> Company:
-    company = db.session.get(Company, COMPANY_ID)
+    """Return the company, which is loaded once per session."""
+    company: Company | None = db.session.info.get("company") or db.session.scalar(COMPANY)
     if company is None:
         raise NotFoundError("No company exists: run `company init` first")
-    # The session's identity map holds weak references; this one saves later calls their query.
-    g.company = company
+    db.session.info["company"] = company
     return company
 
 

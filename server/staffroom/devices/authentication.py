@@ -2,6 +2,8 @@
 
 from collections.abc import Collection
 
+from sqlalchemy import bindparam, select
+
 from staffroom.clock import get_utc_now
 from staffroom.devices.access_tokens import verify_access_token
 from staffroom.devices.models import Device, DeviceStatus
@@ -9,6 +11,8 @@ from staffroom.devices.replay_protection import reject_replay
 from staffroom.devices.signatures import SignedRequest, verify_signature
 from staffroom.errors import AuthenticationError, ErrorCode
 from staffroom.extensions import db
+
+DEVICE_BY_ID = select(Device).where(Device.id == bindparam("device_id"))
 
 ERROR_CODES_BY_STATUS = {
     DeviceStatus.PENDING: ErrorCode.DEVICE_PENDING,
@@ -28,7 +32,7 @@ def authenticate_session(signed: SignedRequest) -> Device:
 def authenticate_device(
     signed: SignedRequest, *, allowed_statuses: Collection[DeviceStatus]
 ) -> Device:
-    device = db.session.get(Device, signed.device_id) if signed.device_id else None
+    device = db.session.scalar(DEVICE_BY_ID, {"device_id": signed.device_id})
     if device is None:
         raise AuthenticationError(
             ErrorCode.DEVICE_UNKNOWN, f"No device has X-Device-Id={signed.device_id}"

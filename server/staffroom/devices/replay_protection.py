@@ -15,6 +15,8 @@ MAX_CLOCK_SKEW_SECONDS = 300
 # A request that is stamped the maximum skew ahead stays acceptable for twice the skew.
 NONCE_LIFETIME = timedelta(seconds=2 * MAX_CLOCK_SKEW_SECONDS + 1)
 
+INSERT_NONCE = insert(UsedNonce).on_conflict_do_nothing().returning(UsedNonce.nonce)
+
 
 def reject_replay(signed: SignedRequest) -> None:
     check_timestamp(signed.timestamp)
@@ -33,12 +35,8 @@ def check_timestamp(timestamp: int) -> None:
 
 
 def consume_nonce(nonce: str) -> None:
-    inserted_nonce = db.session.scalar(
-        insert(UsedNonce)
-        .values(nonce=nonce, expires_at=get_utc_now() + NONCE_LIFETIME)
-        .on_conflict_do_nothing()
-        .returning(UsedNonce.nonce)
-    )
+    values = {"nonce": nonce, "expires_at": get_utc_now() + NONCE_LIFETIME}
+    inserted_nonce = db.session.connection().scalar(INSERT_NONCE, values)
     # Committed on its own, so that a request that is refused now cannot be replayed later.
     db.session.commit()
     if inserted_nonce is None:

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from typing import cast
 
 from apiflask import APIBlueprint
-from flask import g, request
+from flask import Response, g, request
 
 from staffroom.accounts.models import User
 from staffroom.devices.authentication import authenticate_device, authenticate_session
@@ -13,6 +13,7 @@ from staffroom.devices.models import Device, DeviceStatus
 from staffroom.devices.replay_protection import reject_replay
 from staffroom.devices.signatures import SignedRequest, parse_signed_request, verify_signature
 from staffroom.errors import AuthenticationError, ErrorCode
+from staffroom.prepared_statements import end_read_transaction
 
 
 def create_signed_blueprint(name: str, import_name: str) -> APIBlueprint:
@@ -20,7 +21,15 @@ def create_signed_blueprint(name: str, import_name: str) -> APIBlueprint:
     blueprint = APIBlueprint(name, import_name)
     blueprint.before_request(require_session)
     blueprint.before_request(require_signed_body)
+    blueprint.after_request(end_successful_call)
     return blueprint
+
+
+def end_successful_call(response: Response) -> Response:
+    # A service that succeeds has committed its changes. One that fails needs the rollback.
+    if response.status_code < 400:
+        end_read_transaction()
+    return response
 
 
 def get_current_device() -> Device:

@@ -6,7 +6,11 @@ from flask import Response
 from staffroom.company.queries import get_company
 from staffroom.devices import enrollment, service
 from staffroom.devices.models import DeviceStatus
-from staffroom.devices.request_guards import require_device, require_key_possession
+from staffroom.devices.request_guards import (
+    end_successful_call,
+    require_device,
+    require_key_possession,
+)
 from staffroom.devices.schemas import (
     EnrollmentInput,
     EnrollmentResponse,
@@ -18,6 +22,7 @@ from staffroom.extensions import limiter
 ENROLLMENT_STATUSES = [DeviceStatus.PENDING, DeviceStatus.ACTIVE, DeviceStatus.REJECTED]
 
 blueprint = APIBlueprint("devices", __name__)
+blueprint.after_request(end_successful_call)
 
 
 def is_failed_enrollment(response: Response) -> bool:

@@ -14,7 +14,6 @@ from staffroom.devices.models import ENROLLED_STATUSES, Device, DeviceStatus, En
 from staffroom.devices.schemas import DeviceRevokedEvent, SessionResponse
 from staffroom.errors import AlreadyDecidedError, NotFoundError
 from staffroom.extensions import db
-from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import dispatch_notification, queue_revocation
 from staffroom.realtime.publisher import publish_to_devices
 from staffroom.revocations.records import write_revocation_record
@@ -23,7 +22,7 @@ from staffroom.revocations.records import write_revocation_record
 @dataclass(frozen=True)
 class Revocation:
     device_id: UUID
-    notification: PendingNotification
+    notification_id: UUID | None
 
 
 def approve_device(device_id: UUID, *, actor: User | None) -> Device:
@@ -94,7 +93,7 @@ def mark_device_revoked(device: Device, actor: User | None) -> Revocation:
 def publish_revocation(revocation: Revocation) -> None:
     device_id = revocation.device_id
     publish_to_devices("device.revoked", DeviceRevokedEvent(device_id=device_id), [device_id])
-    dispatch_notification(revocation.notification)
+    dispatch_notification(revocation.notification_id)
 
 
 def sign_out_device(device: Device) -> None:

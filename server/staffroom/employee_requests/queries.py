@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from staffroom.accounts.models import User
-from staffroom.api.pagination import fetch_page
+from staffroom.api.pagination import Pager
 from staffroom.approvals.permissions import can_view_request
-from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.responses import load_response, load_responses
 from staffroom.employee_requests.schemas import (
     EmployeeRequestPage,
@@ -14,17 +14,18 @@ from staffroom.employee_requests.schemas import (
 )
 from staffroom.errors import NotFoundError
 
+OWN_REQUEST_IDS = select(EmployeeRequest.id).where(
+    EmployeeRequest.requester_id == bindparam("requester_id"),
+    EmployeeRequest.status.in_(bindparam("statuses")),
+)
+OWN_REQUEST_PAGER = Pager(
+    OWN_REQUEST_IDS, order_by=[EmployeeRequest.created_at, EmployeeRequest.id], descending=True
+)
+
 
 def list_requests(query: EmployeeRequestQuery, *, requester: User) -> EmployeeRequestPage:
-    statement = select(EmployeeRequest.id).where(EmployeeRequest.requester_id == requester.id)
-    if query.status:
-        statement = statement.where(EmployeeRequest.status == query.status)
-    page = fetch_page(
-        statement,
-        order_by=[EmployeeRequest.created_at, EmployeeRequest.id],
-        cursor=query.cursor,
-        descending=True,
-    )
+    statuses = [query.status] if query.status else list(RequestStatus)
+    page = OWN_REQUEST_PAGER.fetch_page(query.cursor, requester_id=requester.id, statuses=statuses)
     return EmployeeRequestPage(
         items=load_responses([row.id for row in page.rows], viewer=requester),
         next_cursor=page.next_cursor,

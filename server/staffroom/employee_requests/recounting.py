@@ -6,6 +6,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Date, cast, func, literal, select
 from sqlalchemy.orm import selectinload
 
 from staffroom.calendars.day_counting import (
@@ -25,15 +26,21 @@ from staffroom.employee_requests.models import (
 )
 from staffroom.employee_requests.updates import RequestUpdate, build_update
 from staffroom.employee_requests.validation import get_earliest_date
+from staffroom.extensions import db
 from staffroom.request_types.models import RequestCategory
 
 
-def recount_requests(user_ids: UserIds) -> list[RequestUpdate]:
+def recount_requests(
+    user_ids: UserIds, changed_dates: Collection[date] | None = None
+) -> list[RequestUpdate]:
     """Recount the users' pending requests, and their approved dates from today on.
 
-    The caller commits, and then passes the result to `publish_updates`.
+    `changed_dates` is None when any date can have changed. The caller commits, and then passes
+    the result to `publish_updates`.
     """
     lock_users(user_ids)
+    if changed_dates is not None:
+        user_ids = list_affected_user_ids(user_ids, changed_dates)
     employee_requests = load_current_requests(user_ids)
     previous_values = {item: (item.days, item.return_date) for item in employee_requests}
 
@@ -48,6 +55,16 @@ def recount_requests(user_ids: UserIds) -> list[RequestUpdate]:
         for item in employee_requests
         if (item.days, item.return_date) != previous_values[item]
     ]
+
+
+def list_affected_user_ids(user_ids: UserIds, changed_dates: Collection[date]) -> Sequence[UUID]:
+    """List the users with a request that has a changed date from its start to its return date."""
+    changed_date = func.unnest(literal(list(changed_dates), ARRAY(Date))).column_valued()
+    statement = select(EmployeeRequest.requester_id).where(
+        EmployeeRequest.requester_id.in_(user_ids),
+        changed_date.between(cast(EmployeeRequest.start, Date), EmployeeRequest.return_date),
+    )
+    return db.session.scalars(statement.distinct()).all()
 
 
 def count_request_days(

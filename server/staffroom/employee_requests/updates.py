@@ -21,7 +21,6 @@ from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.previews import build_approval_preview, build_outcome_preview
 from staffroom.employee_requests.schemas import RequestUpdatedEvent
 from staffroom.extensions import db
-from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import dispatch_notification, queue_notification
 from staffroom.realtime.publisher import publish_batch_to_users
 from staffroom.request_types.models import RequestCategory
@@ -34,7 +33,7 @@ class RequestUpdate:
     event: RequestUpdatedEvent
     recipient_ids: set[UUID]
     changes_absence: bool
-    notification: PendingNotification | None = None
+    notification_id: UUID | None = None
 
 
 def build_update(employee_request: EmployeeRequest) -> RequestUpdate:
@@ -73,7 +72,7 @@ def queue_update(
     for step in employee_request.steps:
         step.notified_ids = decider_ids if step is pending_step else []
     update.recipient_ids.update(decider_ids)
-    update.notification = queue_notification(preview, notified_ids)
+    update.notification_id = queue_notification(preview, notified_ids)
     return update
 
 
@@ -119,7 +118,7 @@ def publish_updates(updates: Collection[RequestUpdate]) -> None:
     absence_events = [item.event for item in updates if item.changes_absence]
     publish_absence_changes({event.request_id: event.requester_id for event in absence_events})
     for update in updates:
-        dispatch_notification(update.notification)
+        dispatch_notification(update.notification_id)
 
 
 def record_request_event(

@@ -1,13 +1,19 @@
 """Loads a conversation or a message for one of its members, and says what that member may do."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, select
+from sqlalchemy import ColumnElement, Select, select
 
 from staffroom.accounts.models import Role, User
 from staffroom.errors import ForbiddenError, NotFoundError
 from staffroom.extensions import db
 from staffroom.messaging.models import Conversation, ConversationKind, Membership, Message
+from staffroom.messaging.parameters import CONVERSATION_ID, MESSAGE_ID, USER_ID
+
+CONVERSATION_ID_OF_MESSAGE = (
+    select(Message.conversation_id).where(Message.id == MESSAGE_ID).scalar_subquery()
+)
 
 
 def get_joined_conversation(
@@ -22,8 +28,7 @@ def get_joined_conversation(
 def get_conversation_of_message(
     message_id: UUID, user: User, *, for_update: bool = False
 ) -> Conversation:
-    conversation_id = select_conversation_id(message_id)
-    conversation = find_joined_conversation(conversation_id, user, for_update=for_update)
+    conversation = find_conversation_of_message(message_id, user, for_update=for_update)
     if conversation is None:
         raise NotFoundError(f"No message has message_id={message_id}")
     return conversation
@@ -36,29 +41,40 @@ def get_message_for_update(message_id: UUID, user: User) -> tuple[Conversation, 
 
 
 def find_joined_conversation(
-    conversation_id: UUID | ScalarSelect[UUID], user: User, *, for_update: bool = False
+    conversation_id: UUID, user: User, *, for_update: bool = False
 ) -> Conversation | None:
+    statement = select_joined_conversation(CONVERSATION_ID, for_update=for_update)
+    return db.session.scalar(statement, {"conversation_id": conversation_id, "user_id": user.id})
+
+
+def find_conversation_of_message(
+    message_id: UUID, user: User, *, for_update: bool = False
+) -> Conversation | None:
+    statement = select_joined_conversation(CONVERSATION_ID_OF_MESSAGE, for_update=for_update)
+    return db.session.scalar(statement, {"message_id": message_id, "user_id": user.id})
+
+
+@cache
+def select_joined_conversation(
+    conversation_id: ColumnElement[UUID], *, for_update: bool
+) -> Select[Conversation]:
     statement = (
         select(Conversation)
         .join(Membership)
-        .where(Conversation.id == conversation_id, Membership.user_id == user.id)
+        .where(Conversation.id == conversation_id, Membership.user_id == USER_ID)
         .execution_options(populate_existing=True)
     )
     if for_update:
         statement = statement.with_for_update(of=Conversation, key_share=True)
-    return db.session.scalar(statement)
+    return statement
 
 
-def select_member_ids(conversation_id: UUID) -> Select[UUID]:
+def select_member_ids(conversation_id: UUID | ColumnElement[UUID]) -> Select[UUID]:
     return select(Membership.user_id).where(Membership.conversation_id == conversation_id)
 
 
-def select_conversation_id(message_id: UUID) -> ScalarSelect[UUID]:
-    return select(Message.conversation_id).where(Message.id == message_id).scalar_subquery()
-
-
 def can_read_message(message_id: UUID, user: User) -> bool:
-    return find_joined_conversation(select_conversation_id(message_id), user) is not None
+    return find_conversation_of_message(message_id, user) is not None
 
 
 def can_post(role: Role, *, is_announcement: bool) -> bool:

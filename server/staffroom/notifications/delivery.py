@@ -9,6 +9,7 @@ from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.queries import lock_notification
 from staffroom.notifications.routing import send_to_devices
+from staffroom.prepared_statements import end_read_transaction
 
 # The gateway's default limit for one request.
 BATCH_SIZE = 100
@@ -29,6 +30,7 @@ def deliver_notification(notification_id: UUID) -> None:
         if not pending.device_ids:
             db.session.delete(pending)
         db.session.commit()
+    end_read_transaction()
 
 
 def schedule_retry(pending: PendingNotification, device_ids: list[UUID]) -> None:

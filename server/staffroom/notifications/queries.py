@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from staffroom.clock import get_utc_now
+from staffroom.database import equals_any
 from staffroom.devices.models import Device, DeviceStatus
 from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification, PushRegistration
@@ -33,7 +34,7 @@ def list_registrations(
     return db.session.scalars(
         select(PushRegistration)
         .join(Device)
-        .where(Device.id.in_(device_ids), Device.status == device_status)
+        .where(equals_any(Device.id, device_ids), Device.status == device_status)
         # Workers that clear the same tokens in the same order cannot deadlock.
         .order_by(Device.id)
     ).all()

@@ -3,13 +3,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.clock import get_utc_now
 from staffroom.company.queries import get_company
 from staffroom.context import get_settings
-from staffroom.devices.models import Device, DeviceStatus
+from staffroom.devices.models import Device
+from staffroom.devices.recipients import ACTIVE_DEVICE_IDS
 from staffroom.extensions import db
 from staffroom.jobs import enqueue_task
 from staffroom.notifications.delivery import MIN_RETRY_DELAY
@@ -27,30 +28,57 @@ MAX_TITLE_LENGTH = 80
 MAX_BODY_LENGTH = 200
 
 
+class Audience:
+    """The devices of a statement that have registered for notifications."""
+
+    def __init__(self, device_ids: Select[UUID]) -> None:
+        new_row = (
+            device_ids.join(PushRegistration)
+            .with_only_columns(
+                func.array_agg(Device.id),
+                bindparam("plaintext", type_=PendingNotification.plaintext.type),
+                bindparam("retry_at", type_=PendingNotification.retry_at.type),
+            )
+            .having(func.count() > 0)
+        )
+        self.insert_statement = (
+            insert(PendingNotification)
+            .from_select(["device_ids", "plaintext", "retry_at"], new_row)
+            .returning(PendingNotification.id)
+        )
+
+    def queue_notification(self, preview: NotificationPreview, **parameters: object) -> UUID | None:
+        """Add one row to the caller's transaction, and return its ID. No device gives no row."""
+        parameters["plaintext"] = serialize_preview(preview)
+        parameters["retry_at"] = get_utc_now() + MIN_RETRY_DELAY
+        return db.session.connection().scalar(self.insert_statement, parameters)
+
+
+USER_AUDIENCE = Audience(ACTIVE_DEVICE_IDS)
+DEVICE_AUDIENCE = Audience(select(Device.id).where(Device.id == bindparam("device_id")))
+
+
 def queue_notification(
-    preview: NotificationPreview, recipient_ids: Collection[UUID] | Select[UUID]
-) -> PendingNotification | None:
-    """Add one row, for the phones of the users `recipient_ids`, to the caller's transaction."""
-    if isinstance(recipient_ids, Collection) and not recipient_ids:
+    preview: NotificationPreview, recipient_ids: Collection[UUID]
+) -> UUID | None:
+    if not recipient_ids:
         return None
-    return add_pending_notification(
-        preview, Device.user_id.in_(recipient_ids) & (Device.status == DeviceStatus.ACTIVE)
-    )
+    return USER_AUDIENCE.queue_notification(preview, user_ids=list(recipient_ids))
 
 
-def queue_revocation(device: Device) -> PendingNotification:
+def queue_revocation(device: Device) -> UUID | None:
     preview = NotificationPreview(
         type="revocation",
         title=get_company().name,
         body="This device was removed by your administrator.",
     )
-    return add_pending_notification(preview, Device.id == device.id)
+    return DEVICE_AUDIENCE.queue_notification(preview, device_id=device.id)
 
 
-def dispatch_notification(pending: PendingNotification | None) -> None:
+def dispatch_notification(notification_id: UUID | None) -> None:
     """Start the delivery of a committed row. After a broker failure, a periodic task does."""
-    if pending is not None:
-        enqueue_task(deliver_notification, pending.id)
+    if notification_id is not None:
+        enqueue_task(deliver_notification, notification_id)
 
 
 def register_push(device: Device, registration: PushRegistrationInput) -> PushRegistrationResponse:
@@ -73,19 +101,6 @@ def register_push(device: Device, registration: PushRegistrationInput) -> PushRe
 def unregister_push(device: Device) -> None:
     db.session.execute(delete(PushRegistration).where(PushRegistration.device_id == device.id))
     db.session.commit()
-
-
-def add_pending_notification(
-    preview: NotificationPreview, device_condition: ColumnElement[bool]
-) -> PendingNotification:
-    device_ids = select(PushRegistration.device_id).join(Device).where(device_condition)
-    pending = PendingNotification(
-        plaintext=serialize_preview(preview),
-        device_ids=func.array(device_ids.scalar_subquery()),
-        retry_at=get_utc_now() + MIN_RETRY_DELAY,
-    )
-    db.session.add(pending)
-    return pending
 
 
 def serialize_preview(preview: NotificationPreview) -> str:

@@ -4,21 +4,27 @@ from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func
 
 from staffroom.context import get_infrastructure
-from staffroom.devices.models import Device, DeviceStatus
+from staffroom.devices.models import Device
+from staffroom.devices.recipients import ACTIVE_DEVICE_IDS, select_active_device_ids
 from staffroom.extensions import db
+
+DEVICE_IDS_BY_USER = ACTIVE_DEVICE_IDS.with_only_columns(
+    Device.user_id, func.array_agg(Device.id).label("device_ids")
+).group_by(Device.user_id)
 
 
 def publish_to_users(
     event_name: str, payload: BaseModel, user_ids: Collection[UUID] | Select[UUID]
 ) -> None:
     """Send an event to the active devices of `user_ids`, which can be a subquery."""
-    device_ids = db.session.scalars(
-        select(Device.id).where(Device.user_id.in_(user_ids), Device.status == DeviceStatus.ACTIVE)
-    ).all()
-    publish_to_devices(event_name, payload, device_ids)
+    if isinstance(user_ids, Select):
+        device_ids = db.session.scalars(select_active_device_ids(user_ids))
+    else:
+        device_ids = db.session.scalars(ACTIVE_DEVICE_IDS, {"user_ids": list(user_ids)})
+    publish_to_devices(event_name, payload, device_ids.all())
 
 
 def publish_batch_to_users(
@@ -26,11 +32,7 @@ def publish_batch_to_users(
 ) -> None:
     """Send each payload in `events` to its own user IDs, with one query for all of them."""
     all_user_ids = {user_id for _, user_ids in events for user_id in user_ids}
-    rows = db.session.execute(
-        select(Device.user_id, func.array_agg(Device.id).label("device_ids"))
-        .where(Device.user_id.in_(all_user_ids), Device.status == DeviceStatus.ACTIVE)
-        .group_by(Device.user_id)
-    )
+    rows = db.session.execute(DEVICE_IDS_BY_USER, {"user_ids": list(all_user_ids)})
     devices_by_user = {row.user_id: row.device_ids for row in rows}
     for payload, user_ids in events:
         device_ids = [item for user_id in user_ids for item in devices_by_user.get(user_id, [])]

@@ -36,10 +36,11 @@ def store_notification(employee):
 
     def store(**fields):
         defaults = {"type": "message", "title": "Maya Chen", "body": "Lunch at noon?"}
-        pending = queue_notification(NotificationPreview(**defaults | fields), [employee.id])
+        notification_id = queue_notification(
+            NotificationPreview(**defaults | fields), [employee.id]
+        )
         db.session.commit()
-        db.session.expunge(pending)
-        return pending
+        return notification_id
 
     return store
 

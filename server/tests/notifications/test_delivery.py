@@ -46,6 +46,10 @@ def test_nothing_is_queued_without_recipients():
     assert queue_notification(PREVIEW, []) is None
 
 
+def test_nothing_is_queued_for_a_user_without_a_phone(employee):
+    assert queue_notification(PREVIEW, [employee.id]) is None
+
+
 def test_rollback_discards_the_notification(employee, push_client, run_retry_task):
     queue_notification(PREVIEW, [employee.id])
     db.session.rollback()
@@ -68,11 +72,13 @@ def test_long_body_ends_with_an_ellipsis(push_client, send_notification):
 
 
 @pytest.mark.parametrize("character", ["a", '"', "語", "🎉", "\x01"])
+@pytest.mark.usefixtures("push_client")
 def test_plaintext_has_at_most_2000_bytes(store_notification, character):
     ids = {"conversation_id": uuid4(), "thread_root_id": uuid4(), "request_id": uuid4()}
 
-    pending = store_notification(title=character * 10_000, body=character * 10_000, **ids)
+    notification_id = store_notification(title=character * 10_000, body=character * 10_000, **ids)
 
+    pending = db.session.get(PendingNotification, notification_id)
     assert len(pending.plaintext.encode()) <= 2000
 
 
@@ -92,7 +98,7 @@ def test_retry_task_delivers_after_a_broker_failure(
 def test_concurrent_workers_deliver_once(employee, store_notification, monkeypatch):
     monkeypatch.setattr(delivery, "BATCH_SIZE", 1)
     push_clients = [PushClient(DeviceClient(employee)) for _ in range(3)]
-    deliver = partial(delivery.deliver_notification, store_notification().id)
+    deliver = partial(delivery.deliver_notification, store_notification())
 
     run_concurrently(deliver, deliver, deliver)
 

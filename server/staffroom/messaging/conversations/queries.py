@@ -1,10 +1,11 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, func, or_, select, true
 
 from staffroom.accounts.models import User
-from staffroom.api.pagination import fetch_page
+from staffroom.api.pagination import Pager
 from staffroom.database import contains_text
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
@@ -22,6 +23,7 @@ from staffroom.messaging.conversations.statements import (
     UNREAD_COUNT,
 )
 from staffroom.messaging.models import Conversation, ConversationKind, Membership, NotificationLevel
+from staffroom.messaging.parameters import CONVERSATION_ID, SEARCH_TEXT, USER_ID
 
 CONDITIONS_BY_FILTER = {
     ConversationFilter.ALL: true(),
@@ -30,50 +32,51 @@ CONDITIONS_BY_FILTER = {
     ConversationFilter.DIRECT: Conversation.kind == ConversationKind.DM,
 }
 
+CONVERSATION_BY_ID = SELECT_CONVERSATIONS.where(Conversation.id == CONVERSATION_ID)
+
+TOTAL_UNREAD_COUNT = (
+    select(func.coalesce(func.sum(UNREAD_COUNT), 0))
+    .join_from(Membership, Conversation)
+    .where(
+        Membership.user_id == USER_ID,
+        Membership.notification_level != NotificationLevel.NONE,
+        ~Conversation.is_archived,
+    )
+)
+
 
 def list_conversations(query: ConversationQuery, *, user: User) -> ConversationPage:
-    statement = SELECT_CONVERSATIONS.where(
-        Membership.user_id == user.id,
-        CONDITIONS_BY_FILTER[query.filter],
-        contains_text(TITLE, query.query.lstrip("#")) if query.query else ~Conversation.is_archived,
-        # Opening a DM shows nothing to the other user until its first message.
-        or_(
-            Conversation.kind == ConversationKind.CHANNEL,
-            Conversation.last_message_at.is_not(None),
-            Conversation.creator_id == user.id,
-        ),
-    )
-    page = fetch_page(
-        statement,
-        order_by=[LAST_ACTIVITY_AT, Conversation.id],
-        cursor=query.cursor,
-        descending=True,
-    )
+    pager = build_pager(query.filter, is_search=bool(query.query))
+    page = pager.fetch_page(query.cursor, user_id=user.id, text=query.query.lstrip("#"))
     items = [build_conversation_response(row, user) for row in page.rows]
     return ConversationPage(items=items, next_cursor=page.next_cursor)
 
 
+@cache
+def build_pager(conversation_filter: ConversationFilter, *, is_search: bool) -> Pager:
+    statement = SELECT_CONVERSATIONS.where(
+        CONDITIONS_BY_FILTER[conversation_filter],
+        contains_text(TITLE, SEARCH_TEXT) if is_search else ~Conversation.is_archived,
+        # Opening a DM shows nothing to the other user until its first message.
+        or_(
+            Conversation.kind == ConversationKind.CHANNEL,
+            Conversation.last_message_at.is_not(None),
+            Conversation.creator_id == USER_ID,
+        ),
+    )
+    return Pager(statement, order_by=[LAST_ACTIVITY_AT, Conversation.id], descending=True)
+
+
 def get_conversation(conversation_id: UUID, *, user: User) -> ConversationResponse:
-    row = db.session.execute(
-        SELECT_CONVERSATIONS.where(
-            Conversation.id == conversation_id, Membership.user_id == user.id
-        )
-    ).one_or_none()
+    parameters = {"conversation_id": conversation_id, "user_id": user.id}
+    row = db.session.execute(CONVERSATION_BY_ID, parameters).one_or_none()
     if row is None:
         raise NotFoundError(f"No conversation has conversation_id={conversation_id}")
     return build_conversation_response(row, user)
 
 
 def count_unread_messages(user: User) -> int:
-    return db.session.execute(
-        select(func.coalesce(func.sum(UNREAD_COUNT), 0))
-        .join_from(Membership, Conversation)
-        .where(
-            Membership.user_id == user.id,
-            Membership.notification_level != NotificationLevel.NONE,
-            ~Conversation.is_archived,
-        )
-    ).scalar_one()
+    return db.session.execute(TOTAL_UNREAD_COUNT, {"user_id": user.id}).scalar_one()
 
 
 def build_conversation_response(row: Row[*tuple[Any, ...]], user: User) -> ConversationResponse:

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Integer, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.accounts.models import User
@@ -14,6 +14,21 @@ from staffroom.messaging.conversations.queries import get_conversation
 from staffroom.messaging.conversations.schemas import ConversationInput, ConversationResponse
 from staffroom.messaging.memberships import add_memberships
 from staffroom.messaging.models import Conversation, ConversationKind, Membership, NotificationLevel
+
+MARK_READ = (
+    update(Membership)
+    .filter_by(conversation_id=bindparam("read_conversation_id"), user_id=bindparam("reader_id"))
+    .where(Conversation.id == Membership.conversation_id)
+    .values(
+        last_read_sequence_number=func.greatest(
+            Membership.last_read_sequence_number,
+            func.least(
+                bindparam("sequence_number", type_=Integer), Conversation.last_sequence_number
+            ),
+        )
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 def create_conversation(
@@ -59,15 +74,12 @@ def mark_conversation_read(
     conversation_id: UUID, sequence_number: int, *, user: User
 ) -> ConversationResponse:
     db.session.execute(
-        update(Membership)
-        .filter_by(conversation_id=conversation_id, user_id=user.id)
-        .where(Conversation.id == Membership.conversation_id)
-        .values(
-            last_read_sequence_number=func.greatest(
-                Membership.last_read_sequence_number,
-                func.least(sequence_number, Conversation.last_sequence_number),
-            )
-        )
+        MARK_READ,
+        {
+            "read_conversation_id": conversation_id,
+            "reader_id": user.id,
+            "sequence_number": sequence_number,
+        },
     )
     db.session.commit()
     return publish_conversation(conversation_id, user)

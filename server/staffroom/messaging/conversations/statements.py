@@ -5,8 +5,10 @@ from sqlalchemy.orm import aliased
 
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment
+from staffroom.database import inline_constant
 from staffroom.messaging.json_expressions import build_json_object
 from staffroom.messaging.models import Conversation, Membership, Message, ThreadSubscription
+from staffroom.messaging.parameters import USER_ID
 
 # The app shows 99+, so counting further would only slow the list down.
 MAX_UNREAD_MESSAGE_COUNT = 100
@@ -39,7 +41,7 @@ UNREAD_MESSAGES = (
         Message.author_id != Membership.user_id,
     )
     .order_by(Message.sequence_number)
-    .limit(MAX_UNREAD_MESSAGE_COUNT)
+    .limit(inline_constant(MAX_UNREAD_MESSAGE_COUNT))
     .correlate(Membership)
     .subquery()
 )
@@ -75,7 +77,7 @@ LAST_MESSAGE = (
     .join_from(Message, User)
     .where(IS_UNDELETED_TOP_LEVEL_MESSAGE)
     .order_by(Message.sequence_number.desc())
-    .limit(1)
+    .limit(inline_constant(1))
     .correlate(Membership)
     .scalar_subquery()
 )
@@ -112,4 +114,5 @@ SELECT_CONVERSATIONS = (
     )
     .join_from(Membership, Conversation)
     .outerjoin(OtherUser, IS_OTHER_USER)
+    .where(Membership.user_id == USER_ID)
 )

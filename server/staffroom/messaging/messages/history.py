@@ -1,40 +1,38 @@
 """Pages a conversation or a thread in both directions."""
 
-from typing import Any
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select
-
-from staffroom.api.pagination import PAGE_SIZE, RowPage, encode_cursor, fetch_page
+from staffroom.api.pagination import PAGE_SIZE, Pager, RowPage, encode_cursor
 from staffroom.messaging.messages.schemas import HistoryQuery, MessagePage
 from staffroom.messaging.messages.statements import SELECT_MESSAGES
 from staffroom.messaging.models import Conversation, Message
+from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID
 
 # Marks a `previousCursor`. The dot is outside the base64url alphabet of other cursors.
 NEWER_CURSOR_PREFIX = "newer."
-SORT_COLUMNS = [Message.sequence_number]
 
 
 def fetch_history_page(
     conversation: Conversation, query: HistoryQuery, *, thread_root_id: UUID | None
 ) -> MessagePage:
-    statement = SELECT_MESSAGES.where(
-        Message.conversation_id == conversation.id, Message.thread_root_id == thread_root_id
-    )
+    def fetch_rows(cursor: str | None, *, descending: bool, page_size: int = PAGE_SIZE) -> RowPage:
+        pager = build_pager(page_size, is_thread=bool(thread_root_id), descending=descending)
+        return pager.fetch_page(
+            cursor, conversation_id=conversation.id, thread_root_id=thread_root_id
+        )
+
     if query.cursor and query.cursor.startswith(NEWER_CURSOR_PREFIX):
         cursor = query.cursor.removeprefix(NEWER_CURSOR_PREFIX)
-        newer = fetch_page(statement, order_by=SORT_COLUMNS, cursor=cursor)
+        newer = fetch_rows(cursor, descending=False)
         older = RowPage([], next_cursor=get_reverse_cursor(newer))
     elif query.cursor or query.around is None:
-        older = fetch_page(statement, order_by=SORT_COLUMNS, cursor=query.cursor, descending=True)
+        older = fetch_rows(query.cursor, descending=True)
         newer = RowPage([], next_cursor=get_reverse_cursor(older) if query.cursor else None)
     else:
-        older = fetch_half_page(
-            statement.where(Message.sequence_number <= query.around), descending=True
-        )
-        newer = fetch_half_page(
-            statement.where(Message.sequence_number > query.around), descending=False
-        )
+        around = min(query.around, conversation.last_sequence_number)
+        older = fetch_rows(encode_cursor([around + 1]), descending=True, page_size=PAGE_SIZE // 2)
+        newer = fetch_rows(encode_cursor([around]), descending=False, page_size=PAGE_SIZE // 2)
 
     return MessagePage(
         items=[row._asdict() for row in (*reversed(newer.rows), *older.rows)],
@@ -45,13 +43,14 @@ def fetch_history_page(
     )
 
 
-def fetch_half_page(statement: Select[*tuple[Any, ...]], *, descending: bool) -> RowPage:
-    return fetch_page(
-        statement,
-        order_by=SORT_COLUMNS,
-        cursor=None,
-        descending=descending,
-        page_size=PAGE_SIZE // 2,
+@cache
+def build_pager(page_size: int, *, is_thread: bool, descending: bool) -> Pager:
+    statement = SELECT_MESSAGES.where(
+        Message.conversation_id == CONVERSATION_ID,
+        Message.thread_root_id == (THREAD_ROOT_ID if is_thread else None),
+    )
+    return Pager(
+        statement, order_by=[Message.sequence_number], descending=descending, page_size=page_size
     )
 
 

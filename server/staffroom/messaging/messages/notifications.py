@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 
 from staffroom.absences.expressions import has_paused_notifications
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment, AttachmentKind
+from staffroom.devices.recipients import select_active_device_ids
 from staffroom.messaging.access import select_member_ids
 from staffroom.messaging.messages.mentions import get_mentioned_user_ids
 from staffroom.messaging.models import (
@@ -16,15 +17,31 @@ from staffroom.messaging.models import (
     Message,
     NotificationLevel,
 )
+from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID
 from staffroom.messaging.threads.queries import select_subscriber_ids
-from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.schemas import NotificationPreview
-from staffroom.notifications.service import queue_notification
+from staffroom.notifications.service import Audience
+
+UNMUTED_MEMBER_IDS = select_member_ids(CONVERSATION_ID).where(
+    Membership.user_id != bindparam("author_id"),
+    Membership.notification_level != NotificationLevel.NONE,
+    ~has_paused_notifications(Membership.user_id),
+)
+MESSAGE_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(
+    (Membership.notification_level == NotificationLevel.ALL)
+    | (Membership.user_id == any_(bindparam("mentioned_user_ids", type_=ARRAY(Uuid))))
+)
+REPLY_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(
+    Membership.user_id.in_(select_subscriber_ids(THREAD_ROOT_ID))
+)
+
+MESSAGE_AUDIENCE = Audience(select_active_device_ids(MESSAGE_RECIPIENT_IDS))
+REPLY_AUDIENCE = Audience(select_active_device_ids(REPLY_RECIPIENT_IDS))
 
 
 def queue_message_notification(
     conversation: Conversation, message: Message, attachments: Sequence[Attachment], author: User
-) -> PendingNotification | None:
+) -> UUID | None:
     channel_suffix = f" in #{conversation.title}" if conversation.title else ""
     preview = NotificationPreview(
         type="message",
@@ -33,21 +50,13 @@ def queue_message_notification(
         conversation_id=conversation.id,
         thread_root_id=message.thread_root_id,
     )
-    return queue_notification(preview, select_recipient_ids(message))
-
-
-def select_recipient_ids(message: Message) -> Select[UUID]:
-    unmuted_member_ids = select_member_ids(message.conversation_id).where(
-        Membership.user_id != message.author_id,
-        Membership.notification_level != NotificationLevel.NONE,
-        ~has_paused_notifications(Membership.user_id),
-    )
-    if message.thread_root_id:
-        subscriber_ids = select_subscriber_ids(message.thread_root_id)
-        return unmuted_member_ids.where(Membership.user_id.in_(subscriber_ids))
-    return unmuted_member_ids.where(
-        (Membership.notification_level == NotificationLevel.ALL)
-        | Membership.user_id.in_(get_mentioned_user_ids(message))
+    audience = REPLY_AUDIENCE if message.thread_root_id else MESSAGE_AUDIENCE
+    return audience.queue_notification(
+        preview,
+        conversation_id=conversation.id,
+        thread_root_id=message.thread_root_id,
+        author_id=author.id,
+        mentioned_user_ids=get_mentioned_user_ids(message),
     )
 
 

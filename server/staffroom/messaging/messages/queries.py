@@ -1,7 +1,9 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from staffroom.accounts.models import User
-from staffroom.api.pagination import fetch_page
+from staffroom.api.pagination import Pager
 from staffroom.extensions import db
 from staffroom.messaging.access import get_conversation_of_message, get_joined_conversation
 from staffroom.messaging.messages.history import fetch_history_page
@@ -12,8 +14,16 @@ from staffroom.messaging.messages.schemas import (
     MessagePage,
     MessageResponse,
 )
-from staffroom.messaging.messages.statements import SELECT_MESSAGES
+from staffroom.messaging.messages.statements import MESSAGE_BY_ID, SELECT_MESSAGES
 from staffroom.messaging.models import Message
+from staffroom.messaging.parameters import CONVERSATION_ID
+
+CHANGE_PAGER = Pager(
+    SELECT_MESSAGES.where(
+        Message.conversation_id == CONVERSATION_ID, Message.revision > bindparam("after_revision")
+    ),
+    order_by=[Message.revision],
+)
 
 
 def list_messages(conversation_id: UUID, query: HistoryQuery, *, user: User) -> MessagePage:
@@ -23,10 +33,9 @@ def list_messages(conversation_id: UUID, query: HistoryQuery, *, user: User) -> 
 
 def list_changes(conversation_id: UUID, query: ChangeQuery, *, user: User) -> MessageChangePage:
     conversation = get_joined_conversation(conversation_id, user)
-    statement = SELECT_MESSAGES.where(
-        Message.conversation_id == conversation.id, Message.revision > query.after_revision
+    page = CHANGE_PAGER.fetch_page(
+        query.cursor, conversation_id=conversation.id, after_revision=query.after_revision
     )
-    page = fetch_page(statement, order_by=[Message.revision], cursor=query.cursor)
     return MessageChangePage(
         items=[row._asdict() for row in page.rows], next_cursor=page.next_cursor
     )
@@ -39,5 +48,5 @@ def get_message(message_id: UUID, *, user: User) -> MessageResponse:
 
 def load_message_response(message_id: UUID) -> MessageResponse:
     """Load a message that the caller has authorized."""
-    row = db.session.execute(SELECT_MESSAGES.where(Message.id == message_id)).one()
+    row = db.session.execute(MESSAGE_BY_ID, {"message_id": message_id}).one()
     return MessageResponse(**row._asdict())

@@ -19,6 +19,14 @@ from staffroom.messaging.threads.events import publish_thread_change
 from staffroom.messaging.threads.service import get_thread_root, record_reply
 from staffroom.notifications.service import dispatch_notification
 
+INSERT_MESSAGE = (
+    insert(Message)
+    .on_conflict_do_nothing(index_elements=[Message.author_id, Message.idempotency_key])
+    .returning(Message)
+    # Skips the ORM's bulk insert, which would rebuild the statement for each call.
+    .execution_options(dml_strategy="orm")
+)
+
 
 def send_message(
     conversation_id: UUID, message_input: MessageInput, *, author: User
@@ -40,13 +48,13 @@ def send_message(
         attachment.message_id = message.id
     if thread_root:
         record_reply(conversation, thread_root, message)
-    pending_notification = queue_message_notification(conversation, message, attachments, author)
+    notification_id = queue_message_notification(conversation, message, attachments, author)
     db.session.commit()
 
     response = publish_message("message.created", message)
     if thread_root:
         publish_thread_change(thread_root)
-    dispatch_notification(pending_notification)
+    dispatch_notification(notification_id)
     return response
 
 
@@ -58,22 +66,18 @@ def insert_message(
     sent_at = get_utc_now()
     if message_input.thread_root_id is None:
         conversation.last_message_at = sent_at
-    return db.session.scalar(
-        insert(Message)
-        .values(
-            conversation_id=conversation.id,
-            thread_root_id=message_input.thread_root_id,
-            author_id=author.id,
-            idempotency_key=message_input.idempotency_key,
-            sequence_number=conversation.allocate_sequence_number(),
-            revision=conversation.allocate_revision(),
-            body=message_input.body,
-            mentions=mentions,
-            sent_at=sent_at,
-        )
-        .on_conflict_do_nothing(index_elements=[Message.author_id, Message.idempotency_key])
-        .returning(Message)
-    )
+    values = {
+        "conversation_id": conversation.id,
+        "thread_root_id": message_input.thread_root_id,
+        "author_id": author.id,
+        "idempotency_key": message_input.idempotency_key,
+        "sequence_number": conversation.allocate_sequence_number(),
+        "revision": conversation.allocate_revision(),
+        "body": message_input.body,
+        "mentions": mentions,
+        "sent_at": sent_at,
+    }
+    return db.session.scalar(INSERT_MESSAGE, values)
 
 
 def get_stored_message(

@@ -1,17 +1,16 @@
 """The fields of `MessageResponse` as one statement. Built once, at import."""
 
 from sqlalchemy import any_, func, select
-from sqlalchemy.orm import aliased
 
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment
 from staffroom.attachments.schemas import AttachmentResponse
 from staffroom.messaging.json_expressions import aggregate_json_array, build_json_object
 from staffroom.messaging.models import Message, Reaction
-
-Author = aliased(User, name="author")
+from staffroom.messaging.parameters import MESSAGE_ID
 
 USER_SUMMARY = build_json_object(id=User.id, display_name=User.display_name)
+AUTHOR = select(USER_SUMMARY).where(User.id == Message.author_id)
 
 ATTACHMENT = build_json_object(
     **{name: getattr(Attachment, name) for name in AttachmentResponse.model_fields}
@@ -53,7 +52,7 @@ SELECT_MESSAGES = select(
     Message.sequence_number,
     Message.revision,
     Message.author_id,
-    build_json_object(id=Author.id, display_name=Author.display_name).label("author"),
+    AUTHOR.label("author"),
     Message.body,
     Message.mentions,
     ATTACHMENTS.label("attachments"),
@@ -64,4 +63,6 @@ SELECT_MESSAGES = select(
     Message.reply_count,
     Message.last_reply_at,
     RECENT_REPLIERS.label("recent_repliers"),
-).join_from(Message, Author, Author.id == Message.author_id)
+)
+
+MESSAGE_BY_ID = SELECT_MESSAGES.where(Message.id == MESSAGE_ID)

@@ -1,16 +1,32 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 
 from staffroom.accounts.models import User
-from staffroom.api.pagination import fetch_page
+from staffroom.api.pagination import Pager
 from staffroom.api.schemas import PageQuery
 from staffroom.messaging.access import get_conversation_of_message, get_joined_conversation
 from staffroom.messaging.messages.history import fetch_history_page
 from staffroom.messaging.messages.schemas import HistoryQuery, MessagePage
 from staffroom.messaging.messages.statements import SELECT_MESSAGES
 from staffroom.messaging.models import Message, ThreadSubscription
+from staffroom.messaging.parameters import CONVERSATION_ID, USER_ID
 from staffroom.messaging.threads.schemas import UnreadThreadPage, UnreadThreadResponse
+
+UNREAD_THREADS = (
+    SELECT_MESSAGES.add_columns(
+        ThreadSubscription.unread_count, ThreadSubscription.last_read_sequence_number
+    )
+    .join(ThreadSubscription, ThreadSubscription.thread_root_id == Message.id)
+    .where(
+        ThreadSubscription.conversation_id == CONVERSATION_ID,
+        ThreadSubscription.user_id == USER_ID,
+        ThreadSubscription.unread_count > 0,
+    )
+)
+UNREAD_THREAD_PAGER = Pager(
+    UNREAD_THREADS, order_by=[Message.last_reply_at, Message.id], descending=True
+)
 
 
 def list_replies(thread_root_id: UUID, query: HistoryQuery, *, user: User) -> MessagePage:
@@ -20,22 +36,8 @@ def list_replies(thread_root_id: UUID, query: HistoryQuery, *, user: User) -> Me
 
 def list_unread_threads(conversation_id: UUID, query: PageQuery, *, user: User) -> UnreadThreadPage:
     conversation = get_joined_conversation(conversation_id, user)
-    statement = (
-        SELECT_MESSAGES.add_columns(
-            ThreadSubscription.unread_count, ThreadSubscription.last_read_sequence_number
-        )
-        .join(ThreadSubscription, ThreadSubscription.thread_root_id == Message.id)
-        .where(
-            ThreadSubscription.conversation_id == conversation.id,
-            ThreadSubscription.user_id == user.id,
-            ThreadSubscription.unread_count > 0,
-        )
-    )
-    page = fetch_page(
-        statement,
-        order_by=[Message.last_reply_at, Message.id],
-        cursor=query.cursor,
-        descending=True,
+    page = UNREAD_THREAD_PAGER.fetch_page(
+        query.cursor, conversation_id=conversation.id, user_id=user.id
     )
     items = [
         UnreadThreadResponse(
@@ -48,5 +50,5 @@ def list_unread_threads(conversation_id: UUID, query: PageQuery, *, user: User) 
     return UnreadThreadPage(items=items, next_cursor=page.next_cursor)
 
 
-def select_subscriber_ids(thread_root_id: UUID) -> Select[UUID]:
+def select_subscriber_ids(thread_root_id: UUID | ColumnElement[UUID]) -> Select[UUID]:
     return select(ThreadSubscription.user_id).filter_by(thread_root_id=thread_root_id)
