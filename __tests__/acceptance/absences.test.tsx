@@ -13,7 +13,13 @@ async function createPendingRequest() {
   const requester = await createUser({ displayName: 'Grace Hopper', managerId: manager.id });
   const api = await enrollUser(requester);
   const { today } = await readData(api.GET('/calendar'));
-  await api.POST('/conversations', { body: { kind: 'dm', memberIds: [manager.id] } });
+  const dm = await readData(
+    api.POST('/conversations', { body: { kind: 'dm', memberIds: [manager.id] } }),
+  );
+  await api.POST('/conversations/{conversation_id}/messages', {
+    params: { path: { conversation_id: dm.id } },
+    body: { idempotencyKey: crypto.randomUUID(), body: 'The trains are on strike' },
+  });
   const request = await submitRequest(api, 'remote', buildDraft(today, addDays(today, 1)));
   return { manager, request };
 }

@@ -58,9 +58,10 @@ MAYA_PLANS = [
 
 OPERATIONS_PLANS = [
     RequestPlan("omar", "annual", 7, 5, "My sister's wedding", "pending", notice_days=0),
+    # Maya's approval is the only one it needs, so the status appears in chat at once.
     RequestPlan(
         "lena",
-        "out_of_town",
+        "field",
         0,
         2,
         "Shift planning workshop at the terminal",
