@@ -12,8 +12,8 @@ export interface SharedFile {
   bytes: Bytes;
 }
 
-function getKey({ serverId, root, path }: FileLocation): string {
-  return `${serverId}/${root}/${path}`;
+function getKey({ serverId, directory, path }: FileLocation): string {
+  return `${serverId}/${directory}/${path}`;
 }
 
 /** Keeps files in memory, for the browser and for tests. */
@@ -36,11 +36,11 @@ export class MemoryFiles implements Files {
     return this.entries.has(getKey(location));
   }
 
-  listDocuments(serverId: string): FileLocation[] {
-    const prefix = getKey({ serverId, root: 'document', path: '' });
+  listUploads(serverId: string): FileLocation[] {
+    const prefix = getKey({ serverId, directory: 'uploads', path: '' });
     return [...this.entries.keys()]
       .filter((key) => key.startsWith(prefix))
-      .map((key) => ({ serverId, root: 'document', path: key.slice(prefix.length) }));
+      .map((key) => ({ serverId, directory: 'uploads', path: key.slice(prefix.length) }));
   }
 
   /** `sourceUri` is a `data:` or `blob:` URI. */

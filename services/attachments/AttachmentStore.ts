@@ -61,7 +61,7 @@ export class AttachmentStore {
   /** Deletes the picked files that an app left behind when it was killed before sending them. */
   deleteOrphanedFiles(referencedFiles: LocalFile[]): void {
     const { files, server } = this.options;
-    for (const location of files.listDocuments(server.id)) {
+    for (const location of files.listUploads(server.id)) {
       if (!referencedFiles.some(({ id }) => id === location.path)) files.deleteFile(location);
     }
   }
@@ -141,13 +141,13 @@ export class AttachmentStore {
   }
 
   private locateLocalFile(fileId: string): FileLocation {
-    return { serverId: this.options.server.id, root: 'document', path: fileId };
+    return { serverId: this.options.server.id, directory: 'uploads', path: fileId };
   }
 
   private locateDownload({ id, fileName }: Attachment, variant: AttachmentVariant): FileLocation {
     // The share sheet shows the last path segment as the file's name.
     const path = variant === 'content' ? `${id}/${getStoredName(fileName)}` : `${id}.webp`;
-    return { serverId: this.options.server.id, root: 'cache', path };
+    return { serverId: this.options.server.id, directory: 'downloads', path };
   }
 }
 

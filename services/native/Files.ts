@@ -1,8 +1,7 @@
 /** Not a URI, because iOS moves the app's directories at each update. */
 export interface FileLocation {
   serverId: string;
-  /** The system may purge `cache`, but not `document`. */
-  root: 'cache' | 'document';
+  directory: 'downloads' | 'uploads';
   path: string;
 }
 
@@ -14,12 +13,11 @@ export interface UploadRequest {
   onProgress: (fraction: number) => void;
 }
 
-/** The app's private files, in one directory per server. */
+/** The app's private files, in one directory per server. A phone that is full may purge them. */
 export interface Files {
   getUri(location: FileLocation): string;
   hasFile(location: FileLocation): boolean;
-  /** Lists the server's files under the `document` root. */
-  listDocuments(serverId: string): FileLocation[];
+  listUploads(serverId: string): FileLocation[];
   /** Moves a picked file to `location`, and resolves to its size in bytes. */
   moveFile(sourceUri: string, location: FileLocation): Promise<number>;
   /** Synchronous, so that no wipe can start between a caller's check and the write. */

@@ -72,7 +72,10 @@ test("a wipe deletes only that server's files", async () => {
   stubDownload();
   await downloadFile();
   await importPhoto();
-  phone.files.writeFile({ serverId: 'other', root: 'cache', path: 'file' }, new Uint8Array(1));
+  phone.files.writeFile(
+    { serverId: 'other', directory: 'downloads', path: 'file' },
+    new Uint8Array(1),
+  );
 
   await deleteServerData(profile, phone);
 

@@ -23,7 +23,10 @@ beforeEach(async () => {
   ({ phone, profile } = await server.enrollPhone());
   otherProfile = await addServer(server, phone);
   for (const { id } of [profile, otherProfile]) {
-    phone.files.writeFile({ serverId: id, root: 'cache', path: 'photo.jpg' }, Uint8Array.of(1));
+    phone.files.writeFile(
+      { serverId: id, directory: 'downloads', path: 'photo.jpg' },
+      Uint8Array.of(1),
+    );
   }
 });
 

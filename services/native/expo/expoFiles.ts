@@ -1,18 +1,21 @@
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileLocation, Files } from '../Files';
 
-const SERVERS_DIRECTORY = 'servers';
 // The cache directories in which these Expo modules leave their copies, on both platforms.
 const PICKER_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
-const DIGEST_CHUNK_BYTES = 128 * 1024;
 
-function getFile({ root, serverId, path }: FileLocation): File {
-  return new File(Paths[root], SERVERS_DIRECTORY, serverId, path);
+// Under the cache directory, because iOS backs up the documents directory.
+function getServerDirectory(serverId: string): Directory {
+  return new Directory(Paths.cache, 'servers', serverId);
+}
+
+function getFile({ serverId, directory, path }: FileLocation): File {
+  return new File(getServerDirectory(serverId), directory, path);
 }
 
 function createParentDirectory(file: File): void {
@@ -27,10 +30,10 @@ export const expoFiles: Files = {
   getUri: (location) => getFile(location).uri,
   hasFile: (location) => getFile(location).exists,
 
-  listDocuments(serverId) {
-    const directory = new Directory(Paths.document, SERVERS_DIRECTORY, serverId);
+  listUploads(serverId) {
+    const directory = new Directory(getServerDirectory(serverId), 'uploads');
     if (!directory.exists) return [];
-    return directory.list().map(({ name }) => ({ serverId, root: 'document', path: name }));
+    return directory.list().map(({ name }) => ({ serverId, directory: 'uploads', path: name }));
   },
 
   async moveFile(sourceUri, location) {
@@ -49,20 +52,8 @@ export const expoFiles: Files = {
   },
 
   async digestFile(location) {
-    const hash = sha256.create();
-    const handle = getFile(location).open(FileMode.ReadOnly);
-    try {
-      let chunk = handle.readBytes(DIGEST_CHUNK_BYTES);
-      while (chunk.length > 0) {
-        hash.update(chunk);
-        // Hashing runs on the JavaScript thread, which must handle touches between chunks.
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        chunk = handle.readBytes(DIGEST_CHUNK_BYTES);
-      }
-    } finally {
-      handle.close();
-    }
-    return bytesToHex(hash.digest());
+    const bytes = await getFile(location).bytes();
+    return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
   },
 
   uploadFile: (location, { url, headers, signal, onProgress }) =>
@@ -78,8 +69,7 @@ export const expoFiles: Files = {
   deleteFile: (location) => deleteIfPresent(getFile(location)),
 
   async deleteServerFiles(serverId) {
-    deleteIfPresent(new Directory(Paths.document, SERVERS_DIRECTORY, serverId));
-    deleteIfPresent(new Directory(Paths.cache, SERVERS_DIRECTORY, serverId));
+    deleteIfPresent(getServerDirectory(serverId));
     for (const name of PICKER_DIRECTORIES) deleteIfPresent(new Directory(Paths.cache, name));
     await Image.clearMemoryCache();
   },
