@@ -14,7 +14,7 @@ module.exports = defineConfig([
   globalIgnores(['server', 'ios', 'android', '**/dist', '**/.expo', '**/*.generated.ts']),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@/' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],

@@ -1,5 +1,6 @@
-import type { AuthenticationResult, Biometrics } from '@/services/native/Biometrics';
 import { createStore } from 'zustand/vanilla';
+
+import type { AuthenticationResult, Biometrics } from '@/services/native/Biometrics';
 
 interface Prompt {
   message: string;

@@ -1,9 +1,10 @@
-import type { DeviceKeys, DevicePublicKey } from '@/services/native/DeviceKeys';
-import type { KeyValueStore } from '@/services/native/KeyValueStore';
 import { p256 } from '@noble/curves/nist.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64, hex } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
+
+import type { DeviceKeys, DevicePublicKey } from '@/services/native/DeviceKeys';
+import type { KeyValueStore } from '@/services/native/KeyValueStore';
 
 // The DER header of a SubjectPublicKeyInfo that holds an uncompressed P-256 point.
 const SPKI_PREFIX = hex.decode('3059301306072a8648ce3d020106082a8648ce3d030107034200');

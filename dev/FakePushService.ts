@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
+
 import type {
   LocalNotification,
   NotificationData,
@@ -8,8 +11,6 @@ import type {
 import type { SecureStore } from '@/services/native/SecureStore';
 import { getSubjectId } from '@/services/notifications/notificationTarget';
 import { ACTIVE_DEVICE_ID_KEY } from '@/services/storage/storageKeys';
-import { randomUUID } from 'expo-crypto';
-import { createStore } from 'zustand/vanilla';
 
 import { createScriptedEnvelope, type PushScriptName } from './pushScripts';
 

@@ -1,8 +1,9 @@
-import type { FileLocation, Files, UploadRequest } from '@/services/native/Files';
-import type { Network } from '@/services/native/Network';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
+
+import type { FileLocation, Files, UploadRequest } from '@/services/native/Files';
+import type { Network } from '@/services/native/Network';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 

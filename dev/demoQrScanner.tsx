@@ -1,3 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { useState } from 'react';
+
 import {
   Avatar,
   ListRow,
@@ -9,9 +13,6 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import type { QrScanner, QrScannerViewProps } from '@/services/native/QrScanner';
-import { useMutation } from '@tanstack/react-query';
-import Constants from 'expo-constants';
-import { useState } from 'react';
 
 import { issueEnrollmentCode } from './devServer';
 

@@ -1,5 +1,8 @@
 /** The development entry: the app with stand-ins for whatever needs a native build. */
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+
 import { App } from '@/app/App';
 import { systemTimePicker } from '@/components/native/systemTimePicker';
 import { expoFiles } from '@/services/native/expo/expoFiles';
@@ -7,8 +10,6 @@ import { expoMediaPicker } from '@/services/native/expo/expoMediaPicker';
 import { platformNetwork } from '@/services/native/expo/platformNetwork';
 import type { NativeServices } from '@/services/native/NativeServices';
 import { registerBackgroundTasks } from '@/services/registerBackgroundTasks';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
 
 import { demoQrScanner } from './demoQrScanner';
 import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';

@@ -1,11 +1,12 @@
-import type { NotificationPreview, PushEnvelope } from '@/services/native/PushService';
-import type { SecureStore } from '@/services/native/SecureStore';
-import { createRecordCipher, LAST_RECORD_DELIMITER } from '@/services/notifications/pushEncryption';
-import { loadPushKey } from '@/services/notifications/pushKey';
 import { p256 } from '@noble/curves/nist.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
+
+import type { NotificationPreview, PushEnvelope } from '@/services/native/PushService';
+import type { SecureStore } from '@/services/native/SecureStore';
+import { createRecordCipher, LAST_RECORD_DELIMITER } from '@/services/notifications/pushEncryption';
+import { loadPushKey } from '@/services/notifications/pushKey';
 
 // 4,096 as a big-endian 32-bit integer.
 const RECORD_SIZE = Uint8Array.of(0, 0, 16, 0);

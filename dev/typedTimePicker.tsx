@@ -1,6 +1,7 @@
+import { useState } from 'react';
+
 import { Dialog, TextField } from '@/components/ui';
 import type { TimePicker, TimePickerViewProps } from '@/services/native/TimePicker';
-import { useState } from 'react';
 
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 

@@ -1,7 +1,8 @@
-import { Button, Card, Text } from '@/components/ui';
-import { createThemedStyles, spacing } from '@/theme';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { Button, Card, Text } from '@/components/ui';
+import { createThemedStyles, spacing } from '@/theme';
 
 import type { FakeBiometrics } from '../FakeBiometrics';
 

@@ -1,8 +1,9 @@
-import { Icon, Touchable } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { Icon, Touchable } from '@/components/ui';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import type { FakePushService } from '../FakePushService';
 import { BiometricPrompt } from './BiometricPrompt';

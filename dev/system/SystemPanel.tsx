@@ -1,8 +1,9 @@
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
 import { Button, ListRow, RowGroup, Section, SwitchRow } from '@/components/ui';
 import { createThemedStyles, spacing } from '@/theme';
 import { logError } from '@/utils/logError';
-import { ScrollView } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { FakeBackgroundScheduler } from '../FakeBackgroundScheduler';
 import type { FakeBiometrics } from '../FakeBiometrics';
