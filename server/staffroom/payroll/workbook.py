@@ -1,6 +1,7 @@
 """Writes payroll lines as an XLSX file."""
 
 import re
+import time
 from collections.abc import Iterable, Sequence
 from io import BytesIO
 
@@ -75,6 +76,8 @@ def write_sheet(sheet: Worksheet, columns: Columns, lines: Sequence[PayrollLine]
     sheet.append(heading_cells)
     for line in lines:
         sheet.append([build_cell(sheet, getattr(line, field_name)) for field_name in columns])
+        # Yields to the gevent worker's other calls and sockets, since a large export takes seconds.
+        time.sleep(0)
 
 
 def build_cell(sheet: Worksheet, value: object) -> object:

@@ -111,6 +111,11 @@ small {
   padding: 12px 0 0 8px;
   border-top: 1px solid var(--border);
 }
+.sidebar-account .row-title {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
 
 .portal-page {
   max-width: 1200px;
