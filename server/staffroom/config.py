@@ -40,6 +40,11 @@ class Settings(BaseSettings):
         """`public_url` without a trailing slash."""
         return str(self.public_url).rstrip("/")
 
+    @property
+    def redis_key_prefix(self) -> str:
+        """Separates installations that share a Redis. Its channels ignore the database number."""
+        return f"staffroom:{self.public_url.host}:{self.public_url.port}:"
+
 
 def load_settings() -> Settings:
     """Read the environment, or exit with the name of each missing or invalid variable."""

@@ -1,15 +1,12 @@
 """Celery set-up. Each task runs in an application context of its own."""
 
-import logging
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
-from kombu.exceptions import OperationalError
 
+from staffroom.redis_calls import call_redis
 from staffroom.request_logging import REQUEST_ID_HEADER, get_request_id
-
-logger = logging.getLogger(__name__)
 
 
 def init_celery(app: Flask, celery_config: dict[str, Any]) -> None:
@@ -26,9 +23,5 @@ def init_celery(app: Flask, celery_config: dict[str, Any]) -> None:
 
 def enqueue_task(task: Task[Any, Any], *args: object) -> bool:
     """Enqueue `task` and return whether the broker took it. A broker failure is only logged."""
-    try:
-        task.apply_async(args, retry=False, headers={REQUEST_ID_HEADER: get_request_id()})
-    except OperationalError as error:
-        logger.error("Could not enqueue task=%s: %s", task.name, error)
-        return False
-    return True
+    headers = {REQUEST_ID_HEADER: get_request_id()}
+    return call_redis(lambda: task.apply_async(args, retry=False, headers=headers))

@@ -24,6 +24,11 @@ ERROR_RESPONSE = {
         "application/json": {"schema": {"$ref": SCHEMA_REFERENCE.format(model="ErrorResponse")}}
     },
 }
+# APIFlask documents only the bodies that it parses.
+UPLOAD_BODY = {
+    "required": True,
+    "content": {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}},
+}
 
 
 class ServerEvents(BaseModel):
@@ -59,6 +64,7 @@ def complete_document(document: dict[str, Any]) -> dict[str, Any]:
         ref_template=SCHEMA_REFERENCE,
     )
     document["components"]["schemas"].update(definitions["$defs"])
+    document["paths"]["/uploads"]["post"]["requestBody"] = UPLOAD_BODY
     for operations in document["paths"].values():
         for operation in operations.values():
             operation["responses"]["default"] = ERROR_RESPONSE

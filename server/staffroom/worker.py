@@ -1,6 +1,7 @@
 """The Celery entry point, with the schedule of the periodic tasks."""
 
 import logging
+import socket
 from datetime import timedelta
 
 from celery import Celery
@@ -14,6 +15,7 @@ from staffroom.devices.tasks import prune_nonces
 from staffroom.notifications.tasks import retry_notifications
 from staffroom.request_logging import RequestLogFormatter
 
+SMTP_TIMEOUT_SECONDS = 30
 PERIODIC_TASKS = [
     (prune_nonces, timedelta(minutes=5)),
     (retry_notifications, timedelta(seconds=15)),
@@ -31,6 +33,8 @@ def set_log_formatter(logger: logging.Logger, **_: object) -> None:
 
 # Celery's default ends with the exception's message, which can quote a notification's text.
 trace.LOG_FAILURE = "Task %(name)s[%(id)s] %(description)s"
+# Flask-Mail sets no timeout, so a hung SMTP server would block every worker process for good.
+socket.setdefaulttimeout(SMTP_TIMEOUT_SECONDS)
 
 celery: Celery = create_app().extensions["celery"]
 celery.conf.beat_schedule = {

@@ -37,8 +37,13 @@ def test_unknown_path_gives_the_error_format(client):
     assert response.json["code"] == "not_found"
 
 
-def test_malformed_json_is_refused(client):
-    assert client.post("/enroll", data="{").json["code"] == "validation_failed"
+@pytest.mark.parametrize("body", [b"{", b"\xff", b"[" * 100_000], ids=["open", "binary", "deep"])
+def test_malformed_json_is_refused(client, body):
+    assert client.post("/enroll", data=body).json["code"] == "validation_failed"
+
+
+def test_empty_body_is_an_object_with_no_fields(employee_client):
+    assert employee_client.patch("/me/leave-settings").status_code == 200
 
 
 def test_schema_error_names_the_field(client):

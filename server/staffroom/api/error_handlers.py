@@ -19,6 +19,9 @@ ERROR_CODES_BY_STATUS = {
     500: ErrorCode.INTERNAL_ERROR,
 }
 
+# The second is the timeout of the connection pool.
+DATABASE_OUTAGE_ERRORS = (database_errors.OperationalError, database_errors.TimeoutError)
+
 JsonResponse = tuple[dict[str, Any], int]
 
 logger = logging.getLogger(__name__)
@@ -29,8 +32,8 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(HTTPError, handle_schema_error)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(database_errors.DataError, handle_unstorable_value)
-    app.register_error_handler(database_errors.OperationalError, handle_database_outage)
-    app.register_error_handler(database_errors.TimeoutError, handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, handle_database_outage)
 
 
 def handle_service_error(error: ServiceError) -> JsonResponse:

@@ -52,17 +52,18 @@ def create_upload(query: UploadQuery) -> AttachmentResponse:
 
 
 @blueprint.get("/attachments/<uuid:attachment_id>")
-@blueprint.output(FileSchema, content_type=BINARY_MIME)
+@blueprint.output(FileSchema, content_type="*/*")
 def download_attachment(attachment_id: UUID) -> Response:
     """Download an attachment. Only a verified image is served inline and with its own type."""
     attachment = queries.get_attachment(attachment_id, user=get_current_user())
     is_image = attachment.kind is AttachmentKind.IMAGE
-    return send_file(
-        storage.get_content_path(attachment.storage_key),
-        mimetype=attachment.mime if is_image else BINARY_MIME,
-        as_attachment=not is_image,
-        download_name=attachment.file_name,
-    )
+    with storage.translate_os_error("read from"):
+        return send_file(
+            storage.get_content_path(attachment.storage_key),
+            mimetype=attachment.mime if is_image else BINARY_MIME,
+            as_attachment=not is_image,
+            download_name=attachment.file_name,
+        )
 
 
 @blueprint.get("/attachments/<uuid:attachment_id>/thumbnail")
@@ -72,11 +73,12 @@ def download_thumbnail(attachment_id: UUID) -> Response:
     attachment = queries.get_attachment(attachment_id, user=get_current_user())
     if attachment.kind is not AttachmentKind.IMAGE:
         raise NotFoundError(f"attachment_id={attachment_id} has kind={attachment.kind}")
-    return send_file(
-        storage.get_thumbnail_path(attachment.storage_key),
-        mimetype=MIMES_BY_FORMAT[THUMBNAIL_FORMAT],
-        download_name="thumbnail",
-    )
+    with storage.translate_os_error("read from"):
+        return send_file(
+            storage.get_thumbnail_path(attachment.storage_key),
+            mimetype=MIMES_BY_FORMAT[THUMBNAIL_FORMAT],
+            download_name="thumbnail",
+        )
 
 
 @blueprint.after_request

@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from uuid import UUID
@@ -10,13 +9,11 @@ from staffroom.attachments import storage
 from staffroom.attachments.images import MIMES_BY_FORMAT, normalize_image_in_thread
 from staffroom.attachments.models import Attachment, AttachmentKind
 from staffroom.clock import get_utc_now
-from staffroom.errors import ServiceUnavailableError, ValidationFailedError
+from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
 
 # Long enough for a phone's outbox to send its message after several days offline.
 UNATTACHED_UPLOAD_LIFETIME = timedelta(days=7)
-
-logger = logging.getLogger(__name__)
 
 
 def create_upload(
@@ -86,7 +83,7 @@ def delete_unattached_uploads() -> None:
 
 def store_content(attachment: Attachment, chunks: Iterable[bytes]) -> None:
     path = storage.get_content_path(attachment.storage_key)
-    try:
+    with storage.translate_os_error("write to"):
         storage.write_content(attachment.storage_key, chunks)
         if path.stat().st_size == 0:
             raise ValidationFailedError("The body has 0 bytes", field="body", reason="file_empty")
@@ -95,7 +92,3 @@ def store_content(attachment: Attachment, chunks: Iterable[bytes]) -> None:
                 path, storage.get_thumbnail_path(attachment.storage_key)
             )
         attachment.size_bytes = path.stat().st_size
-    except OSError as error:
-        message = f"Cannot write to UPLOAD_DIRECTORY: {error.strerror}"
-        logger.error(message)
-        raise ServiceUnavailableError(message) from error

@@ -1,17 +1,40 @@
 """The files of attachments in UPLOAD_DIRECTORY."""
 
 import logging
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from tempfile import TemporaryFile
+from typing import Literal
 from uuid import uuid4
 
 from werkzeug.utils import secure_filename
 
 from staffroom.context import get_settings
+from staffroom.errors import ServiceUnavailableError
 
 MAX_STORED_NAME_LENGTH = 100
 
 logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def translate_os_error(operation: Literal["read from", "write to"]) -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        message = f"Cannot {operation} UPLOAD_DIRECTORY: {error.strerror}"
+        logger.error(message)
+        raise ServiceUnavailableError(message) from error
+
+
+def check_directory_writable() -> None:
+    directory = get_settings().upload_directory
+    with translate_os_error("write to"):
+        directory.mkdir(parents=True, exist_ok=True)
+        with TemporaryFile(dir=directory) as file:
+            # A full disk still accepts an empty file.
+            file.write(b"\0")
 
 
 def create_storage_key(file_name: str) -> str:

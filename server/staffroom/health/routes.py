@@ -6,8 +6,10 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import select
 
 from staffroom.api.schemas import ApiModel
+from staffroom.attachments.storage import check_directory_writable
 from staffroom.errors import ServiceUnavailableError
 from staffroom.extensions import db
+from staffroom.redis_calls import REDIS_OUTAGE_MESSAGE
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -26,11 +28,12 @@ def check_liveness() -> HealthResponse:
 @blueprint.get("/health/ready")
 @blueprint.output(HealthResponse)
 def check_readiness() -> HealthResponse:
-    """Check that PostgreSQL and Redis are reachable."""
+    """Check that PostgreSQL and Redis are reachable, and that the upload directory is writable."""
     db.session.execute(select(1))
     try:
         with celery.connection_for_write() as connection:
             connection.ensure_connection(max_retries=0)
     except OperationalError as error:
-        raise ServiceUnavailableError("Redis is unreachable at REDIS_URL") from error
+        raise ServiceUnavailableError(REDIS_OUTAGE_MESSAGE) from error
+    check_directory_writable()
     return HealthResponse(status="ok")

@@ -21,14 +21,16 @@ def send_to_devices(plaintext: str, device_ids: Sequence[UUID]) -> list[UUID]:
     is_revocation = NotificationPreview.model_validate_json(plaintext).type == "revocation"
     device_status = DeviceStatus.REVOKED if is_revocation else DeviceStatus.ACTIVE
 
-    pushes = []
+    pushes, failed_device_ids = [], []
     for registration in list_registrations(device_ids, device_status):
         envelope = create_envelope(plaintext, registration)
         if get_settings().push_gateway_url and registration.token:
             pushes.append(Push(registration.token, registration.platform, envelope, is_revocation))
-        else:
-            publish_envelope(envelope)
-    return send_through_gateway(pushes) if pushes else []
+        elif not publish_envelope(envelope):
+            failed_device_ids.append(envelope.device_id)
+    if pushes:
+        failed_device_ids += send_through_gateway(pushes)
+    return failed_device_ids
 
 
 def send_through_gateway(pushes: Sequence[Push]) -> list[UUID]:
@@ -38,7 +40,8 @@ def send_through_gateway(pushes: Sequence[Push]) -> list[UUID]:
         error = errors.get(push.envelope.device_id)
         if error in INVALID_TOKEN_ERRORS:
             clear_token(push)
-            publish_envelope(push.envelope)
+            if not publish_envelope(push.envelope):
+                failed_device_ids.append(push.envelope.device_id)
         elif error is not None:
             failed_device_ids.append(push.envelope.device_id)
     return failed_device_ids
@@ -60,5 +63,5 @@ def create_envelope(plaintext: str, registration: PushRegistration) -> Notificat
     return NotificationEnvelope(device_id=registration.device_id, ciphertext=ciphertext)
 
 
-def publish_envelope(envelope: NotificationEnvelope) -> None:
-    publish_to_devices("notification.created", envelope, [envelope.device_id])
+def publish_envelope(envelope: NotificationEnvelope) -> bool:
+    return publish_to_devices("notification.created", envelope, [envelope.device_id])

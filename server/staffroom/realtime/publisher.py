@@ -10,6 +10,7 @@ from staffroom.context import get_infrastructure
 from staffroom.devices.models import Device
 from staffroom.devices.recipients import ACTIVE_DEVICE_IDS, select_active_device_ids
 from staffroom.extensions import db
+from staffroom.redis_calls import call_redis
 
 DEVICE_IDS_BY_USER = ACTIVE_DEVICE_IDS.with_only_columns(
     Device.user_id, func.array_agg(Device.id).label("device_ids")
@@ -39,16 +40,15 @@ def publish_batch_to_users(
         publish_to_devices(event_name, payload, device_ids)
 
 
-def publish_to_devices(event_name: str, payload: BaseModel, device_ids: Collection[UUID]) -> None:
+def publish_to_devices(event_name: str, payload: BaseModel, device_ids: Collection[UUID]) -> bool:
+    """Send an event and return whether Redis took it. A Redis failure is only logged."""
     # Socket.IO treats an empty list of rooms as a broadcast.
     if not device_ids:
-        return
-    get_infrastructure().event_publisher.emit(
-        event_name,
-        payload.model_dump(mode="json"),
-        namespace="/",
-        room=[get_device_room(device_id) for device_id in device_ids],
-    )
+        return True
+    publisher = get_infrastructure().event_publisher
+    data = payload.model_dump(mode="json")
+    rooms = [get_device_room(device_id) for device_id in device_ids]
+    return call_redis(lambda: publisher.emit(event_name, data, namespace="/", room=rooms))
 
 
 def get_device_room(device_id: UUID) -> str:
