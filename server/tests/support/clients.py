@@ -60,6 +60,9 @@ class DeviceClient:
     def send_request(self, method, target, json=None, data=b"", content_type="application/json"):
         """Send a signed call. `target` must be percent-encoded."""
         body = data if json is None else to_json(json)
+        return self.send_request_body(method, target, body, content_type)
+
+    def send_request_body(self, method, target, body, content_type):
         headers = self.create_headers(method, target, body)
         return current_app.test_client().open(
             target, method=method, data=body, headers=headers, content_type=content_type

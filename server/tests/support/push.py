@@ -15,15 +15,7 @@ class PushClient:
     def __init__(self, device_client, *, platform="android", token=None):
         self.private_key = generate_private_key()
         self.auth_secret = secrets.token_bytes(16)
-        public_key = self.private_key.public_key().public_bytes(
-            Encoding.X962, PublicFormat.UncompressedPoint
-        )
-        self.registration = {
-            "token": token,
-            "platform": platform,
-            "publicKey": encode_base64url(public_key),
-            "authSecret": encode_base64url(self.auth_secret),
-        }
+        self.registration = create_registration(self.private_key, self.auth_secret, platform, token)
         assert device_client.post("/push/register", self.registration).status_code == 200
         self.socket = device_client.connect_socket()
 
@@ -39,6 +31,18 @@ class PushClient:
             auth_secret=self.auth_secret,
         )
         return json.loads(plaintext)
+
+
+def create_registration(private_key, auth_secret, platform="android", token=None):
+    public_key = private_key.public_key().public_bytes(
+        Encoding.X962, PublicFormat.UncompressedPoint
+    )
+    return {
+        "token": token,
+        "platform": platform,
+        "publicKey": encode_base64url(public_key),
+        "authSecret": encode_base64url(auth_secret),
+    }
 
 
 def register_phone(user):

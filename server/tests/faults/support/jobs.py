@@ -1,0 +1,31 @@
+from sqlalchemy import func, select, update
+
+from dev.processes import wait_until
+from staffroom.devices.enrollment import issue_enrollment_code
+from staffroom.extensions import db
+from staffroom.notifications.delivery import MIN_RETRY_DELAY
+from staffroom.notifications.models import PendingNotification
+
+NOTICE_SUBJECT = "A phone was added to your Staffroom account"
+
+
+def enqueue_enrollment_notice(client):
+    code = issue_enrollment_code(client.user, actor=None).code
+    assert client.enroll_new_key(code).status_code == 200
+
+
+def skip_retry_delay():
+    retry_at = PendingNotification.retry_at - MIN_RETRY_DELAY
+    db.session.execute(update(PendingNotification).values(retry_at=retry_at))
+    db.session.commit()
+
+
+def wait_for_delivery():
+    wait_until(lambda: db.session.scalar(select(func.count(PendingNotification.id))) == 0)
+
+
+def wait_for_notifications(push_client):
+    """Return the body of each notification of `push_client`, once none is pending."""
+    wait_until(push_client.get_previews)
+    wait_for_delivery()
+    return [preview["body"] for preview in push_client.get_previews()]
