@@ -3,9 +3,13 @@ import type { Absence, AbsenceStatus } from '@/services/absences/types';
 import { buildConversation, OMAR } from './fixtures/conversations';
 import type { StubServer } from './StubServer';
 
-// A test that imports this file starts on Tuesday 2 March 2021, at 10:00 in Berlin.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2021-03-02T09:00Z') }));
-afterEach(() => jest.useRealTimers());
+/** Starts each test of the calling file on Tuesday 2 March 2021, at 10:00 in Berlin. */
+export function installFakeClock() {
+  beforeEach(() =>
+    jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2021-03-02T09:00Z') }),
+  );
+  afterEach(() => jest.useRealTimers());
+}
 
 export function stubStatuses(server: StubServer, items: AbsenceStatus[]) {
   return server.stubRoute('get', '/absences/statuses', () => ({ items, nextCursor: null }));

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { EmployeeRequest } from '@/services/requests/types';
 
-import { stubDirectMessage } from '../../support/absenceStubs';
+import { installFakeClock, stubDirectMessage } from '../../support/absenceStubs';
 import { buildAbsence, SOFIA } from '../../support/fixtures/absences';
 import { OMAR } from '../../support/fixtures/conversations';
 import { buildApproval, buildStep, HR_USER, MANAGER } from '../../support/fixtures/requests';
@@ -15,6 +15,8 @@ const TEAM_OVERLAP = {
   absentCount: 2,
   absences: [buildAbsence({ user: SOFIA })],
 };
+
+installFakeClock();
 
 async function openApprovals(fields: Partial<EmployeeRequest> = {}) {
   const server = new StubServer();

@@ -14,7 +14,7 @@ async function openSettingsDuringLeave(savedSettings = LEAVE_SETTINGS) {
   const server = new StubServer();
   const patchSettings = server.stubRoute('patch', '/me/leave-settings', () => savedSettings);
   server.stubRoute('get', '/users', () => ({ items: [OMAR], nextCursor: null }));
-  stubStatuses(server, [buildStatus({ userId: CURRENT_USER.id })]);
+  stubStatuses(server, [buildStatus({ userId: CURRENT_USER.id, endsAt: '2999-01-01T00:00Z' })]);
   await server.launchApp();
   await pressTab('Settings');
   await screen.findByText(PAUSED_TEXT);

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { stubAbsences } from '../../support/absenceStubs';
+import { installFakeClock, stubAbsences } from '../../support/absenceStubs';
 import { buildAbsence, SOFIA } from '../../support/fixtures/absences';
 import { buildFormContext } from '../../support/fixtures/requests';
 import { CURRENT_USER } from '../../support/fixtures/users';
@@ -16,6 +16,8 @@ const SOFIA_DUTY = buildAbsence({
   endDate: '2021-03-09',
 });
 const OWN_LEAVE = buildAbsence({ user: CURRENT_USER, endDate: '2021-03-02' });
+
+installFakeClock();
 
 async function launchApp() {
   const server = new StubServer();
