@@ -32,7 +32,7 @@ from staffroom.absences.expressions import (
 )
 from staffroom.accounts.models import User
 from staffroom.employee_requests.models import EmployeeRequest
-from staffroom.json_queries import build_json_object
+from staffroom.json_queries import EMPTY_JSON_ARRAY, build_json_object, build_object_subquery
 from staffroom.request_types.models import RequestCategory, RequestType
 
 STATUS_LOOKAHEAD = timedelta(days=7)
@@ -47,7 +47,7 @@ ABSENCE_ORDER = (EmployeeRequest.period_start, EmployeeRequest.id)
 ABSENCES = (
     select(
         EmployeeRequest.id,
-        func.json_build_object("id", User.id, "display_name", User.display_name).label("user"),
+        build_json_object(id=User.id, display_name=User.display_name).label("user"),
         EmployeeRequest.category,
         DUTY_LABEL,
         cast(EmployeeRequest.start, Date).label("start_date"),
@@ -98,7 +98,7 @@ FIRST_ABSENCES = (
 
 OVERLAP_SUMMARY = select(
     func.count(OVERLAPPING_ABSENCES.c.requester_id.distinct()).label("absent_count"),
-    func.coalesce(FIRST_ABSENCES, func.json_build_array()).label("absences"),
+    func.coalesce(FIRST_ABSENCES, EMPTY_JSON_ARRAY).label("absences"),
 ).lateral()
 
 TEAM_OVERLAPS = (
@@ -111,7 +111,7 @@ TEAM_OVERLAPS = (
 
 def build_delegate_summary(delegate_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     delegate = aliased(User)
-    return build_json_object(
+    return build_object_subquery(
         select(delegate.id, delegate.display_name).where(delegate.id == delegate_id).correlate(User)
     )
 

@@ -18,7 +18,7 @@ from staffroom.employee_requests.models import (
     RequestStatus,
 )
 from staffroom.extensions import db
-from staffroom.json_queries import build_json_array, select_json_text
+from staffroom.json_queries import build_array_subquery, select_json_text
 from staffroom.request_types.models import AccrualPolicy
 
 
@@ -83,11 +83,11 @@ HISTORIES = select_json_text(
             "first_year"
         ),
         User.hire_date,
-        build_json_array(POLICIES).label("policies"),
-        build_json_array(ALLOWANCES).label("allowances"),
-        build_json_array(OPENING_CARRY_OVERS).label("opening_carry_overs"),
-        build_json_array(ADJUSTMENTS).label("adjustments"),
-        build_json_array(CHARGES).label("charges"),
+        build_array_subquery(POLICIES).label("policies"),
+        build_array_subquery(ALLOWANCES).label("allowances"),
+        build_array_subquery(OPENING_CARRY_OVERS).label("opening_carry_overs"),
+        build_array_subquery(ADJUSTMENTS).label("adjustments"),
+        build_array_subquery(CHARGES).label("charges"),
     ).join_from(KEYS, User, User.id == KEYS.c.user_id)
 )
 

@@ -19,7 +19,7 @@ from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.schemas import BalanceAfterResponse, EmployeeRequestResponse
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
-from staffroom.json_queries import build_json_array, build_json_object, select_json_text
+from staffroom.json_queries import build_array_subquery, build_object_subquery, select_json_text
 from staffroom.request_types.models import RequestType
 
 REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid))
@@ -28,7 +28,7 @@ USER_SUMMARIES = select(User.id, User.display_name).correlate_except(User)
 
 
 def build_user_summary(user_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
-    return build_json_object(USER_SUMMARIES.where(User.id == user_id))
+    return build_object_subquery(USER_SUMMARIES.where(User.id == user_id))
 
 
 CANDIDATES = USER_SUMMARIES.where(User.id == any_(ApprovalStep.candidate_ids))
@@ -43,7 +43,7 @@ STEPS = (
         ApprovalStep.is_automatic,
         ApprovalStep.comment,
         ApprovalStep.decided_at,
-        build_json_array(CANDIDATES.order_by(User.display_name)).label("candidates"),
+        build_array_subquery(CANDIDATES.order_by(User.display_name)).label("candidates"),
         build_user_summary(ApprovalStep.approver_id).label("approver"),
         build_user_summary(ApprovalStep.on_behalf_of_id).label("on_behalf_of"),
     )
@@ -73,10 +73,10 @@ RESPONSES = select_json_text(
         EmployeeRequest.half_day_part.is_not(None).label("half_day"),
         build_user_summary(EmployeeRequest.requester_id).label("requester"),
         build_user_summary(EmployeeRequest.cancelled_by_id).label("cancelled_by"),
-        build_json_object(REQUEST_TYPE).label("type"),
-        build_json_array(ATTACHMENTS).label("attachments"),
-        build_json_array(STEPS).label("steps"),
-        build_json_object(OWN_STEP).label("own_step"),
+        build_object_subquery(REQUEST_TYPE).label("type"),
+        build_array_subquery(ATTACHMENTS).label("attachments"),
+        build_array_subquery(STEPS).label("steps"),
+        build_object_subquery(OWN_STEP).label("own_step"),
     )
     .where(EmployeeRequest.id == any_(REQUEST_IDS))
     .order_by(func.array_position(REQUEST_IDS, EmployeeRequest.id))

@@ -6,7 +6,7 @@ from sqlalchemy.orm import aliased
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment
 from staffroom.database import inline_constant
-from staffroom.messaging.json_expressions import build_json_object
+from staffroom.json_queries import build_json_object
 from staffroom.messaging.models import Conversation, Membership, Message, ThreadSubscription
 from staffroom.messaging.parameters import USER_ID
 

@@ -5,7 +5,7 @@ from sqlalchemy import any_, func, select
 from staffroom.accounts.models import User
 from staffroom.attachments.models import Attachment
 from staffroom.attachments.schemas import AttachmentResponse
-from staffroom.messaging.json_expressions import aggregate_json_array, build_json_object
+from staffroom.json_queries import aggregate_json_array, build_json_object
 from staffroom.messaging.models import Message, Reaction
 from staffroom.messaging.parameters import MESSAGE_ID
 
