@@ -6,9 +6,11 @@ from uuid import UUID
 
 from staffroom.clock import get_utc_now
 from staffroom.extensions import db
+from staffroom.messaging.messages.previews import filter_member_devices, find_message_preview
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.queries import lock_notification
 from staffroom.notifications.routing import send_to_devices
+from staffroom.notifications.serialization import serialize_preview
 from staffroom.prepared_statements import end_read_transaction
 
 # The gateway's default limit for one request.
@@ -22,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 def deliver_notification(notification_id: UUID) -> None:
     while pending := lock_notification(notification_id):
-        failed_device_ids = send_to_devices(pending.plaintext, pending.device_ids[:BATCH_SIZE])
+        failed_device_ids = send_batch(pending, pending.device_ids[:BATCH_SIZE])
         if failed_device_ids:
             schedule_retry(pending, failed_device_ids)
 
@@ -31,6 +33,17 @@ def deliver_notification(notification_id: UUID) -> None:
             db.session.delete(pending)
         db.session.commit()
     end_read_transaction()
+
+
+def send_batch(pending: PendingNotification, device_ids: list[UUID]) -> list[UUID]:
+    """Send `pending` to `device_ids`, and return the IDs of the devices that need a retry."""
+    if pending.plaintext:
+        return send_to_devices(pending.plaintext, device_ids)
+    if pending.message_id and (preview := find_message_preview(pending.message_id)):
+        return send_to_devices(
+            serialize_preview(preview), filter_member_devices(preview, device_ids)
+        )
+    return []
 
 
 def schedule_retry(pending: PendingNotification, device_ids: list[UUID]) -> None:

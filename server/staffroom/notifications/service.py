@@ -1,10 +1,12 @@
 """A service queues a notification inside its transaction, and dispatches it after the commit."""
 
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import QueryableAttribute
 
 from staffroom.clock import get_utc_now
 from staffroom.company.queries import get_company
@@ -21,35 +23,38 @@ from staffroom.notifications.schemas import (
     PushRegistrationInput,
     PushRegistrationResponse,
 )
+from staffroom.notifications.serialization import serialize_preview
 from staffroom.notifications.tasks import deliver_notification
-
-# A character takes at most 6 bytes in JSON, so these keep the plaintext within 2,000 bytes.
-MAX_TITLE_LENGTH = 80
-MAX_BODY_LENGTH = 200
 
 
 class Audience:
     """The devices of a statement that have registered for notifications."""
 
-    def __init__(self, device_ids: Select[UUID]) -> None:
+    def __init__(
+        self,
+        device_ids: Select[UUID],
+        content_column: QueryableAttribute[Any] = PendingNotification.plaintext,
+    ) -> None:
         new_row = (
             device_ids.join(PushRegistration)
             .with_only_columns(
                 func.array_agg(Device.id),
-                bindparam("plaintext", type_=PendingNotification.plaintext.type),
+                bindparam(content_column.key, type_=content_column.type),
                 bindparam("retry_at", type_=PendingNotification.retry_at.type),
             )
             .having(func.count() > 0)
         )
         self.insert_statement = (
             insert(PendingNotification)
-            .from_select(["device_ids", "plaintext", "retry_at"], new_row)
+            .from_select(["device_ids", content_column.key, "retry_at"], new_row)
             .returning(PendingNotification.id)
         )
 
-    def queue_notification(self, preview: NotificationPreview, **parameters: object) -> UUID | None:
-        """Add one row to the caller's transaction, and return its ID. No device gives no row."""
-        parameters["plaintext"] = serialize_preview(preview)
+    def queue_notification(self, **parameters: object) -> UUID | None:
+        """Add one row to the caller's transaction, and return its ID. No device gives no row.
+
+        `parameters` are those of `device_ids`, and the value of `content_column` under its name.
+        """
         parameters["retry_at"] = get_utc_now() + MIN_RETRY_DELAY
         return db.session.connection().scalar(self.insert_statement, parameters)
 
@@ -63,7 +68,9 @@ def queue_notification(
 ) -> UUID | None:
     if not recipient_ids:
         return None
-    return USER_AUDIENCE.queue_notification(preview, user_ids=list(recipient_ids))
+    return USER_AUDIENCE.queue_notification(
+        plaintext=serialize_preview(preview), user_ids=list(recipient_ids)
+    )
 
 
 def queue_revocation(device: Device) -> UUID | None:
@@ -72,7 +79,9 @@ def queue_revocation(device: Device) -> UUID | None:
         title=get_company().name,
         body="This device was removed by your administrator.",
     )
-    return DEVICE_AUDIENCE.queue_notification(preview, device_id=device.id)
+    return DEVICE_AUDIENCE.queue_notification(
+        plaintext=serialize_preview(preview), device_id=device.id
+    )
 
 
 def dispatch_notification(notification_id: UUID | None) -> None:
@@ -101,15 +110,3 @@ def register_push(device: Device, registration: PushRegistrationInput) -> PushRe
 def unregister_push(device: Device) -> None:
     db.session.execute(delete(PushRegistration).where(PushRegistration.device_id == device.id))
     db.session.commit()
-
-
-def serialize_preview(preview: NotificationPreview) -> str:
-    texts = {
-        "title": truncate_text(preview.title, MAX_TITLE_LENGTH),
-        "body": truncate_text(preview.body, MAX_BODY_LENGTH),
-    }
-    return preview.model_copy(update=texts).model_dump_json(exclude_none=True)
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"

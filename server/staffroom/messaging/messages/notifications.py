@@ -1,25 +1,21 @@
-"""Chooses who is notified of a new message, and with which text."""
+"""Chooses who is notified of a new message."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam
 
 from staffroom.absences.expressions import has_paused_notifications
-from staffroom.accounts.models import User
-from staffroom.attachments.models import Attachment, AttachmentKind
 from staffroom.devices.recipients import select_active_device_ids
 from staffroom.messaging.access import select_member_ids
 from staffroom.messaging.messages.mentions import get_mentioned_user_ids
 from staffroom.messaging.models import (
-    Conversation,
     Membership,
     Message,
     NotificationLevel,
 )
 from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID
 from staffroom.messaging.threads.queries import select_subscriber_ids
-from staffroom.notifications.schemas import NotificationPreview
+from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import Audience
 
 UNMUTED_MEMBER_IDS = select_member_ids(CONVERSATION_ID).where(
@@ -35,30 +31,20 @@ REPLY_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(
     Membership.user_id.in_(select_subscriber_ids(THREAD_ROOT_ID))
 )
 
-MESSAGE_AUDIENCE = Audience(select_active_device_ids(MESSAGE_RECIPIENT_IDS))
-REPLY_AUDIENCE = Audience(select_active_device_ids(REPLY_RECIPIENT_IDS))
+MESSAGE_AUDIENCE = Audience(
+    select_active_device_ids(MESSAGE_RECIPIENT_IDS), content_column=PendingNotification.message_id
+)
+REPLY_AUDIENCE = Audience(
+    select_active_device_ids(REPLY_RECIPIENT_IDS), content_column=PendingNotification.message_id
+)
 
 
-def queue_message_notification(
-    conversation: Conversation, message: Message, attachments: Sequence[Attachment], author: User
-) -> UUID | None:
-    channel_suffix = f" in #{conversation.title}" if conversation.title else ""
-    preview = NotificationPreview(
-        type="message",
-        title=f"{author.display_name}{channel_suffix}",
-        body=message.body or describe_attachment(attachments[0]),
-        conversation_id=conversation.id,
-        thread_root_id=message.thread_root_id,
-    )
+def queue_message_notification(message: Message) -> UUID | None:
     audience = REPLY_AUDIENCE if message.thread_root_id else MESSAGE_AUDIENCE
     return audience.queue_notification(
-        preview,
-        conversation_id=conversation.id,
+        message_id=message.id,
+        conversation_id=message.conversation_id,
         thread_root_id=message.thread_root_id,
-        author_id=author.id,
+        author_id=message.author_id,
         mentioned_user_ids=get_mentioned_user_ids(message),
     )
-
-
-def describe_attachment(attachment: Attachment) -> str:
-    return "Photo" if attachment.kind is AttachmentKind.IMAGE else attachment.file_name

@@ -43,12 +43,11 @@ def send_message(
     # After the insert, so that a retry gets its stored message even if the channel has closed.
     check_can_send(conversation, message, author)
 
-    attachments = claim_uploads(message_input.attachment_ids, uploader=author)
-    for attachment in attachments:
+    for attachment in claim_uploads(message_input.attachment_ids, uploader=author):
         attachment.message_id = message.id
     if thread_root:
         record_reply(conversation, thread_root, message)
-    notification_id = queue_message_notification(conversation, message, attachments, author)
+    notification_id = queue_message_notification(message)
     db.session.commit()
 
     response = publish_message("message.created", message)
