@@ -20,6 +20,16 @@ from staffroom.database import UNICODE_COLLATION, CreatedAt, Model, UuidPrimaryK
 
 # Created by the first migration. It ignores case and accents, and assumes no language.
 TEXT_SEARCH_CONFIGURATION = "simple_unaccent"
+# Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean do not separate every word with a space,
+# so each of their characters is indexed as a word. PostgreSQL and `re` both accept this pattern.
+UNSPACED_CHARACTER = (
+    r"[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3005\u3040-\u30FF\u3400-\u9FFF"
+    r"\uAC00-\uD7A3\uF900-\uFAFF\uFF66-\uFF9F\U00020000-\U0003FFFF]"
+)
+SEARCH_VECTOR = (
+    f"to_tsvector('{TEXT_SEARCH_CONFIGURATION}'::regconfig,"
+    rf" regexp_replace(body, '({UNSPACED_CHARACTER})'::text, ' \1 '::text, 'g'::text))"
+)
 
 
 class ConversationKind(StrEnum):
@@ -123,9 +133,7 @@ class Message(Model):
     # The `id` and `display_name` of each mentioned user, as `body` spells the name.
     mentions: Mapped[list[dict[str, str]]] = mapped_column(JSONB, default=list)
     search_vector: Mapped[str] = mapped_column(
-        TSVECTOR,
-        Computed(f"to_tsvector('{TEXT_SEARCH_CONFIGURATION}'::regconfig, body)", persisted=True),
-        deferred=True,
+        TSVECTOR, Computed(SEARCH_VECTOR, persisted=True), deferred=True
     )
     sent_at: Mapped[CreatedAt]
     edited_at: Mapped[datetime | None]

@@ -25,6 +25,11 @@ def search_messages(client, query, **parameters):
         ("Отчёт готов", "ОТЧЕТ"),
         ("Ask O'Brien (dock 4)", "o'brien & (dock"),
         ("Container MSKU1234567 is here", "msku123"),
+        ("明天的会议改到下午三点", "会议 下午"),
+        ("请看一下PDF文件", "pdf"),
+        ("明日のミーティングは東京です", "ミーティング"),
+        ("พรุ่งนี้มีประชุมที่ท่าเรือ", "ท่าเรือ"),
+        ("내일 회의는 세 시입니다", "회의 내일"),
     ],
 )
 def test_query_finds_the_message(employee_client, channel_id, body, query):
@@ -36,6 +41,12 @@ def test_query_finds_the_message(employee_client, channel_id, body, query):
 @pytest.mark.parametrize("query", ["shift truck", "!&|:*", "'", "\\"])
 def test_query_without_a_match_finds_nothing(employee_client, message, query):
     assert search_messages(employee_client, query).json["items"] == []
+
+
+def test_characters_of_an_unspaced_word_match_only_in_order(employee_client, channel_id):
+    send_message(employee_client, channel_id, "京都の東")
+
+    assert search_messages(employee_client, "東京").json["items"] == []
 
 
 def test_search_omits_conversations_of_others(non_member_client, message):

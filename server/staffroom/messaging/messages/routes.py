@@ -61,6 +61,7 @@ def search_messages(query: MessageSearchQuery) -> MessageSearchPage:
     """Search the messages and replies of the user's conversations, newest first.
 
     Every word of `query` must match, the last one as a prefix, ignoring case and accents.
+    A word in a script without spaces, such as Chinese, Japanese or Thai, matches anywhere.
     """
     return search.search_messages(query, user=get_current_user())
 

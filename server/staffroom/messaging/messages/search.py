@@ -1,6 +1,7 @@
+import re
 from uuid import UUID
 
-from sqlalchemy import ARRAY, RowMapping, Text, Uuid, any_, bindparam, cast, func, select
+from sqlalchemy import ARRAY, RowMapping, Text, Uuid, all_, any_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from staffroom.accounts.models import User
@@ -9,7 +10,13 @@ from staffroom.extensions import db
 from staffroom.messaging.conversations.statements import IS_OTHER_USER, TITLE, OtherUser
 from staffroom.messaging.messages.schemas import MessageSearchPage, MessageSearchQuery
 from staffroom.messaging.messages.statements import SELECT_MESSAGES
-from staffroom.messaging.models import TEXT_SEARCH_CONFIGURATION, Conversation, Membership, Message
+from staffroom.messaging.models import (
+    TEXT_SEARCH_CONFIGURATION,
+    UNSPACED_CHARACTER,
+    Conversation,
+    Membership,
+    Message,
+)
 from staffroom.messaging.parameters import SEARCH_TEXT, USER_ID
 from staffroom.prepared_statements import disable_generic_plans
 
@@ -33,15 +40,21 @@ MATCHING_MESSAGES = SELECT_MESSAGES.where(
     # average size, and scans every message of a large channel.
     Message.conversation_id == any_(bindparam("conversation_ids", type_=ARRAY(Uuid))),
     Message.search_vector.bool_op("@@")(PREFIX_QUERY),
+    # The index matches the characters of an unspaced word in any order.
+    Message.body.like(all_(bindparam("unspaced_word_patterns", type_=ARRAY(Text)))),
 )
 RESULT_PAGER = Pager(MATCHING_MESSAGES, order_by=[Message.sent_at, Message.id], descending=True)
 
 
 def search_messages(query: MessageSearchQuery, *, user: User) -> MessageSearchPage:
     conversations = get_searched_conversations(query.conversation_id, user)
+    unspaced_words = re.findall(f"{UNSPACED_CHARACTER}+", query.query)
     disable_generic_plans()
     page = RESULT_PAGER.fetch_page(
-        query.cursor, conversation_ids=list(conversations), text=query.query
+        query.cursor,
+        conversation_ids=list(conversations),
+        text=re.sub(f"({UNSPACED_CHARACTER})", r" \1 ", query.query),
+        unspaced_word_patterns=[f"%{word}%" for word in unspaced_words],
     )
     items = [{**row._asdict(), **conversations[row.conversation_id]} for row in page.rows]
     return MessageSearchPage(items=items, next_cursor=page.next_cursor)
