@@ -18,6 +18,7 @@ const REFUSAL_MESSAGES: Record<string, string> = {
   announcement_channel: ANNOUNCEMENT_MESSAGE,
   channel_archived: ARCHIVED_MESSAGE,
   message_empty: 'A message needs text or a file.',
+  recipient_deactivated: 'This person no longer has an account.',
   thread_root_invalid: 'This thread is no longer available.',
 };
 

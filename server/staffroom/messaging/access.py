@@ -82,6 +82,10 @@ def can_post(role: Role, *, is_announcement: bool) -> bool:
     return not is_announcement or role is not Role.EMPLOYEE
 
 
+def has_deactivated_recipient(kind: ConversationKind, active_member_count: int) -> bool:
+    return kind is ConversationKind.DM and active_member_count < 2
+
+
 def can_leave(kind: ConversationKind, *, is_announcement: bool, is_default: bool) -> bool:
     """Return whether a member may leave. A default announcement channel must reach everyone."""
     return kind is ConversationKind.CHANNEL and not (is_announcement and is_default)

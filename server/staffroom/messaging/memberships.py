@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, delete, func, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.accounts.models import User
+from staffroom.accounts.validation import find_active_user_ids
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
 from staffroom.messaging.models import Conversation, Membership
@@ -26,16 +27,17 @@ def recount_conversations_of_user(user_id: UUID) -> None:
 
 def add_memberships(conversation_id: UUID, user_ids: Collection[UUID]) -> Sequence[UUID]:
     """Add users to a locked conversation, and return the IDs of those who were not members."""
-    active_user_ids = db.session.scalars(
-        select(User.id).where(User.id.in_(user_ids), User.is_active)
-    )
-    if unavailable_ids := set(user_ids) - set(active_user_ids):
+    check_members_active(user_ids)
+    return insert_memberships([conversation_id], User.id.in_(user_ids))
+
+
+def check_members_active(user_ids: Collection[UUID]) -> None:
+    if unavailable_ids := set(user_ids) - find_active_user_ids(user_ids):
         raise ValidationFailedError(
             f"No active user has user_id={min(unavailable_ids)}",
             field="memberIds",
             reason="member_unavailable",
         )
-    return insert_memberships([conversation_id], User.id.in_(user_ids))
 
 
 def delete_membership(conversation_id: UUID, user_id: UUID) -> bool:

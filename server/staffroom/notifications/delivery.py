@@ -59,6 +59,7 @@ def schedule_retry(pending: PendingNotification, device_ids: list[UUID]) -> None
     db.session.add(
         PendingNotification(
             plaintext=pending.plaintext,
+            message_id=pending.message_id,
             device_ids=device_ids,
             created_at=pending.created_at,
             retry_at=now + delay,

@@ -1,14 +1,16 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
-from staffroom.accounts.service import deactivate_user
+from staffroom.accounts.service import deactivate_user, reactivate_user
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
     get_conversation,
     get_item_values,
     get_refusal,
     open_dm,
+    send_message,
 )
 
 
@@ -49,6 +51,31 @@ def test_dm_with_a_deactivated_user_is_refused(manager_client, employee):
     deactivate_user(employee.id, actor=None)
 
     assert get_refusal(open_dm(manager_client, employee)) == (422, "member_unavailable")
+
+
+def test_dm_with_an_unknown_user_is_refused(manager_client):
+    response = manager_client.post("/conversations", {"kind": "dm", "memberIds": [uuid4()]})
+
+    assert get_refusal(response) == (422, "member_unavailable")
+
+
+def test_message_to_a_deactivated_user_is_refused(manager_client, employee, dm_id):
+    deactivate_user(employee.id, actor=None)
+
+    assert get_refusal(send_message(manager_client, dm_id)) == (403, "recipient_deactivated")
+
+
+def test_dm_with_a_deactivated_user_is_read_only(manager_client, employee, dm_id):
+    deactivate_user(employee.id, actor=None)
+
+    assert open_dm(manager_client, employee).json["canPost"] is False
+
+
+def test_message_to_a_reactivated_user_is_accepted(manager_client, employee, dm_id):
+    deactivate_user(employee.id, actor=None)
+    reactivate_user(employee.id, actor=None)
+
+    assert send_message(manager_client, dm_id).status_code == 200
 
 
 def test_dm_cannot_be_joined(non_member_client, dm_id):

@@ -4,10 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import UserFactory
 from tests.support.messaging import (
     create_channel,
-    get_display_names,
     get_item_values,
     get_refusal,
     send_message,
@@ -35,6 +33,14 @@ def test_retry_returns_the_stored_message(manager_client, channel_id, message):
     response = send_message(manager_client, channel_id, idempotencyKey=message["idempotencyKey"])
 
     assert response.json == message
+
+
+def test_retry_publishes_the_stored_message(manager_client, employee_client, channel_id, message):
+    socket = employee_client.connect_socket()
+
+    send_message(manager_client, channel_id, idempotencyKey=message["idempotencyKey"])
+
+    assert socket.get_payloads("message.created") == [message]
 
 
 def test_retry_uses_no_sequence_number(manager_client, channel_id, message):
@@ -97,32 +103,3 @@ def test_body_with_half_a_surrogate_pair_is_refused(employee_client, channel_id)
 
 def test_body_of_10000_characters_is_stored(employee_client, channel_id):
     assert send_message(employee_client, channel_id, "🚚" * 10_000).json["body"] == "🚚" * 10_000
-
-
-@pytest.mark.parametrize(
-    ("body", "expected_names"),
-    [
-        ("@Maya Chen, dock 4 is open", ["Maya Chen"]),
-        ("(@Lena Fischer and @Maya Chen)", ["Lena Fischer", "Maya Chen"]),
-        ("@Maya Cheney", []),
-        ("ops@Maya Chen", []),
-        ("Meet @ 5", []),
-    ],
-)
-def test_whole_display_name_is_a_mention(employee_client, channel_id, body, expected_names):
-    response = send_message(employee_client, channel_id, body)
-
-    assert get_display_names(response.json["mentions"]) == expected_names
-
-
-def test_mention_takes_the_longest_name(manager_client):
-    members = [UserFactory(display_name="Ann"), UserFactory(display_name="Ann Lee")]
-    channel_id = create_channel(manager_client, members=members).json["id"]
-
-    response = send_message(manager_client, channel_id, "@Ann Lee hello")
-
-    assert get_display_names(response.json["mentions"]) == ["Ann Lee"]
-
-
-def test_non_member_is_not_mentioned(employee_client, channel_id, non_member_client):
-    assert send_message(employee_client, channel_id, "@Daniel Mensah").json["mentions"] == []

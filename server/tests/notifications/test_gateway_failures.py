@@ -5,6 +5,7 @@ from werkzeug import Response
 from staffroom.extensions import db
 from staffroom.notifications.models import PendingNotification
 from tests.support.clients import DeviceClient
+from tests.support.messaging import open_dm, send_message
 from tests.support.push import PushClient
 
 pytestmark = pytest.mark.usefixtures("android_client")
@@ -103,3 +104,15 @@ def test_invalid_token_falls_back_to_the_socket(gateway, android_client, send_no
     send_notification()
 
     assert len(android_client.get_previews()) == 1
+
+
+def test_notification_of_a_message_is_retried(
+    gateway, android_client, manager_client, employee, run_retry_task
+):
+    gateway.errors_by_token["android-token"] = "Unavailable"
+    send_message(manager_client, open_dm(manager_client, employee).json["id"], "Dock 4 is open")
+
+    run_retry_task(after_minutes=1)
+
+    _, retried_push = gateway.get_notifications()
+    assert android_client.decrypt_envelope(retried_push["data"])["body"] == "Dock 4 is open"

@@ -9,7 +9,7 @@ from staffroom.api.pagination import Pager
 from staffroom.database import contains_text
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
-from staffroom.messaging.access import can_leave, can_post
+from staffroom.messaging.access import can_leave, can_post, has_deactivated_recipient
 from staffroom.messaging.conversations.schemas import (
     ConversationFilter,
     ConversationPage,
@@ -80,9 +80,10 @@ def count_unread_messages(user: User) -> int:
 
 
 def build_conversation_response(row: Row[*tuple[Any, ...]], user: User) -> ConversationResponse:
+    is_read_only = row.is_archived or has_deactivated_recipient(row.kind, row.member_count)
     return ConversationResponse(
         **row._asdict(),
-        can_post=not row.is_archived and can_post(user.role, is_announcement=row.is_announcement),
+        can_post=not is_read_only and can_post(user.role, is_announcement=row.is_announcement),
         can_leave=can_leave(
             row.kind, is_announcement=row.is_announcement, is_default=row.is_default
         ),

@@ -72,7 +72,7 @@ class ConversationResponse(ApiModel):
     is_default: bool
     is_archived: bool
     member_count: int
-    can_post: bool = Field(description="Thread replies and reactions need only `!isArchived`.")
+    can_post: bool = Field(description="An announcement channel accepts thread replies without it.")
     can_leave: bool
     notification_level: NotificationLevel
     unread_count: int = Field(description="Up to 100 messages, plus `unreadReplyCount`.")

@@ -12,7 +12,7 @@ from staffroom.messaging.channels.schemas import ChannelInput
 from staffroom.messaging.conversations.events import publish_conversation
 from staffroom.messaging.conversations.queries import get_conversation
 from staffroom.messaging.conversations.schemas import ConversationInput, ConversationResponse
-from staffroom.messaging.memberships import add_memberships
+from staffroom.messaging.memberships import check_members_active, insert_memberships
 from staffroom.messaging.models import Conversation, ConversationKind, Membership, NotificationLevel
 
 MARK_READ = (
@@ -56,17 +56,18 @@ def open_dm(member_ids: Collection[UUID], *, creator: User) -> ConversationRespo
         )
 
     user_pair = {"dm_first_user_id": user_ids[0], "dm_second_user_id": user_ids[1]}
-    conversation_id = db.session.scalar(
-        insert(Conversation)
-        .values(kind=ConversationKind.DM, is_private=True, creator_id=creator.id, **user_pair)
-        .on_conflict_do_nothing()
-        .returning(Conversation.id)
-    )
+    id_statement = select(Conversation.id).filter_by(**user_pair)
+    conversation_id = db.session.scalar(id_statement)
     if conversation_id is None:
-        conversation_id = db.session.scalars(select(Conversation.id).filter_by(**user_pair)).one()
-    else:
-        add_memberships(conversation_id, user_ids)
-    db.session.commit()
+        check_members_active(user_ids)
+        db.session.execute(
+            insert(Conversation)
+            .values(kind=ConversationKind.DM, is_private=True, creator_id=creator.id, **user_pair)
+            .on_conflict_do_nothing()
+        )
+        conversation_id = db.session.scalars(id_statement).one()
+        insert_memberships([conversation_id], User.id.in_(user_ids))
+        db.session.commit()
     return publish_conversation(conversation_id, creator)
 
 

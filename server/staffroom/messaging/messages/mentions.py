@@ -10,7 +10,10 @@ from staffroom.messaging.models import Message
 
 
 def find_mentions(conversation_id: UUID, body: str) -> list[dict[str, str]]:
-    """Return the members whose whole `@displayName` is in `body`, as `Message.mentions`."""
+    """Return the active members whose whole `@displayName` is in `body`, as `Message.mentions`.
+
+    `body` cannot distinguish members with the same name, so it mentions each of them.
+    """
     if "@" not in body:
         return []
 
@@ -18,6 +21,7 @@ def find_mentions(conversation_id: UUID, body: str) -> list[dict[str, str]]:
         select(User.id, User.display_name)
         .where(
             User.id.in_(select_member_ids(conversation_id)),
+            User.is_active,
             func.strpos(body, "@" + User.display_name) > 0,
         )
         # The pattern takes its first matching alternative, so "@Ann Lee" is not also "@Ann".

@@ -34,9 +34,9 @@ def list_messages(conversation_id: UUID, query: HistoryQuery) -> MessagePage:
 def send_message(conversation_id: UUID, body: MessageInput) -> MessageResponse:
     """Send a message. Repeating an `idempotencyKey` returns the stored message.
 
-    `@` followed by a member's `displayName` mentions that member. `details.reason` of a 422 is
+    `@displayName` mentions each active member with that name. `details.reason` of a 422 is
     `message_empty`, `thread_root_invalid`, `attachment_unavailable` or `idempotency_key_reused`,
-    and of a 403 `channel_archived` or `announcement_channel`.
+    and of a 403 `channel_archived`, `announcement_channel` or `recipient_deactivated`.
     """
     return sending.send_message(conversation_id, body, author=get_current_user())
 

@@ -8,11 +8,15 @@ from staffroom.attachments.service import claim_uploads
 from staffroom.clock import get_utc_now
 from staffroom.errors import ForbiddenError, ValidationFailedError
 from staffroom.extensions import db
-from staffroom.messaging.access import can_post, check_not_archived, get_joined_conversation
+from staffroom.messaging.access import (
+    can_post,
+    check_not_archived,
+    get_joined_conversation,
+    has_deactivated_recipient,
+)
 from staffroom.messaging.messages.events import publish_message
 from staffroom.messaging.messages.mentions import find_mentions
 from staffroom.messaging.messages.notifications import queue_message_notification
-from staffroom.messaging.messages.queries import load_message_response
 from staffroom.messaging.messages.schemas import MessageInput, MessageResponse
 from staffroom.messaging.models import Conversation, Message
 from staffroom.messaging.threads.events import publish_thread_change
@@ -39,7 +43,9 @@ def send_message(
     message = insert_message(conversation, message_input, author)
     if message is None:
         db.session.rollback()
-        return get_stored_message(conversation_id, message_input.idempotency_key, author)
+        # Published again, because the first call can have failed between its commit and its event.
+        stored_message = get_stored_message(conversation_id, message_input.idempotency_key, author)
+        return publish_message("message.created", stored_message)
     # After the insert, so that a retry gets its stored message even if the channel has closed.
     check_can_send(conversation, message, author)
 
@@ -79,25 +85,28 @@ def insert_message(
     return db.session.scalar(INSERT_MESSAGE, values)
 
 
-def get_stored_message(
-    conversation_id: UUID, idempotency_key: UUID, author: User
-) -> MessageResponse:
-    message_id = db.session.scalar(
-        select(Message.id).filter_by(
+def get_stored_message(conversation_id: UUID, idempotency_key: UUID, author: User) -> Message:
+    message = db.session.scalar(
+        select(Message).filter_by(
             conversation_id=conversation_id, author_id=author.id, idempotency_key=idempotency_key
         )
     )
-    if message_id is None:
+    if message is None:
         raise ValidationFailedError(
             f"idempotencyKey={idempotency_key} was used in another conversation",
             field="idempotencyKey",
             reason="idempotency_key_reused",
         )
-    return load_message_response(message_id)
+    return message
 
 
 def check_can_send(conversation: Conversation, message: Message, author: User) -> None:
     check_not_archived(conversation)
+    if has_deactivated_recipient(conversation.kind, conversation.member_count):
+        raise ForbiddenError(
+            f"The other user of conversation_id={conversation.id} is deactivated",
+            {"reason": "recipient_deactivated"},
+        )
     if message.thread_root_id is None and not can_post(
         author.role, is_announcement=conversation.is_announcement
     ):

@@ -18,15 +18,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_calendars_name")),
     )
     op.create_table(
-        "pending_notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("plaintext", sa.Text(), nullable=False),
-        sa.Column("device_ids", sa.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_notifications")),
-    )
-    op.create_table(
         "request_types",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sort_index", sa.Integer(), sa.Identity(always=False), nullable=False),
@@ -629,7 +620,10 @@ def upgrade() -> None:
         sa.Column(
             "search_vector",
             postgresql.TSVECTOR(),
-            sa.Computed("to_tsvector('simple_unaccent'::regconfig, body)", persisted=True),
+            sa.Computed(
+                "to_tsvector('simple_unaccent'::regconfig, regexp_replace(body, '([\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF\\u3005\\u3040-\\u30FF\\u3400-\\u9FFF\\uAC00-\\uD7A3\\uF900-\\uFAFF\\uFF66-\\uFF9F\\U00020000-\\U0003FFFF])'::text, ' \\1 '::text, 'g'::text))",
+                persisted=True,
+            ),
             nullable=False,
         ),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
@@ -762,6 +756,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_request_id"), "attachments", ["request_id"], unique=False)
     op.create_table(
+        "pending_notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plaintext", sa.Text(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("device_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(plaintext, message_id) = 1", name=op.f("ck_pending_notifications_content")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_pending_notifications_message_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_notifications")),
+    )
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("emoji", sa.Text(), nullable=False),
@@ -806,6 +816,7 @@ def downgrade() -> None:
     )
     op.drop_table("thread_subscriptions")
     op.drop_table("reactions")
+    op.drop_table("pending_notifications")
     op.drop_index(op.f("ix_attachments_request_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id_sort_index"), table_name="attachments")
     op.drop_index(
@@ -900,5 +911,4 @@ def downgrade() -> None:
     op.drop_table("accrual_policies")
     op.drop_table("used_nonces")
     op.drop_table("request_types")
-    op.drop_table("pending_notifications")
     op.drop_table("calendars")
