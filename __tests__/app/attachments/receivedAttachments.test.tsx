@@ -29,7 +29,6 @@ function createServer(attachment: Attachment) {
     items: [buildMessage(1, { attachments: [attachment] })],
     nextCursor: null,
     previousCursor: null,
-    revision: 1,
   }));
   const respond = () => new Response('content');
   const getContent = server.stubRoute('get', '/attachments/{attachment_id}', respond);

@@ -52,7 +52,6 @@ test.each([
     items: [message],
     nextCursor: null,
     previousCursor: null,
-    revision: 7,
   }));
   await searchMessages(message);
 

@@ -27,7 +27,6 @@ function createServer(fields: Partial<Conversation> = {}, sentAt = FUTURE_INSTAN
     ],
     nextCursor: null,
     previousCursor: null,
-    revision: 2,
   }));
   return server;
 }

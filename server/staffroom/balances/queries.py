@@ -84,7 +84,6 @@ def build_balance_response(
         used=balance.used,
         pending=balance.pending,
         remaining=balance.remaining,
-        carry_over_days=balance.carry_over_days,
         unused_carry_over_days=balance.unused_carry_over_days,
         carry_over_expires_on=balance.carry_over_expires_on if balance.carry_over_days else None,
         upcoming_accruals=balance.upcoming_accruals,

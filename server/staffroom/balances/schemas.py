@@ -65,7 +65,6 @@ class BalanceResponse(ApiModel):
     used: Days
     pending: Days
     remaining: Days
-    carry_over_days: Days
     unused_carry_over_days: Days = Field(description="0 after `carryOverExpiresOn`.")
     carry_over_expires_on: datetime.date | None = Field(description="The last valid date.")
     upcoming_accruals: list[AccrualResponse] = Field(description="Not yet in `entitlement`.")

@@ -102,7 +102,6 @@ class Message(Model):
     __table_args__ = (
         UniqueConstraint("author_id", "idempotency_key"),
         UniqueConstraint("conversation_id", "sequence_number"),
-        Index(None, "conversation_id", "revision"),
         Index(
             "ix_messages_undeleted_top_level",
             "conversation_id",

@@ -38,7 +38,7 @@ def test_unused_days_above_the_cap_are_not_carried(employee, fixed_clock):
     fixed_clock.move_to(date(2027, 1, 1))
 
     balance = get_balance(employee)
-    assert (balance.carry_over_days, balance.entitlement) == (10, 25)
+    assert (balance.unused_carry_over_days, balance.entitlement) == (10, 25)
 
 
 @pytest.mark.parametrize(
@@ -98,17 +98,17 @@ def test_nothing_is_carried_before_the_year_starts(employee):
 def test_nothing_is_carried_from_before_the_user_existed(fixed_clock):
     fixed_clock.move_to(date(2027, 1, 4))
 
-    assert get_balance(UserFactory(hire_date="2020-01-01")).carry_over_days == 0
+    assert get_balance(UserFactory(hire_date="2020-01-01")).unused_carry_over_days == 0
 
 
 def test_late_rejection_corrects_the_carry_over(employee, fixed_clock):
     employee_request = create_pending_request(employee, "2026-12-01", "2026-12-24")
     fixed_clock.move_to(date(2027, 1, 11))
-    days_before = get_balance(employee).carry_over_days
+    days_before = get_balance(employee).unused_carry_over_days
 
     reject_pending_step(employee_request)
 
-    assert (days_before, get_balance(employee).carry_over_days) == (2, 5)
+    assert (days_before, get_balance(employee).unused_carry_over_days) == (2, 5)
 
 
 def test_rejection_after_the_expiry_does_not_revive_carried_days(employee, fixed_clock):

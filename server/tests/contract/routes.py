@@ -47,7 +47,6 @@ RESOURCE_ROUTES = [
     "GET /attachments/{attachment_id}",
     "GET /attachments/{attachment_id}/thumbnail",
     "GET /conversations/{conversation_id}",
-    "GET /conversations/{conversation_id}/changes",
     "POST /conversations/{conversation_id}/join",
     "POST /conversations/{conversation_id}/leave",
     "GET /conversations/{conversation_id}/members",
@@ -73,7 +72,6 @@ ALL_ROUTES = [*PUBLIC_ROUTES, ENROLLMENT_ROUTE, *DEVICE_ROUTES]
 
 QUERIES = {
     "GET /absences": {"startDate": "2027-06-01", "endDate": "2027-06-30"},
-    "GET /conversations/{conversation_id}/changes": {"afterRevision": 0},
     "GET /messages/search": {"query": "Dock"},
     "DELETE /messages/{message_id}/reactions": {"emoji": "👍"},
     "POST /uploads": {"fileName": "Plan.json"},

@@ -37,7 +37,6 @@ def test_message_sent_in_an_outage_arrives_by_refetch(
 
     response = send_message(employee_client, dm_id, "Dock 4 is open")
 
-    changes = manager_client.get(f"/conversations/{dm_id}/changes?afterRevision={revision}")
     assert response.status_code == 200
     assert get_item_values(changes, "body") == ["Dock 4 is open"]
 

@@ -8,7 +8,6 @@ ROUTES = [
     ("GET", "/conversations/{conversationId}"),
     ("GET", "/conversations/{conversationId}/messages"),
     ("POST", "/conversations/{conversationId}/messages"),
-    ("GET", "/conversations/{conversationId}/changes?afterRevision=0"),
     ("GET", "/conversations/{conversationId}/members"),
     ("GET", "/conversations/{conversationId}/non-members"),
     ("POST", "/conversations/{conversationId}/members"),

@@ -8,7 +8,6 @@ from tests.support.messaging import (
     get_refusal,
     send_message,
     send_numbered_messages,
-    send_reply,
 )
 
 
@@ -16,15 +15,6 @@ from tests.support.messaging import (
 def get_page(employee_client, channel_id):
     def get(query_string=""):
         return employee_client.get(f"/conversations/{channel_id}/messages{query_string}")
-
-    return get
-
-
-@pytest.fixture
-def get_changes(employee_client, channel_id):
-    def get(revision, cursor=""):
-        query_string = f"afterRevision={revision}&cursor={quote(cursor)}"
-        return employee_client.get(f"/conversations/{channel_id}/changes?{query_string}")
 
     return get
 
@@ -87,43 +77,13 @@ def test_malformed_cursor_is_refused(get_page, cursor):
     assert get_refusal(get_page(f"?cursor={cursor}")) == (422, "cursor_invalid")
 
 
-def test_nothing_has_changed_after_the_revision_of_a_page(get_page, get_changes, message):
-    assert get_changes(get_page().json["revision"]).json["items"] == []
+def test_each_change_gives_the_message_a_higher_revision(manager_client, message):
+    path = f"/messages/{message['id']}"
 
+    responses = [
+        manager_client.patch(path, {"body": "Updated"}),
+        add_reaction(manager_client, message),
+        manager_client.delete(path),
+    ]
 
-def test_changes_include_an_edit(get_changes, manager_client, message):
-    manager_client.patch(f"/messages/{message['id']}", json={"body": "Updated"})
-
-    assert get_item_values(get_changes(message["revision"]), "body") == ["Updated"]
-
-
-def test_changes_include_a_deletion(get_changes, manager_client, message):
-    deleted_message = manager_client.delete(f"/messages/{message['id']}").json
-
-    assert get_changes(message["revision"]).json["items"] == [deleted_message]
-
-
-def test_changes_include_a_reply_and_its_root(get_changes, manager_client, message):
-    reply = send_reply(manager_client, message).json
-
-    assert get_item_values(get_changes(message["revision"]), "id") == [reply["id"], message["id"]]
-
-
-def test_changes_include_a_reaction_beyond_the_first_page(
-    get_page, get_changes, manager_client, sixty_messages
-):
-    revision = get_page().json["revision"]
-
-    add_reaction(manager_client, sixty_messages[0])
-
-    assert get_sequence_numbers(get_changes(revision)) == [1]
-
-
-def test_change_during_paging_is_on_the_next_page(get_changes, manager_client, sixty_messages):
-    first_page = get_changes(0)
-
-    add_reaction(manager_client, sixty_messages[0])
-
-    second_page = get_changes(0, first_page.json["nextCursor"])
-    assert get_sequence_numbers(first_page) == list(range(1, 51))
-    assert get_sequence_numbers(second_page) == [*range(51, 61), 1]
+    assert [response.json["revision"] for response in responses] == [2, 3, 4]

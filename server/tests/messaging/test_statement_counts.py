@@ -31,7 +31,6 @@ def add_active_member(root, other_user):
         "/conversations/unread-count",
         "/channels",
         "/conversations/{conversationId}/messages",
-        "/conversations/{conversationId}/changes?afterRevision=0",
         "/conversations/{conversationId}/members",
         "/conversations/{conversationId}/unread-threads",
         "/messages/{id}/replies",

@@ -11,8 +11,8 @@ from staffroom.attachments.models import AttachmentKind
 from staffroom.messaging.channels.schemas import ChannelDescription, ChannelTitle, MemberIds
 from staffroom.messaging.models import ConversationKind, NotificationLevel
 
-# A sequence number or a revision, within the range of PostgreSQL's `integer`.
-Counter = Annotated[int, Field(ge=0, lt=2**31)]
+# Within the range of PostgreSQL's `integer`.
+SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 
 class ConversationFilter(StrEnum):
@@ -39,7 +39,7 @@ class ConversationInput(ApiInput):
 
 
 class ReadInput(ApiInput):
-    sequence_number: Counter
+    sequence_number: SequenceNumber
 
 
 class NotificationLevelInput(ApiInput):
@@ -69,7 +69,6 @@ class ConversationResponse(ApiModel):
     other_user: OtherUserResponse | None
     is_private: bool
     is_announcement: bool
-    is_default: bool
     is_archived: bool
     member_count: int
     can_post: bool = Field(description="An announcement channel accepts thread replies without it.")

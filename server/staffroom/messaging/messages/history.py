@@ -38,8 +38,6 @@ def fetch_history_page(
         items=[row._asdict() for row in (*reversed(newer.rows), *older.rows)],
         next_cursor=older.next_cursor,
         previous_cursor=NEWER_CURSOR_PREFIX + newer.next_cursor if newer.next_cursor else None,
-        # Read before the messages, so a concurrent change is repeated later and never missed.
-        revision=conversation.revision,
     )
 
 

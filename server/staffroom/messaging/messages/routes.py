@@ -3,9 +3,7 @@ from uuid import UUID
 from staffroom.devices.request_guards import create_signed_blueprint, get_current_user
 from staffroom.messaging.messages import queries, search, sending, service
 from staffroom.messaging.messages.schemas import (
-    ChangeQuery,
     HistoryQuery,
-    MessageChangePage,
     MessageEditInput,
     MessageInput,
     MessagePage,
@@ -39,19 +37,6 @@ def send_message(conversation_id: UUID, body: MessageInput) -> MessageResponse:
     and of a 403 `channel_archived`, `announcement_channel` or `recipient_deactivated`.
     """
     return sending.send_message(conversation_id, body, author=get_current_user())
-
-
-@blueprint.get("/conversations/<uuid:conversation_id>/changes")
-@blueprint.input(ChangeQuery, location="query", arg_name="query")
-@blueprint.output(MessageChangePage)
-def list_changes(conversation_id: UUID, query: ChangeQuery) -> MessageChangePage:
-    """List the messages and replies that changed after `afterRevision`, by ascending revision.
-
-    Each send, edit, deletion, reaction and reply gives the message the conversation's next
-    revision. To recover missed events, pass the `revision` of the earliest fetched message page,
-    or of the last item that this endpoint returned.
-    """
-    return queries.list_changes(conversation_id, query, user=get_current_user())
 
 
 @blueprint.get("/messages/search")

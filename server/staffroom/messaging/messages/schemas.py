@@ -6,7 +6,7 @@ from pydantic import Field
 from staffroom.accounts.schemas import UserSummary
 from staffroom.api.schemas import ApiInput, ApiModel, Page, PageQuery
 from staffroom.attachments.schemas import AttachmentIds, AttachmentResponse
-from staffroom.messaging.conversations.schemas import Counter
+from staffroom.messaging.conversations.schemas import SequenceNumber
 from staffroom.messaging.models import ConversationKind
 
 MAX_BODY_LENGTH = 10_000
@@ -25,13 +25,9 @@ class MessageEditInput(ApiInput):
 
 
 class HistoryQuery(PageQuery):
-    around: Counter | None = Field(
+    around: SequenceNumber | None = Field(
         default=None, description="A sequence number to center the page on. `cursor` overrides it."
     )
-
-
-class ChangeQuery(PageQuery):
-    after_revision: Counter
 
 
 class MessageSearchQuery(PageQuery):
@@ -72,11 +68,6 @@ class MessagePage(Page[MessageResponse]):
     """Messages, newest first. `nextCursor` leads to older ones and `previousCursor` to newer."""
 
     previous_cursor: str | None
-    revision: int = Field(description="The page reflects every change up to this revision.")
-
-
-class MessageChangePage(Page[MessageResponse]):
-    pass
 
 
 class MessageSearchResult(MessageResponse):

@@ -650,12 +650,6 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_messages_conversation_id_revision"),
-        "messages",
-        ["conversation_id", "revision"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_messages_search_vector"),
         "messages",
         ["search_vector"],
@@ -841,7 +835,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_sent_at_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_vector"), table_name="messages", postgresql_using="gin")
-    op.drop_index(op.f("ix_messages_conversation_id_revision"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
