@@ -11,11 +11,15 @@ from PIL import Image, ImageOps
 from staffroom.errors import ValidationFailedError
 
 MIMES_BY_FORMAT = {
+    "AVIF": "image/avif",
     "GIF": "image/gif",
     "JPEG": "image/jpeg",
     "PNG": "image/png",
     "WEBP": "image/webp",
 }
+# Pillow cannot decode HEIC, so such a photo is refused instead of stored with its GPS position.
+# The app converts it to JPEG.
+IMAGE_MIMES = {*MIMES_BY_FORMAT.values(), "image/heic", "image/heif"}
 THUMBNAIL_FORMAT = "WEBP"
 MAX_PIXEL_COUNT = 50_000_000
 MAX_IMAGE_EDGE_PIXELS = 2048

@@ -32,8 +32,9 @@ upload_blueprint.before_request(require_session)
 def create_upload(query: UploadQuery) -> AttachmentResponse:
     """Upload the raw bytes of a photo or file, with its type in `Content-Type`.
 
-    A JPEG, PNG, WebP or GIF becomes an `image`, and any other type a `file`. More than 25 MB gives
-    413. A 422 has `details.reason`: `file_empty`, `image_corrupt` or `image_too_large`.
+    A JPEG, PNG, WebP, AVIF or GIF becomes an `image` without metadata, a HEIC photo is refused,
+    and any other type becomes a `file`. More than 25 MB gives 413.
+    A 422 has `details.reason`: `file_empty`, `image_corrupt` or `image_too_large`.
     An upload that no message or request attaches within 7 days is deleted.
     """
     if (request.content_length or 0) > MAX_UPLOAD_BYTES:

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 
 from staffroom.accounts.models import User
 from staffroom.attachments import storage
-from staffroom.attachments.images import MIMES_BY_FORMAT, normalize_image_in_thread
+from staffroom.attachments.images import IMAGE_MIMES, normalize_image_in_thread
 from staffroom.attachments.models import Attachment, AttachmentKind
 from staffroom.clock import get_utc_now
 from staffroom.errors import ValidationFailedError
@@ -22,7 +22,7 @@ def create_upload(
     """Store `chunks` as an unattached upload. The database is used only after the last chunk."""
     attachment = Attachment(
         uploader_id=uploader.id,
-        kind=AttachmentKind.IMAGE if mime in MIMES_BY_FORMAT.values() else AttachmentKind.FILE,
+        kind=AttachmentKind.IMAGE if mime in IMAGE_MIMES else AttachmentKind.FILE,
         file_name=file_name,
         mime=mime,
         storage_key=storage.create_storage_key(file_name),

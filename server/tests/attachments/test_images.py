@@ -27,14 +27,20 @@ def test_portrait_photo_is_upright(employee_client, url_field):
     assert download_image(employee_client, attachment[url_field]).size == (20, 40)
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["AVIF", "JPEG", "PNG", "WEBP"])
 @pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
 def test_gps_position_is_stripped(employee_client, image_format, url_field):
     content = encode_image(image_format=image_format, exif=create_exif())
 
-    attachment = upload_image(employee_client, content).json
+    attachment = upload_image(employee_client, content, Image.MIME[image_format]).json
 
     assert dict(download_image(employee_client, attachment[url_field]).getexif()) == {}
+
+
+def test_heic_photo_is_refused_because_its_metadata_would_stay(employee_client):
+    response = upload_file(employee_client, b"\0\0\0\x18ftypheic", "IMG_1.HEIC", "image/heic")
+
+    assert (response.status_code, response.json["details"]["reason"]) == (422, "image_corrupt")
 
 
 def test_comment_and_xmp_are_stripped(employee_client):
