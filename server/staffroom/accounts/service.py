@@ -1,6 +1,7 @@
 from uuid import UUID, uuid4
 
 from staffroom.accounts import permissions, validation
+from staffroom.accounts.locking import lock_accounts
 from staffroom.accounts.models import Role, User
 from staffroom.accounts.queries import get_user
 from staffroom.accounts.schemas import UserInput
@@ -19,7 +20,7 @@ from staffroom.revocations.records import delete_revocation_record, write_revoca
 def create_user(user_input: UserInput, *, actor: User | None) -> User:
     if user_input.role is not Role.EMPLOYEE and not permissions.has_admin_rights(actor):
         raise ForbiddenError(f"Only an administrator grants role={user_input.role}")
-    validation.lock_accounts()
+    lock_accounts()
     validation.check_email_available(user_input.email)
     if user_input.manager_id:
         validation.check_manager_active(user_input.manager_id)
@@ -104,7 +105,7 @@ def get_field_value(user: User, name: str) -> object:
 
 
 def get_user_for_update(user_id: UUID) -> User:
-    validation.lock_accounts()
+    lock_accounts()
     user = db.session.get(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )

@@ -3,17 +3,12 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from staffroom.accounts.models import Role, User
 from staffroom.accounts.queries import find_user_by_email
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
-
-
-def lock_accounts() -> None:
-    """Serialize account changes until the commit: two that are valid alone can form a cycle."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("accounts"))))
 
 
 def check_email_available(email: str) -> None:

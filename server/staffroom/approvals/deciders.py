@@ -54,4 +54,4 @@ def list_notifiable_ids(
     """List the deciders, without candidates whose notifications are paused unless none is left."""
     decider_ids = set(find_deciders(employee_request, absent_candidates))
     paused_ids = {key for key, item in absent_candidates.items() if item.pauses_notifications}
-    return sorted(decider_ids - paused_ids or decider_ids)
+    return sorted((decider_ids - paused_ids) or decider_ids)

@@ -10,6 +10,7 @@ from sqlalchemy.orm import aliased
 from staffroom.absences.expressions import UserId, select_delegator_ids
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
+from staffroom.approvals.routing import ApproverRole
 from staffroom.database import inline_constant
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.extensions import db
@@ -59,7 +60,10 @@ def is_visible_to(user: User) -> ColumnElement[bool]:
 def build_visibility_condition(user_id: UserId, role: Role) -> ColumnElement[bool]:
     if role is Role.HR:
         return true()
-    is_approver_step = has_candidate(user_id) | is_decided_by(user_id) | is_decidable_by(user_id)
+    # A closed step keeps its candidates, also those who have since lost the role that it asked for.
+    other_roles = [ApproverRole.HR] if role is Role.ADMIN else [ApproverRole.HR, ApproverRole.ADMIN]
+    is_candidate = has_candidate(user_id) & ApprovalStep.role.not_in(other_roles)
+    is_approver_step = is_candidate | is_decided_by(user_id) | is_decidable_by(user_id)
     return (EmployeeRequest.requester_id == user_id) | EmployeeRequest.steps.any(is_approver_step)
 
 

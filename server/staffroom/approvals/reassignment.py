@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from staffroom.accounts.locking import ALL_USER_IDS, UserIds, lock_users
 from staffroom.accounts.models import User
 from staffroom.accounts.permissions import check_not_own_leave
 from staffroom.accounts.queries import get_user
@@ -16,14 +17,10 @@ from staffroom.approvals.routing import (
 )
 from staffroom.approvals.transitions import advance_request
 from staffroom.employee_requests.locking import (
-    ALL_USER_IDS,
-    UserIds,
     get_request_for_update,
     load_requests,
-    lock_users,
 )
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
-from staffroom.employee_requests.recounting import update_return_dates
 from staffroom.employee_requests.updates import (
     RequestUpdate,
     commit_request_change,
@@ -111,8 +108,6 @@ def apply_assignments(
             user_ids=step.candidate_ids,
         )
     advance_request(employee_request)
-    if employee_request.status is RequestStatus.APPROVED:
-        update_return_dates([employee_request.requester_id])
 
 
 def check_assignable(approver: User, employee_request: EmployeeRequest) -> None:

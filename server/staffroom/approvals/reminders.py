@@ -1,17 +1,19 @@
 """Reminds the deciders of a step that has waited two working days, once a day."""
 
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
 
 from staffroom.absences.expressions import IS_ON_LEAVE
+from staffroom.accounts.locking import lock_users
 from staffroom.accounts.models import User
 from staffroom.approvals.deciders import find_deciders, load_absent_candidates
 from staffroom.approvals.models import ApprovalStep
 from staffroom.calendars.day_counting import WorkSchedule
 from staffroom.calendars.queries import get_work_schedules
-from staffroom.employee_requests.locking import load_pending_steps, lock_users
+from staffroom.employee_requests.locking import load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.previews import build_reminder_preview
 from staffroom.extensions import db
@@ -19,11 +21,15 @@ from staffroom.notifications.service import dispatch_notification, queue_notific
 
 REMINDER_DELAY_DAYS = 2
 
-Reminder = tuple[EmployeeRequest, ApprovalStep, list[UUID]]
+
+class Reminder(NamedTuple):
+    employee_request: EmployeeRequest
+    step: ApprovalStep
+    recipient_ids: list[UUID]
 
 
 def send_due_reminders(company_now: datetime) -> None:
-    requester_ids = {item.requester_id for item, _, _ in list_due_reminders(company_now)}
+    requester_ids = {item.employee_request.requester_id for item in list_due_reminders(company_now)}
     if not requester_ids:
         return
 

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from staffroom.accounts.locking import lock_accounts
 from staffroom.accounts.models import User
-from staffroom.accounts.validation import lock_accounts
 from staffroom.audit.service import record_audit_event
 from staffroom.calendars.models import Calendar, CalendarException
 from staffroom.calendars.queries import count_users_by_calendar, find_calendar_by_name, get_calendar
@@ -21,6 +21,7 @@ from staffroom.extensions import db
 
 
 def create_calendar(calendar_input: CalendarInput, *, actor: User | None) -> Calendar:
+    lock_accounts()
     check_name_available(calendar_input.name)
     calendar = Calendar(
         name=calendar_input.name, working_weekdays=sorted(calendar_input.working_weekdays)
@@ -34,7 +35,7 @@ def create_calendar(calendar_input: CalendarInput, *, actor: User | None) -> Cal
 def update_calendar(
     calendar_id: UUID, calendar_input: CalendarInput, *, actor: User | None
 ) -> Calendar:
-    calendar = get_calendar(calendar_id)
+    calendar = get_calendar_for_update(calendar_id)
     if calendar_input.name != calendar.name:
         check_name_available(calendar_input.name)
 
@@ -49,7 +50,7 @@ def update_calendar(
 
 def set_default_calendar(calendar_id: UUID, *, actor: User | None) -> Calendar:
     """Make it the calendar of every user who has none of their own."""
-    calendar = get_calendar(calendar_id)
+    calendar = get_calendar_for_update(calendar_id)
     get_company().default_calendar = calendar
     record_audit_event("calendar.default_changed", actor=actor, name=calendar.name)
     db.session.flush()
@@ -59,8 +60,7 @@ def set_default_calendar(calendar_id: UUID, *, actor: User | None) -> Calendar:
 
 def delete_calendar(calendar_id: UUID, *, actor: User | None) -> Calendar:
     """Delete an unused calendar. Its deactivated users return to the default one."""
-    lock_accounts()
-    calendar = get_calendar(calendar_id)
+    calendar = get_calendar_for_update(calendar_id)
     if calendar.id == get_company().default_calendar_id or count_users_by_calendar()[calendar.id]:
         raise ValidationFailedError(
             f"calendar_id={calendar.id} is in use", field="calendarId", reason="calendar_in_use"
@@ -77,7 +77,7 @@ def set_calendar_exceptions(
     calendar_id: UUID, exceptions: Collection[CalendarExceptionInput], *, actor: User | None
 ) -> None:
     """Store `exceptions`. Each one replaces an earlier exception of the same date."""
-    calendar = get_calendar(calendar_id)
+    calendar = get_calendar_for_update(calendar_id)
     rows_by_date = {item.date: dict(item, calendar_id=calendar.id) for item in exceptions}
     if not rows_by_date:
         return
@@ -99,7 +99,7 @@ def set_calendar_exceptions(
 def remove_calendar_exceptions(
     calendar_id: UUID, dates: Collection[date], *, actor: User | None
 ) -> None:
-    calendar = get_calendar(calendar_id)
+    calendar = get_calendar_for_update(calendar_id)
     db.session.execute(
         delete(CalendarException).where(
             CalendarException.calendar_id == calendar.id, CalendarException.date.in_(dates)
@@ -109,6 +109,11 @@ def remove_calendar_exceptions(
         "calendar.dates_removed", actor=actor, name=calendar.name, dates=sorted(dates)
     )
     commit_calendar_change(calendar, changed_dates=dates)
+
+
+def get_calendar_for_update(calendar_id: UUID) -> Calendar:
+    lock_accounts()
+    return get_calendar(calendar_id)
 
 
 def check_name_available(name: str) -> None:

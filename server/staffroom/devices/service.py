@@ -37,6 +37,7 @@ def approve_pending_devices(device_ids: Sequence[UUID], *, actor: User) -> Seque
     devices = db.session.scalars(
         select(Device)
         .where(Device.id.in_(device_ids), Device.status == DeviceStatus.PENDING)
+        .order_by(Device.id)
         .with_for_update(of=Device)
     ).all()
     for device in devices:
@@ -72,6 +73,7 @@ def revoke_user_devices(user: User, *, actor: User | None) -> list[Revocation]:
     devices = db.session.scalars(
         select(Device)
         .where(Device.user_id == user.id, Device.status.in_(ENROLLED_STATUSES))
+        .order_by(Device.id)
         .with_for_update(of=Device)
     ).all()
     return [mark_device_revoked(device, actor) for device in devices]

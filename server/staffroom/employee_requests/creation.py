@@ -10,7 +10,8 @@ from staffroom.calendars.day_counting import FULL_DAY, DayPart, list_covered_par
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.employee_requests import validation
 from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
-from staffroom.employee_requests.recounting import count_request_days, update_return_dates
+from staffroom.employee_requests.recounting import count_request_days
+from staffroom.employee_requests.return_dates import update_return_dates
 from staffroom.employee_requests.schemas import EmployeeRequestInput
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestCategory
@@ -36,6 +37,7 @@ def build_request(request_input: EmployeeRequestInput, requester: User) -> Emplo
     part = (request_input.half_day_part or DayPart.MORNING) if request_input.half_day else None
     employee_request = EmployeeRequest(
         requester_id=requester.id,
+        requester=requester,
         idempotency_key=request_input.idempotency_key,
         type_id=request_type.id,
         type=request_type,
@@ -68,4 +70,6 @@ def store_request(
     employee_request.attachments = attachments
     advance_request(employee_request)
     db.session.add(employee_request)
-    update_return_dates([employee_request.requester_id])
+    # For an approved request `queue_updates` does this, and reports the adjoining ones too.
+    if employee_request.status is RequestStatus.PENDING:
+        update_return_dates([employee_request.requester_id])

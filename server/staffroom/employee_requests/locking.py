@@ -1,36 +1,22 @@
-"""The lock on a user's row guards all of their requests, steps and day rows."""
+"""Loads requests for a change, which the lock on their requester guards."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import joinedload, selectinload
 from sqlalchemy.orm.interfaces import ORMOption
 
-from staffroom.accounts.models import User
+from staffroom.accounts.locking import lock_user
 from staffroom.approvals.models import ApprovalStep, StepState
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 
-UserIds = Collection[UUID] | Select[UUID]
-
-ALL_USER_IDS = select(User.id)
-
-
-def lock_users(user_ids: UserIds) -> None:
-    # FOR NO KEY UPDATE does not block the foreign key checks of other tables.
-    db.session.execute(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-
 
 def get_request_for_update(request_id: UUID) -> EmployeeRequest:
     has_id = EmployeeRequest.id == request_id
-    lock_users(select(EmployeeRequest.requester_id).where(has_id))
+    lock_user(select(EmployeeRequest.requester_id).where(has_id).scalar_subquery())
     employee_requests = load_requests(has_id)
     if not employee_requests:
         raise NotFoundError(f"No request has request_id={request_id}")

@@ -1,33 +1,26 @@
 """Keeps the day counts and return dates of requests in line with the calendars."""
 
-from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Date, cast, func, literal, select
-from sqlalchemy.orm import selectinload
 
+from staffroom.accounts.locking import UserIds, lock_users
 from staffroom.calendars.day_counting import (
-    NO_PARTS,
-    DayParts,
     WorkSchedule,
     count_days,
-    find_return_date,
 )
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.locking import UserIds, load_requests, lock_users
 from staffroom.employee_requests.models import (
     EmployeeRequest,
-    RequestDay,
     RequestStatus,
 )
+from staffroom.employee_requests.return_dates import load_current_requests, set_return_dates
 from staffroom.employee_requests.updates import RequestUpdate, build_update
-from staffroom.employee_requests.validation import get_earliest_date
 from staffroom.extensions import db
-from staffroom.request_types.models import RequestCategory
 
 
 def recount_requests(
@@ -78,41 +71,3 @@ def count_request_days(
                 row.date, row.covered_parts, schedule, counts_calendar_days=counts_calendar_days
             )
     employee_request.days = sum((row.days for row in employee_request.day_rows), Decimal(0))
-
-
-def update_return_dates(user_ids: Collection[UUID]) -> None:
-    """Update the users' requests after a change, since each can adjoin another."""
-    set_return_dates(load_current_requests(user_ids), get_work_schedules(user_ids))
-
-
-def load_current_requests(user_ids: UserIds) -> Sequence[EmployeeRequest]:
-    """Load pending requests, and the approved ones that a new request can still adjoin."""
-    is_pending = EmployeeRequest.status == RequestStatus.PENDING
-    is_approved = EmployeeRequest.status == RequestStatus.APPROVED
-    is_recent = EmployeeRequest.return_date >= get_earliest_date()
-    return load_requests(
-        EmployeeRequest.requester_id.in_(user_ids) & (is_pending | (is_approved & is_recent)),
-        selectinload(EmployeeRequest.day_rows),
-    )
-
-
-def set_return_dates(
-    employee_requests: Collection[EmployeeRequest], schedules: Mapping[UUID, WorkSchedule]
-) -> None:
-    leave_rows: dict[UUID, list[RequestDay]] = defaultdict(list)
-    for item in employee_requests:
-        if item.category is RequestCategory.LEAVE and item.status is RequestStatus.APPROVED:
-            leave_rows[item.requester_id] += item.day_rows
-
-    for item in employee_requests:
-        absent_parts = merge_covered_parts([*item.day_rows, *leave_rows[item.requester_id]])
-        item.return_date = find_return_date(
-            item.end.date(), absent_parts, schedules[item.requester_id]
-        )
-
-
-def merge_covered_parts(rows: Iterable[RequestDay]) -> dict[date, DayParts]:
-    parts_by_date: dict[date, DayParts] = {}
-    for row in rows:
-        parts_by_date[row.date] = parts_by_date.get(row.date, NO_PARTS) | row.covered_parts
-    return parts_by_date

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from staffroom.absences.events import publish_absence_changes
+from staffroom.accounts.locking import lock_users
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.deciders import (
     AbsentCandidates,
@@ -16,9 +17,10 @@ from staffroom.approvals.deciders import (
 from staffroom.approvals.models import ApprovalStep
 from staffroom.approvals.permissions import has_candidate, list_participant_ids
 from staffroom.audit.service import record_audit_event
-from staffroom.employee_requests.locking import load_pending_steps, lock_users
+from staffroom.employee_requests.locking import load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.previews import build_approval_preview, build_outcome_preview
+from staffroom.employee_requests.return_dates import update_return_dates
 from staffroom.employee_requests.schemas import RequestUpdatedEvent
 from staffroom.extensions import db
 from staffroom.notifications.service import dispatch_notification, queue_notification
@@ -49,9 +51,16 @@ def build_update(employee_request: EmployeeRequest) -> RequestUpdate:
 def queue_updates(
     employee_requests: Collection[EmployeeRequest], *, actor: User | None
 ) -> list[RequestUpdate]:
-    """Build updates that also notify the new deciders, or the requester of the outcome."""
+    """Build updates that also notify the new deciders, or the requester of the outcome.
+
+    An approval or its cancellation can change the return date of adjoining requests, which then
+    get an update too.
+    """
+    absent_user_ids = {item.requester_id for item in employee_requests if item.was_approved}
+    adjoining_requests = set(update_return_dates(absent_user_ids)).difference(employee_requests)
     absent_candidates = load_absent_candidates(employee_requests)
-    return [queue_update(item, absent_candidates, actor) for item in employee_requests]
+    updates = [queue_update(item, absent_candidates, actor) for item in employee_requests]
+    return updates + [build_update(item) for item in adjoining_requests]
 
 
 def queue_update(

@@ -1,12 +1,11 @@
 from datetime import MINYEAR
 from uuid import UUID
 
-from sqlalchemy import select
-
+from staffroom.accounts.locking import ALL_USER_IDS, lock_accounts
 from staffroom.accounts.models import User
+from staffroom.accounts.validation import find_active_user_ids
 from staffroom.audit.service import record_audit_event
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.locking import ALL_USER_IDS
 from staffroom.employee_requests.recounting import recount_requests
 from staffroom.employee_requests.updates import publish_updates
 from staffroom.errors import ValidationFailedError
@@ -26,6 +25,7 @@ def add_default_request_types() -> None:
 
 
 def create_request_type(type_input: RequestTypeInput, *, actor: User | None) -> RequestType:
+    lock_accounts()
     if find_request_type_by_code(type_input.code):
         raise ValidationFailedError(
             f"A type with code={type_input.code!r} exists", field="code", reason="code_taken"
@@ -44,6 +44,7 @@ def update_request_type(
     type_id: UUID, type_input: RequestTypeInput, *, actor: User | None
 ) -> RequestType:
     """Apply the route to new requests, and the accrual from the current year on."""
+    lock_accounts()
     request_type = get_request_type(type_id)
     for field in ("code", "category"):
         if getattr(type_input, field) != getattr(request_type, field):
@@ -75,8 +76,7 @@ def set_request_type_archived(
 
 def check_named_users_active(type_input: RequestTypeInput) -> None:
     named_ids = {step.named_user_id for step in type_input.route if step.named_user_id}
-    active_ids = db.session.scalars(select(User.id).where(User.id.in_(named_ids), User.is_active))
-    if named_ids != set(active_ids):
+    if named_ids != find_active_user_ids(named_ids):
         raise ValidationFailedError(
             "Each namedUserId must be an active user", field="route", reason="approver_inactive"
         )

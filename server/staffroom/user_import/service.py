@@ -1,11 +1,10 @@
 from typing import Any
 
+from staffroom.accounts.locking import lock_accounts, lock_users
 from staffroom.accounts.models import User
 from staffroom.accounts.schemas import UserInput
 from staffroom.accounts.storage import store_new_users, store_user_changes
-from staffroom.accounts.validation import lock_accounts
 from staffroom.balances.service import store_opening_carry_overs
-from staffroom.employee_requests.locking import lock_users
 from staffroom.employee_requests.updates import RequestUpdate, publish_updates
 from staffroom.extensions import db
 from staffroom.user_import.parsing import parse_file

@@ -4,7 +4,11 @@ from staffroom.employee_requests.service import cancel_approved_request
 from tests.support.absences import list_statuses, parse_company_time
 from tests.support.clients import DeviceClient
 from tests.support.factories import UserFactory
-from tests.support.leave import add_calendar_exceptions, create_approved_request
+from tests.support.leave import (
+    add_calendar_exceptions,
+    change_request_type,
+    create_approved_request,
+)
 
 
 @pytest.mark.parametrize(
@@ -107,3 +111,15 @@ def test_new_holiday_sends_the_later_return_date(employee, colleague):
 
     [payload] = socket.get_payloads("statuses.updated")
     assert payload["statuses"][0]["returnDate"] == "2027-01-06"
+
+
+@pytest.mark.parametrize("route", [[], [{"role": "manager"}]], ids=["no step", "one step"])
+def test_adjoining_leave_sends_the_later_return_date(employee, colleague, route):
+    change_request_type("sick", route=route)
+    first_leave = create_approved_request(employee, "2027-01-04")
+    socket = DeviceClient(colleague).connect_socket()
+
+    create_approved_request(employee, "2027-01-05", code="sick")
+
+    absences = {event["id"]: event["absence"] for event in socket.get_payloads("absence.updated")}
+    assert absences[str(first_leave.id)]["returnDate"] == "2027-01-06"

@@ -75,3 +75,11 @@ def test_hr_user_cannot_cancel_their_own_approved_request(hr_user):
 
     with pytest.raises(ForbiddenError):
         cancel_approved_request(employee_request.id, "Was ill", actor=hr_user)
+
+
+def test_repeated_cancellation_succeeds_and_is_audited_once(employee, employee_client):
+    path = f"/requests/{create_pending_request(employee).id}/cancel"
+    employee_client.post(path)
+
+    assert employee_client.post(path).status_code == 200
+    assert len(list_audit_events("request.cancelled")) == 1

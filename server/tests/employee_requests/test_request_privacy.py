@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.clients import DeviceClient
 from tests.support.factories import UserFactory
-from tests.support.leave import create_pending_request
+from tests.support.leave import approve_pending_step, change_user, create_pending_request
 from tests.support.uploads import upload_file
 
 pytestmark = pytest.mark.usefixtures("fixed_clock", "hr_user")
@@ -66,3 +66,13 @@ def test_lists_of_a_colleague_omit_the_request(employee, colleague, path):
     create_pending_request(employee)
 
     assert DeviceClient(colleague).get(path).json["items"] == []
+
+
+def test_former_hr_user_cannot_read_what_a_colleague_decided(employee, hr_user):
+    former_hr_user = UserFactory(role="hr")
+    employee_request = approve_pending_step(create_pending_request(employee))
+    DeviceClient(hr_user).post(f"/approvals/{employee_request.id}/approve", {})
+
+    change_user(former_hr_user, role="employee")
+
+    assert DeviceClient(former_hr_user).get(f"/requests/{employee_request.id}").status_code == 404
