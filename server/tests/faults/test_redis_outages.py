@@ -32,13 +32,13 @@ def test_readiness_check_names_redis_url(installation, redis_proxy, outage):
 def test_message_sent_in_an_outage_arrives_by_refetch(
     redis_proxy, employee_client, manager_client, dm_id, outage
 ):
-    revision = manager_client.get(f"/conversations/{dm_id}/messages").json["revision"]
     redis_proxy.set_state(outage)
 
     response = send_message(employee_client, dm_id, "Dock 4 is open")
 
+    history = manager_client.get(f"/conversations/{dm_id}/messages")
     assert response.status_code == 200
-    assert get_item_values(changes, "body") == ["Dock 4 is open"]
+    assert get_item_values(history, "body") == ["Dock 4 is open"]
 
 
 def test_write_waits_for_a_hung_redis_only_once(installation, redis_proxy, employee_client, dm_id):
