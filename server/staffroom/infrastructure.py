@@ -16,8 +16,6 @@ from staffroom.extensions import mail
 REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 # Socket.IO's own reconnection delay grows to 60 s, and what is published meanwhile is lost.
 SUBSCRIBER_RETRY = Retry(ConstantBackoff(0.1), retries=-1)
-# The broker hands a task to another worker if it is not acknowledged within this time.
-VISIBILITY_TIMEOUT_SECONDS = 300
 
 
 class RedisPublisher(RedisManager):
@@ -54,9 +52,6 @@ def create_infrastructure(settings: Settings) -> Infrastructure:
                 **REDIS_TIMEOUTS,
                 "max_retries": 0,
                 "global_keyprefix": settings.redis_key_prefix,
-                "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
-                # Looks for unacknowledged tasks every 10 s instead of every 100 s.
-                "unacked_restore_throttle": 1,
             },
             # By default, the worker and its scheduler give up on a long outage.
             "broker_connection_max_retries": None,

@@ -12,6 +12,7 @@ from staffroom.app import create_app
 from staffroom.approvals.tasks import notify_deciders, reassign_outdated_steps
 from staffroom.attachments.tasks import prune_uploads
 from staffroom.devices.tasks import prune_nonces
+from staffroom.mail_queue.tasks import retry_mails
 from staffroom.notifications.tasks import retry_notifications
 from staffroom.request_logging import RequestLogFormatter
 
@@ -19,6 +20,7 @@ SMTP_TIMEOUT_SECONDS = 30
 PERIODIC_TASKS = [
     (prune_nonces, timedelta(minutes=5)),
     (retry_notifications, timedelta(seconds=15)),
+    (retry_mails, timedelta(seconds=15)),
     (prune_uploads, timedelta(hours=1)),
     (reassign_outdated_steps, timedelta(hours=1)),
     (notify_deciders, timedelta(minutes=15)),

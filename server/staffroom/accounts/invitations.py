@@ -16,16 +16,16 @@ from staffroom.audit.service import record_audit_event
 from staffroom.clock import get_utc_now
 from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
-from staffroom.jobs import enqueue_task
-from staffroom.mailing import enqueue_mail_tasks, is_mail_configured
+from staffroom.mail_queue.service import dispatch_mails, queue_mails
+from staffroom.mailing import is_mail_configured
 
 
 def mail_password_links(users: Sequence[User], *, actor: User) -> None:
     for user in users:
         record_password_link(user, actor)
-    # Precedes the commit, so that a broker failure marks nobody as invited.
-    enqueue_mail_tasks(mail_password_link, users)
+    mails = queue_mails(mail_password_link, [user.id for user in users])
     db.session.commit()
+    dispatch_mails(mails)
 
 
 def issue_password_links(users: Sequence[User], *, actor: User | None) -> list[PasswordLink]:
@@ -42,7 +42,9 @@ def request_password_reset(email: str) -> None:
     """Mail a link if `email` has an active account, without revealing whether it has."""
     user = find_user_by_email(email)
     if user and user.is_active and is_mail_configured():
-        enqueue_task(mail_password_link, user.id)
+        mails = queue_mails(mail_password_link, [user.id])
+        db.session.commit()
+        dispatch_mails(mails)
 
 
 def record_password_link(user: User, actor: User | None) -> None:

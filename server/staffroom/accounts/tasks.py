@@ -2,7 +2,8 @@ from uuid import UUID
 
 from staffroom.accounts.password_links import create_password_link, get_link_lifetime
 from staffroom.accounts.queries import get_user
-from staffroom.mailing import create_mail_task, send_mail
+from staffroom.mail_queue.service import create_mail_task
+from staffroom.mailing import send_mail
 
 
 @create_mail_task

@@ -15,7 +15,8 @@ from staffroom.audit.service import record_audit_event
 from staffroom.context import get_settings
 from staffroom.devices.enrollment import DISTRIBUTED_CODE_LIFETIME, add_enrollment_code
 from staffroom.extensions import db
-from staffroom.mailing import create_mail_task, enqueue_mail_tasks, send_mail
+from staffroom.mail_queue.service import create_mail_task, dispatch_mails, queue_mails
+from staffroom.mailing import send_mail
 
 
 def build_qr_payload(code: str) -> str:
@@ -31,9 +32,9 @@ def mail_enrollment_codes(users: Sequence[User], *, actor: User) -> None:
     for user in users:
         check_user_active(user)
         record_audit_event("enrollment_code.mailed", actor=actor, subject=user)
-    # Precedes the commit, so that a broker failure records no delivery.
-    enqueue_mail_tasks(mail_enrollment_code, users)
+    mails = queue_mails(mail_enrollment_code, [user.id for user in users])
     db.session.commit()
+    dispatch_mails(mails)
 
 
 @create_mail_task

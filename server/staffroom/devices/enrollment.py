@@ -18,7 +18,7 @@ from staffroom.devices.signatures import derive_verification_code
 from staffroom.devices.tasks import mail_enrollment_notice
 from staffroom.errors import EnrollmentCodeInvalidError
 from staffroom.extensions import db
-from staffroom.jobs import enqueue_task
+from staffroom.mail_queue.service import dispatch_mails, queue_mails
 from staffroom.mailing import is_mail_configured
 
 # Omits the look-alikes 0, O, 1, I and L.
@@ -84,9 +84,10 @@ def enroll_device(enrollment: EnrollmentInput) -> Device:
     record_audit_event(
         "device.enrolled", actor=code.user, subject=code.user, device_name=code.device.name
     )
+    db.session.flush()
+    mails = queue_mails(mail_enrollment_notice, [code.device.id]) if is_mail_configured() else []
     db.session.commit()
-    if is_mail_configured():
-        enqueue_task(mail_enrollment_notice, code.device.id)
+    dispatch_mails(mails)
     return code.device
 
 

@@ -5,7 +5,8 @@ from celery import shared_task
 from staffroom.devices.models import Device
 from staffroom.devices.replay_protection import delete_expired_nonces
 from staffroom.extensions import db
-from staffroom.mailing import create_mail_task, send_mail
+from staffroom.mail_queue.service import create_mail_task
+from staffroom.mailing import send_mail
 
 
 @shared_task

@@ -1,6 +1,5 @@
 import pytest
 
-from dev.processes import wait_until
 from staffroom.context import get_infrastructure
 from tests.faults.support.database_faults import (
     drop_connections,
@@ -11,6 +10,7 @@ from tests.faults.support.jobs import (
     NOTICE_SUBJECT,
     enqueue_enrollment_notice,
     skip_retry_delay,
+    wait_for_mails,
     wait_for_notifications,
 )
 from tests.support.clients import DeviceClient
@@ -74,12 +74,12 @@ def test_celery_finishes_its_jobs_after_an_outage(
     push_client = PushClient(manager_client)
     send_message(employee_client, dm_id, "Dock 4 is open")
     enqueue_enrollment_notice(employee_client)
+    skip_retry_delay()
 
     with refuse_connections():
         start_celery()
         installation.wait_for_log(r"deliver_notification\S+ raised")
-        installation.wait_for_log(r"mail_enrollment_notice\S+ retry")
-    skip_retry_delay()
+        installation.wait_for_log(r"mail_enrollment_notice\S+ raised")
 
     assert wait_for_notifications(push_client) == ["Dock 4 is open"]
-    assert wait_until(lambda: installation.mail_server.subjects) == [NOTICE_SUBJECT]
+    assert wait_for_mails(installation) == [NOTICE_SUBJECT]

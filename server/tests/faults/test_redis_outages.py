@@ -8,7 +8,13 @@ from staffroom.company.queries import get_company_now
 from staffroom.devices.enrollment import issue_enrollment_code
 from staffroom.infrastructure import create_infrastructure
 from staffroom.notifications.tasks import retry_notifications
-from tests.faults.support.jobs import skip_retry_delay, wait_for_notifications
+from tests.faults.support.jobs import (
+    NOTICE_SUBJECT,
+    enqueue_enrollment_notice,
+    skip_retry_delay,
+    wait_for_mails,
+    wait_for_notifications,
+)
 from tests.support.leave import build_request_body, set_working_weekdays
 from tests.support.messaging import get_item_values, send_message, send_reply
 from tests.support.push import PushClient
@@ -75,7 +81,7 @@ def test_rate_limited_route_works_in_an_outage(redis_proxy, employee, employee_c
 
 
 @for_each_outage
-def test_notification_is_delivered_after_an_outage(
+def test_notification_and_mail_are_delivered_after_an_outage(
     installation, redis_proxy, start_celery, employee_client, manager_client, dm_id, outage
 ):
     push_client = PushClient(manager_client)
@@ -83,11 +89,15 @@ def test_notification_is_delivered_after_an_outage(
     installation.wait_for_log(r"celery@\S+ ready")
     redis_proxy.set_state(outage)
     send_message(employee_client, dm_id, "Dock 4 is open")
-
-    redis_proxy.set_state("running")
+    enqueue_enrollment_notice(employee_client)
+    # The outage lasts until the scheduler has met it too.
+    installation.wait_for_log("ERROR .* celery.beat")
     skip_retry_delay()
 
+    redis_proxy.set_state("running")
+
     assert wait_for_notifications(push_client) == ["Dock 4 is open"]
+    assert wait_for_mails(installation) == [NOTICE_SUBJECT]
 
 
 def test_notification_is_retried_when_redis_stops_during_its_job(

@@ -18,6 +18,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_calendars_name")),
     )
     op.create_table(
+        "pending_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_name", sa.Text(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_mails")),
+    )
+    op.create_table(
         "request_types",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sort_index", sa.Integer(), sa.Identity(always=False), nullable=False),
@@ -904,4 +913,5 @@ def downgrade() -> None:
     op.drop_table("accrual_policies")
     op.drop_table("used_nonces")
     op.drop_table("request_types")
+    op.drop_table("pending_mails")
     op.drop_table("calendars")

@@ -1,0 +1,1 @@
+"""Keeps each outgoing mail in PostgreSQL until the SMTP server has taken it."""
