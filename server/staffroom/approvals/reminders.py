@@ -65,7 +65,7 @@ def list_due_reminders(company_now: datetime) -> list[Reminder]:
             if step.pending_since and is_due(step.pending_since, company_now, schedules[user_id])
         ]
         if recipient_ids:
-            reminders.append((employee_request, step, recipient_ids))
+            reminders.append(Reminder(employee_request, step, recipient_ids))
     return reminders
 
 
