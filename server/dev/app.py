@@ -21,7 +21,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.register_blueprint(routes.blueprint)
     # The browser preview of the app has another origin than the server.
     CORS(app, max_age=3600)
-    app.before_request(answer_preflight)
+    app.before_request(handle_preflight)
     return app
 
 
@@ -35,6 +35,6 @@ def create_settings(database_url: URL, upload_directory: Path, port: int = 8000)
     )
 
 
-def answer_preflight() -> Response | None:
+def handle_preflight() -> Response | None:
     """Answer a browser's unsigned CORS preflight before a blueprint asks for its signature."""
     return Response(status=204) if request.method == "OPTIONS" else None

@@ -10,8 +10,9 @@ from staffroom.accounts.models import Role
 from staffroom.app import create_app
 from staffroom.company.schemas import CompanyInput
 from staffroom.company.service import initialize_company
-from staffroom.extensions import db, limiter
+from staffroom.extensions import limiter
 from tests.support.clients import DeviceClient, IsolatedClient, isolate_app_context
+from tests.support.database import delete_all_rows
 from tests.support.factories import UserFactory
 from tests.support.leave import FIXED_NOW
 
@@ -38,10 +39,7 @@ def company(app, sent_mail):
     with app.app_context():
         yield initialize_company(CompanyInput(name="Acme", time_zone="Europe/Berlin"))
 
-        db.session.rollback()
-        for table in reversed(db.metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.commit()
+        delete_all_rows()
         limiter.reset()
         sent_mail.clear()
 

@@ -98,7 +98,7 @@ def has_closed_delegated_step(request_id: UUID, user: User) -> bool:
     return db.session.execute(select(has_step)).scalar_one()
 
 
-def has_approval_duty(user_id: UserId) -> ColumnElement[bool]:
+def is_possible_approver(user_id: UserId) -> ColumnElement[bool]:
     report = aliased(User)
     has_active_report = exists().where(report.manager_id == User.id, report.is_active)
     return or_(
@@ -114,11 +114,11 @@ def is_named(user_id: UserId) -> ColumnElement[bool]:
     return RouteStep.named_user_id == user_id
 
 
-HAS_APPROVAL_DUTY = select(has_approval_duty(USER_ID))
+IS_POSSIBLE_APPROVER = select(is_possible_approver(USER_ID))
 
 
 def is_approver(user: User) -> bool:
     """Whether the user has a step, decided one, or can be given one."""
     if user.role is not Role.EMPLOYEE:
         return True
-    return db.session.execute(HAS_APPROVAL_DUTY, {"user_id": user.id}).scalar_one()
+    return db.session.execute(IS_POSSIBLE_APPROVER, {"user_id": user.id}).scalar_one()

@@ -16,17 +16,10 @@ from staffroom.approvals.routing import (
     resolve_step,
 )
 from staffroom.approvals.transitions import advance_request
-from staffroom.employee_requests.locking import (
-    get_request_for_update,
-    load_requests,
-)
+from staffroom.employee_requests.auditing import record_request_event
+from staffroom.employee_requests.locking import get_request_for_update, load_requests
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
-from staffroom.employee_requests.updates import (
-    RequestUpdate,
-    commit_request_change,
-    queue_updates,
-    record_request_event,
-)
+from staffroom.employee_requests.updates import RequestUpdate, commit_request_change, queue_updates
 from staffroom.errors import AlreadyDecidedError, ValidationFailedError
 
 Assignments = dict[ApprovalStep, Assignment]

@@ -6,9 +6,10 @@ from staffroom.approvals.models import ApprovalStep, StepState
 from staffroom.approvals.permissions import can_view_request, has_closed_delegated_step
 from staffroom.approvals.schemas import DecisionInput
 from staffroom.approvals.transitions import advance_request, close_request, record_decision
+from staffroom.employee_requests.auditing import record_request_event
 from staffroom.employee_requests.locking import get_request_for_update
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
-from staffroom.employee_requests.updates import commit_request_change, record_request_event
+from staffroom.employee_requests.updates import commit_request_change
 from staffroom.errors import AlreadyDecidedError, ForbiddenError, NotFoundError
 
 

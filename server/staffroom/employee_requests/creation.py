@@ -10,7 +10,7 @@ from staffroom.calendars.day_counting import FULL_DAY, DayPart, list_covered_par
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.employee_requests import validation
 from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
-from staffroom.employee_requests.recounting import count_request_days
+from staffroom.employee_requests.recounting import update_request_days
 from staffroom.employee_requests.return_dates import update_return_dates
 from staffroom.employee_requests.schemas import EmployeeRequestInput
 from staffroom.extensions import db
@@ -54,7 +54,7 @@ def build_request(request_input: EmployeeRequestInput, requester: User) -> Emplo
             for day, covered_parts in list_covered_parts(start.date(), end.date(), part).items()
         ],
     )
-    count_request_days(employee_request, get_work_schedules([requester.id])[requester.id])
+    update_request_days(employee_request, get_work_schedules([requester.id])[requester.id])
     if request_type.category is RequestCategory.LEAVE:
         validation.check_working_days(employee_request)
         validation.check_no_overlap(employee_request)

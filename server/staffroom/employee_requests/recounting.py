@@ -8,16 +8,10 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Date, cast, func, literal, select
 
 from staffroom.accounts.locking import UserIds, lock_users
-from staffroom.calendars.day_counting import (
-    WorkSchedule,
-    count_days,
-)
+from staffroom.calendars.day_counting import WorkSchedule, count_days
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.models import (
-    EmployeeRequest,
-    RequestStatus,
-)
+from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.return_dates import load_current_requests, set_return_dates
 from staffroom.employee_requests.updates import RequestUpdate, build_update
 from staffroom.extensions import db
@@ -41,7 +35,7 @@ def recount_requests(
     schedules = get_work_schedules({item.requester_id for item in employee_requests})
     for item in employee_requests:
         start_date = date.min if item.status is RequestStatus.PENDING else today
-        count_request_days(item, schedules[item.requester_id], start_date)
+        update_request_days(item, schedules[item.requester_id], start_date)
     set_return_dates(employee_requests, schedules)
     return [
         build_update(item)
@@ -60,7 +54,7 @@ def list_affected_user_ids(user_ids: UserIds, changed_dates: Collection[date]) -
     return db.session.scalars(statement.distinct()).all()
 
 
-def count_request_days(
+def update_request_days(
     employee_request: EmployeeRequest, schedule: WorkSchedule, start_date: date = date.min
 ) -> None:
     """Count the day rows from `start_date` on, and set the request's total."""

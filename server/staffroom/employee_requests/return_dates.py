@@ -8,19 +8,10 @@ from uuid import UUID
 from sqlalchemy.orm import selectinload
 
 from staffroom.accounts.locking import UserIds
-from staffroom.calendars.day_counting import (
-    NO_PARTS,
-    DayParts,
-    WorkSchedule,
-    find_return_date,
-)
+from staffroom.calendars.day_counting import NO_PARTS, DayParts, WorkSchedule, find_return_date
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.employee_requests.locking import load_requests
-from staffroom.employee_requests.models import (
-    EmployeeRequest,
-    RequestDay,
-    RequestStatus,
-)
+from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
 from staffroom.employee_requests.validation import get_earliest_date
 from staffroom.request_types.models import RequestCategory
 

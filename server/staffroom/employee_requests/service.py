@@ -10,12 +10,13 @@ from staffroom.approvals.routing import ApproverRole
 from staffroom.approvals.transitions import build_steps, close_request, record_decision
 from staffroom.attachments.service import claim_uploads
 from staffroom.clock import get_utc_now
+from staffroom.employee_requests.auditing import record_request_event
 from staffroom.employee_requests.creation import build_request, find_repeated_request, store_request
 from staffroom.employee_requests.locking import get_request_for_update
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.queries import check_request_visible
 from staffroom.employee_requests.schemas import EmployeeRequestInput
-from staffroom.employee_requests.updates import commit_request_change, record_request_event
+from staffroom.employee_requests.updates import commit_request_change
 from staffroom.employee_requests.validation import MAX_REASON_LENGTH, check_text_length
 from staffroom.errors import AlreadyDecidedError, ForbiddenError, ValidationFailedError
 

@@ -1,4 +1,4 @@
-"""Reports a change of a request: to the audit log, as an event and as a notification."""
+"""Reports a change of a request as an event and as a notification."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -16,7 +16,6 @@ from staffroom.approvals.deciders import (
 )
 from staffroom.approvals.models import ApprovalStep
 from staffroom.approvals.permissions import has_candidate, list_participant_ids
-from staffroom.audit.service import record_audit_event
 from staffroom.employee_requests.locking import load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.previews import build_approval_preview, build_outcome_preview
@@ -128,17 +127,3 @@ def publish_updates(updates: Collection[RequestUpdate]) -> None:
     publish_absence_changes({event.request_id: event.requester_id for event in absence_events})
     for update in updates:
         dispatch_notification(update.notification_id)
-
-
-def record_request_event(
-    action: str, employee_request: EmployeeRequest, actor: User | None, **details: object
-) -> None:
-    record_audit_event(
-        action,
-        actor=actor,
-        subject=employee_request.requester,
-        request_id=employee_request.id,
-        start_date=employee_request.start.date(),
-        end_date=employee_request.end.date(),
-        **details,
-    )

@@ -45,4 +45,4 @@ class PushRegistrationInput(ApiInput):
 
 
 class PushRegistrationResponse(ApiModel):
-    uses_gateway: bool = Field(description="When false, a closed app has to poll for news.")
+    uses_gateway: bool = Field(description="When false, a closed app must poll for changes.")

@@ -90,13 +90,20 @@ def test_approval_of_later_dates_reaches_only_the_team(employee, colleague):
     assert [socket.get_payloads("statuses.updated") for socket in sockets] == [[], []]
 
 
-def test_cancellation_removes_the_status_and_the_absence(employee, colleague, hr_user):
+def test_cancellation_removes_the_status(employee, colleague, hr_user):
+    leave = create_approved_request(employee, "2027-01-04")
+
+    cancel_approved_request(leave.id, "Plans changed", actor=hr_user)
+
+    assert list_statuses(colleague) == []
+
+
+def test_cancellation_reaches_a_colleague(employee, colleague, hr_user):
     leave = create_approved_request(employee, "2027-01-04")
     socket = DeviceClient(colleague).connect_socket()
 
     cancel_approved_request(leave.id, "Plans changed", actor=hr_user)
 
-    assert list_statuses(colleague) == []
     assert socket.get_payloads("statuses.updated") == [
         {"userIds": [str(employee.id)], "statuses": []}
     ]

@@ -25,44 +25,44 @@ def employee_request(employee):
 
 
 @pytest.fixture
-def substitute():
+def new_approver():
     return UserFactory()
 
 
-def test_manager_change_moves_the_open_step(employee, employee_request, substitute):
-    change_user(employee, manager_id=substitute.id)
+def test_manager_change_moves_the_open_step(employee, employee_request, new_approver):
+    change_user(employee, manager_id=new_approver.id)
 
-    assert employee_request.pending_step.candidate_ids == [substitute.id]
+    assert employee_request.pending_step.candidate_ids == [new_approver.id]
 
 
-def test_manager_change_keeps_a_decided_step(employee, manager, employee_request, substitute):
+def test_manager_change_keeps_a_decided_step(employee, manager, employee_request, new_approver):
     approve_pending_step(employee_request)
 
-    change_user(employee, manager_id=substitute.id)
+    change_user(employee, manager_id=new_approver.id)
 
     assert employee_request.steps[0].candidate_ids == [manager.id]
 
 
-def test_manager_change_moves_the_second_manager_step_of_a_report(employee, manager, substitute):
+def test_manager_change_moves_the_second_manager_step_of_a_report(employee, manager, new_approver):
     change_request_type("annual", route=[{"role": "second_manager"}])
     employee_request = create_pending_request(employee)
 
-    change_user(manager, manager_id=substitute.id)
+    change_user(manager, manager_id=new_approver.id)
 
-    assert employee_request.pending_step.candidate_ids == [substitute.id]
+    assert employee_request.pending_step.candidate_ids == [new_approver.id]
 
 
-def test_former_manager_loses_access(employee, employee_request, manager_client, substitute):
-    change_user(employee, manager_id=substitute.id)
+def test_former_manager_loses_access(employee, employee_request, manager_client, new_approver):
+    change_user(employee, manager_id=new_approver.id)
 
     assert manager_client.get(f"/requests/{employee_request.id}").status_code == 404
 
 
-def test_former_manager_gets_an_event_to_refresh(employee, manager_client, substitute):
+def test_former_manager_gets_an_event_to_refresh(employee, manager_client, new_approver):
     create_pending_request(employee)
     socket = manager_client.connect_socket()
 
-    change_user(employee, manager_id=substitute.id)
+    change_user(employee, manager_id=new_approver.id)
 
     assert len(socket.get_payloads("request.updated")) == 1
 
@@ -96,8 +96,8 @@ def test_new_hr_user_gets_a_step_that_had_no_candidate(hr_user, employee_request
     assert employee_request.steps[1].candidate_ids == [new_hr_user.id]
 
 
-def test_job_reassigns_once_when_it_runs_twice(employee, employee_request, substitute):
-    employee.manager_id = substitute.id
+def test_job_reassigns_once_when_it_runs_twice(employee, employee_request, new_approver):
+    employee.manager_id = new_approver.id
     db.session.commit()
 
     for _ in range(2):
@@ -107,20 +107,20 @@ def test_job_reassigns_once_when_it_runs_twice(employee, employee_request, subst
     assert event.details["request_id"] == str(employee_request.id)
 
 
-def test_reassigned_step_makes_its_user_an_approver(employee_request, substitute, hr_user):
-    reassign_step(employee_request.id, 1, substitute.id, actor=hr_user)
+def test_reassigned_step_makes_its_user_an_approver(employee_request, new_approver, hr_user):
+    reassign_step(employee_request.id, 1, new_approver.id, actor=hr_user)
 
-    client = DeviceClient(substitute)
+    client = DeviceClient(new_approver)
     assert client.get("/me").json["isApprover"]
     assert client.get("/approvals").json["totalCount"] == 1
 
 
-def test_reassigned_step_survives_a_manager_change(employee, employee_request, substitute):
-    reassign_step(employee_request.id, 1, substitute.id, actor=None)
+def test_reassigned_step_survives_a_manager_change(employee, employee_request, new_approver):
+    reassign_step(employee_request.id, 1, new_approver.id, actor=None)
 
     change_user(employee, manager_id=UserFactory().id)
 
-    assert employee_request.pending_step.candidate_ids == [substitute.id]
+    assert employee_request.pending_step.candidate_ids == [new_approver.id]
 
 
 @pytest.mark.parametrize(
@@ -128,14 +128,14 @@ def test_reassigned_step_survives_a_manager_change(employee, employee_request, s
     [
         ("employee", "approver_is_requester"),
         ("manager", "approver_already_asked"),
-        ("substitute", "approver_inactive"),
+        ("new_approver", "approver_inactive"),
     ],
 )
 def test_unsuitable_approver_is_refused(
-    request, employee_request, substitute, user_fixture, expected_reason
+    request, employee_request, new_approver, user_fixture, expected_reason
 ):
     approve_pending_step(employee_request)
-    deactivate_user(substitute.id, actor=None)
+    deactivate_user(new_approver.id, actor=None)
 
     with pytest.raises(ValidationFailedError) as error:
         reassign_step(employee_request.id, 2, request.getfixturevalue(user_fixture).id, actor=None)
@@ -143,16 +143,16 @@ def test_unsuitable_approver_is_refused(
     assert error.value.reason == expected_reason
 
 
-def test_decided_step_cannot_be_reassigned(employee_request, substitute):
+def test_decided_step_cannot_be_reassigned(employee_request, new_approver):
     approve_pending_step(employee_request)
 
     with pytest.raises(AlreadyDecidedError):
-        reassign_step(employee_request.id, 1, substitute.id, actor=None)
+        reassign_step(employee_request.id, 1, new_approver.id, actor=None)
 
 
 @pytest.mark.usefixtures("admin")
-def test_hr_user_cannot_choose_their_own_approver(hr_user, substitute):
+def test_hr_user_cannot_choose_their_own_approver(hr_user, new_approver):
     own_request = create_pending_request(hr_user)
 
     with pytest.raises(ForbiddenError):
-        reassign_step(own_request.id, 1, substitute.id, actor=hr_user)
+        reassign_step(own_request.id, 1, new_approver.id, actor=hr_user)

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -49,11 +49,20 @@ def test_altered_body_is_refused(client, employee_client, method, target):
     assert get_error(response) == (401, "signature_invalid")
 
 
-def test_reused_nonce_is_refused(client, employee_client):
-    headers = employee_client.create_headers("POST", "/session")
-    client.post("/session", headers=headers)
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("POST", "/session"),
+        ("PATCH", "/me/leave-settings"),
+        ("PUT", f"/conversations/{UUID(int=0)}/notification-level"),
+        ("DELETE", f"/messages/{UUID(int=0)}"),
+    ],
+)
+def test_reused_nonce_is_refused(client, employee_client, method, path):
+    headers = employee_client.create_headers(method, path)
+    client.open(path, method=method, headers=headers)
 
-    assert get_error(client.post("/session", headers=headers)) == (401, "nonce_reused")
+    assert get_error(client.open(path, method=method, headers=headers)) == (401, "nonce_reused")
 
 
 def test_pruning_keeps_a_nonce_while_its_timestamp_is_valid(client, employee_client, time_machine):

@@ -16,11 +16,6 @@ def non_member_client():
 
 
 @pytest.fixture
-def administrator():
-    return UserFactory(display_name="Noah Weber", role="admin")
-
-
-@pytest.fixture
 def channel_id(manager_client, employee, colleague_client):
     """The public channel #operations, with Maya, Omar and Lena."""
     return create_channel(manager_client, members=[employee, colleague_client.user]).json["id"]

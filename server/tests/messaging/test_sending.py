@@ -4,12 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.messaging import (
-    create_channel,
-    get_item_values,
-    get_refusal,
-    send_message,
-)
+from tests.support.messaging import create_channel, get_item_values, get_refusal, send_message
 
 
 def test_members_receive_the_sent_message(manager_client, employee_client, channel_id):

@@ -1,4 +1,4 @@
-"""Three weeks of routine dispatch talk, so that one channel has several pages."""
+"""Three weeks of routine dispatch messages, so that one channel has several pages."""
 
 from itertools import cycle
 from random import Random

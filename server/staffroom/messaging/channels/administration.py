@@ -21,14 +21,16 @@ from staffroom.messaging.models import Conversation, ConversationKind
 
 def add_general_channel() -> None:
     """Add a new company's first default channel to the caller's transaction."""
-    db.session.add(
-        Conversation(
-            kind=ConversationKind.CHANNEL,
-            title="general",
-            description="Everyone in the company",
-            is_default=True,
-        )
+    channel = Conversation(
+        kind=ConversationKind.CHANNEL,
+        title="general",
+        description="Everyone in the company",
+        is_default=True,
     )
+    db.session.add(channel)
+    db.session.flush()
+    # `users create` can run before `company init`.
+    insert_memberships([channel.id], user_condition=true())
 
 
 def create_channel(

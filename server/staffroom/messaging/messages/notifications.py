@@ -8,11 +8,7 @@ from staffroom.absences.expressions import has_paused_notifications
 from staffroom.devices.recipients import select_active_device_ids
 from staffroom.messaging.access import select_member_ids
 from staffroom.messaging.messages.mentions import get_mentioned_user_ids
-from staffroom.messaging.models import (
-    Membership,
-    Message,
-    NotificationLevel,
-)
+from staffroom.messaging.models import Membership, Message, NotificationLevel
 from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID
 from staffroom.messaging.threads.queries import select_subscriber_ids
 from staffroom.notifications.models import PendingNotification

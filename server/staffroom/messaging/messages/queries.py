@@ -4,11 +4,7 @@ from staffroom.accounts.models import User
 from staffroom.extensions import db
 from staffroom.messaging.access import get_conversation_of_message, get_joined_conversation
 from staffroom.messaging.messages.history import fetch_history_page
-from staffroom.messaging.messages.schemas import (
-    HistoryQuery,
-    MessagePage,
-    MessageResponse,
-)
+from staffroom.messaging.messages.schemas import HistoryQuery, MessagePage, MessageResponse
 from staffroom.messaging.messages.statements import MESSAGE_BY_ID
 
 

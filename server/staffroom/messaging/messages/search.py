@@ -1,4 +1,3 @@
-import re
 from uuid import UUID
 
 from sqlalchemy import ARRAY, RowMapping, Text, Uuid, all_, any_, bindparam, cast, func, select
@@ -10,14 +9,13 @@ from staffroom.extensions import db
 from staffroom.messaging.conversations.statements import IS_OTHER_USER, TITLE, OtherUser
 from staffroom.messaging.messages.schemas import MessageSearchPage, MessageSearchQuery
 from staffroom.messaging.messages.statements import SELECT_MESSAGES
-from staffroom.messaging.models import (
-    TEXT_SEARCH_CONFIGURATION,
-    UNSPACED_CHARACTER,
-    Conversation,
-    Membership,
-    Message,
-)
+from staffroom.messaging.models import Conversation, Membership, Message
 from staffroom.messaging.parameters import SEARCH_TEXT, USER_ID
+from staffroom.messaging.text_search import (
+    TEXT_SEARCH_CONFIGURATION,
+    list_unspaced_words,
+    separate_unspaced_characters,
+)
 from staffroom.prepared_statements import disable_generic_plans
 
 SEARCHED_CONVERSATIONS = (
@@ -48,13 +46,12 @@ RESULT_PAGER = Pager(MATCHING_MESSAGES, order_by=[Message.sent_at, Message.id], 
 
 def search_messages(query: MessageSearchQuery, *, user: User) -> MessageSearchPage:
     conversations = get_searched_conversations(query.conversation_id, user)
-    unspaced_words = re.findall(f"{UNSPACED_CHARACTER}+", query.query)
     disable_generic_plans()
     page = RESULT_PAGER.fetch_page(
         query.cursor,
         conversation_ids=list(conversations),
-        text=re.sub(f"({UNSPACED_CHARACTER})", r" \1 ", query.query),
-        unspaced_word_patterns=[f"%{word}%" for word in unspaced_words],
+        text=separate_unspaced_characters(query.query),
+        unspaced_word_patterns=[f"%{word}%" for word in list_unspaced_words(query.query)],
     )
     items = [{**row._asdict(), **conversations[row.conversation_id]} for row in page.rows]
     return MessageSearchPage(items=items, next_cursor=page.next_cursor)

@@ -46,7 +46,7 @@ def send_message(
         # Published again, because the first call can have failed between its commit and its event.
         stored_message = get_stored_message(conversation_id, message_input.idempotency_key, author)
         return publish_message("message.created", stored_message)
-    # After the insert, so that a retry gets its stored message even if the channel has closed.
+    # After the insert, so that a retry succeeds in a conversation that has become read-only.
     check_can_send(conversation, message, author)
 
     for attachment in claim_uploads(message_input.attachment_ids, uploader=author):
