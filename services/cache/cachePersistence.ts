@@ -8,7 +8,7 @@ import { logError } from '@/utils/logError';
 /** Increment when a persisted response changes shape, to discard the stored cache. */
 const CACHE_VERSION = '1';
 // Android limits one AsyncStorage entry to about 2 MB, and all entries to 6 MB.
-const MAX_CACHE_CHARACTERS = 600_000;
+const MAX_CACHE_BYTES = 600_000;
 const RECENT_QUERY_GC_TIME_MS = 24 * 60 * 60 * 1000;
 
 /** Query options that keep the data for offline use. For queries with a fixed set of keys. */
@@ -41,11 +41,11 @@ export async function restoreAndPersistCache(
 
 function serializeCache(client: PersistedClient): string {
   const queries: PersistedQuery[] = [];
-  let characterCount = 0;
+  let totalBytes = 0;
   for (const query of client.clientState.queries.map(trimQuery).sort(compareByPriority)) {
-    const queryLength = JSON.stringify(query).length;
-    if (characterCount + queryLength > MAX_CACHE_CHARACTERS) continue;
-    characterCount += queryLength;
+    const queryBytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (totalBytes + queryBytes > MAX_CACHE_BYTES) continue;
+    totalBytes += queryBytes;
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

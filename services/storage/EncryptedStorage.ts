@@ -6,6 +6,9 @@ import { TaskQueue } from '@/utils/TaskQueue';
 
 import { getSecretKey, getStoragePrefix } from './storageKeys';
 
+// A stored value is base64 of the 12-byte IV, the ciphertext and the tag.
+const IV_BASE64_LENGTH = 16;
+
 export async function deleteStoredEntries(store: KeyValueStore, serverId: string): Promise<void> {
   for (const key of await store.getAllKeys()) {
     if (key.startsWith(getStoragePrefix(serverId))) await store.removeItem(key);
@@ -39,10 +42,14 @@ export class EncryptedStorage {
   }
 
   async getItem(key: string): Promise<string | null> {
-    const sealed = await this.store.getItem(this.prefix + key);
-    if (sealed === null) return null;
-    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(sealed), this.encryptionKey);
-    return new TextDecoder().decode(plaintext);
+    const storedValue = await this.store.getItem(this.prefix + key);
+    if (storedValue === null) return null;
+    // Not `fromCombined`, which on Android throws for a base64 string.
+    const sealed = AESSealedData.fromParts(
+      storedValue.slice(0, IV_BASE64_LENGTH),
+      storedValue.slice(IV_BASE64_LENGTH),
+    );
+    return new TextDecoder().decode(await aesDecryptAsync(sealed, this.encryptionKey));
   }
 
   setItem(key: string, value: string): Promise<void> {

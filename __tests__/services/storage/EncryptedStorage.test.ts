@@ -1,3 +1,5 @@
+import { AESSealedData } from 'expo-crypto';
+
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 
 import { TestPhone } from '../../support/TestPhone';
@@ -16,6 +18,24 @@ test('reads a value back after reopening', async () => {
   const reopenedStorage = await EncryptedStorage.open('server-1', phone);
 
   expect(await reopenedStorage.getItem('draft')).toBe('Grüße 👋');
+});
+
+test("passes no string to fromCombined, which Android's module rejects", async () => {
+  const fromCombined = jest.spyOn(AESSealedData, 'fromCombined');
+  await storage.setItem('draft', 'Hello');
+
+  await storage.getItem('draft');
+
+  expect(fromCombined).not.toHaveBeenCalledWith(expect.any(String));
+});
+
+test('discards the entries whose encryption key was lost', async () => {
+  await storage.setItem('draft', 'Hello');
+  phone.secureStore.entries.clear();
+
+  const reopenedStorage = await EncryptedStorage.open('server-1', phone);
+
+  expect(await reopenedStorage.getItem('draft')).toBeNull();
 });
 
 test('stores no plaintext', async () => {
