@@ -18,6 +18,8 @@ export function digestText(text: string): string {
   return bytesToHex(sha256(utf8ToBytes(text)));
 }
 
+export const EMPTY_BODY_DIGEST = digestText('');
+
 /** Signs calls with one device key, on the server's clock. */
 export class RequestSigner {
   private clockOffsetMs = 0;

@@ -5,7 +5,7 @@ import { getSecretKey, getSigningKeyAlias } from '@/services/storage/storageKeys
 
 import { AccessTokenProvider } from './AccessTokenProvider';
 import { ApiError, NetworkError } from './errors';
-import { fetchWithTimeout } from './fetchWithTimeout';
+import { fetchJson } from './fetchWithTimeout';
 import { readData } from './readData';
 import {
   digestText,
@@ -94,7 +94,7 @@ export function createApiClient(
     const body = await request.text();
     const target = url.slice(server.host.length);
     return sendSigned({ method, target, bodyDigest: digestText(body) }, (headers) =>
-      fetchWithTimeout(network, url, {
+      fetchJson(network, url, {
         method,
         headers: { ...headers, 'Content-Type': 'application/json' },
         body: body || undefined,

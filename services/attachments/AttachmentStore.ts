@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { type ApiClient, serializeQuery } from '@/services/api/createApiClient';
 import { createResponseError, NetworkError } from '@/services/api/errors';
-import { digestText } from '@/services/api/RequestSigner';
+import { fetchBytes } from '@/services/api/fetchWithTimeout';
+import { EMPTY_BODY_DIGEST } from '@/services/api/RequestSigner';
 import { runTransfer } from '@/services/api/runTransfer';
 import type { FileLocation, Files } from '@/services/native/Files';
 import type { Network } from '@/services/native/Network';
@@ -102,7 +103,7 @@ export class AttachmentStore {
     const location = this.locateDownload(attachment, variant);
     if (!files.hasFile(location)) {
       const target = (variant === 'thumbnail' && attachment.thumbnailUrl) || attachment.url;
-      const bytes = await this.fetchBytes(target, DOWNLOAD_TIMEOUTS_MS[variant]);
+      const bytes = await this.fetchContent(target, DOWNLOAD_TIMEOUTS_MS[variant]);
       this.assertSessionIsOpen();
       files.writeFile(location, bytes);
     }
@@ -114,26 +115,11 @@ export class AttachmentStore {
     await this.options.files.shareFile(this.locateDownload(attachment, 'content'), attachment.mime);
   }
 
-  // Not expo-file-system's download, which drops the body of a refusal such as `device_revoked`.
-  private fetchBytes(target: string, timeoutMs: number): Promise<Uint8Array<ArrayBuffer>> {
-    const { api, network, server } = this.options;
-    const limits = { signals: [this.options.signal], timeoutMs };
-    const request = { method: 'GET', target, bodyDigest: digestText('') };
-    return api.sendSigned(request, async (headers) => {
-      const { response, bytes } = await runTransfer(limits, async (signal) => {
-        const received = await network.fetch(server.host + target, {
-          method: 'GET',
-          headers,
-          signal,
-        });
-        return { response: received, bytes: new Uint8Array(await received.arrayBuffer()) };
-      });
-      // A Wi-Fi sign-in page can answer 200 with HTML, a type that the server gives no attachment.
-      if (!response.ok || response.headers.get('Content-Type')?.startsWith('text/html')) {
-        throw createResponseError(response.status, new TextDecoder().decode(bytes));
-      }
-      return bytes;
-    });
+  private fetchContent(target: string, timeoutMs: number): Promise<Uint8Array<ArrayBuffer>> {
+    const { api, network, server, signal } = this.options;
+    return api.sendSigned({ method: 'GET', target, bodyDigest: EMPTY_BODY_DIGEST }, (headers) =>
+      fetchBytes(network, server.host + target, { method: 'GET', headers, signal, timeoutMs }),
+    );
   }
 
   private assertSessionIsOpen(): void {

@@ -1,11 +1,11 @@
 import type { ApiClient } from '@/services/api/createApiClient';
-import { fetchWithTimeout } from '@/services/api/fetchWithTimeout';
-import { digestText } from '@/services/api/RequestSigner';
+import { fetchJson } from '@/services/api/fetchWithTimeout';
+import { EMPTY_BODY_DIGEST } from '@/services/api/RequestSigner';
 import type { Network } from '@/services/native/Network';
 
 import { logUnexpectedError } from './logUnexpectedError';
 
-const REQUEST = { method: 'DELETE', target: '/device', bodyDigest: digestText('') };
+const REQUEST = { method: 'DELETE', target: '/device', bodyDigest: EMPTY_BODY_DIGEST };
 
 /**
  * Signs the call that tells a server of the wipe, and resolves to the function that sends it once
@@ -19,6 +19,6 @@ export async function signRemovalReport(
   const { method, target } = REQUEST;
   const headers = await api.createHeaders(REQUEST);
   return async () => {
-    await fetchWithTimeout(network, host + target, { method, headers }).catch(logUnexpectedError);
+    await fetchJson(network, host + target, { method, headers }).catch(logUnexpectedError);
   };
 }

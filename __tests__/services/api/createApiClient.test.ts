@@ -63,6 +63,13 @@ test.each([200, 502])('treats an HTML response with status=%d as no connection',
   await expect(api.GET('/me')).rejects.toBeInstanceOf(NetworkError);
 });
 
+test('treats a truncated body as no connection', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  server.stubRoute('get', '/me', () => new Response('{"id": "user-', { headers }));
+
+  await expect(api.GET('/me')).rejects.toBeInstanceOf(NetworkError);
+});
+
 test('escapes the characters that an HTTP stack would rewrite', async () => {
   const listUsers = server.stubRoute('get', '/users', () => ({ items: [], nextCursor: null }));
 

@@ -54,8 +54,11 @@ test('a download that completes after the session has closed is not stored', asy
   expect(phone.files.entries.size).toBe(0);
 });
 
-test('a Wi-Fi sign-in page is not stored as the file', async () => {
-  stubDownload(async () => new Response('<html>', { headers: { 'Content-Type': 'text/html' } }));
+test.each([
+  ["a captive portal's page", '<html>', { 'Content-Type': 'text/html' }],
+  ['a truncated body', 'cont', { 'Content-Length': '7' }],
+])('%s is not stored as the file', async (_name, body, headers) => {
+  stubDownload(async () => new Response(body, { headers }));
 
   await expect(downloadFile()).rejects.toThrow(NetworkError);
   expect(phone.files.entries.size).toBe(0);
@@ -79,7 +82,7 @@ test("a wipe deletes only that server's files", async () => {
 
   await deleteServerData(profile, phone);
 
-  expect([...phone.files.entries.keys()]).toEqual(['other/cache/file']);
+  expect([...phone.files.entries.keys()]).toEqual(['other/downloads/file']);
 });
 
 test('a picked file that was never sent is deleted by the next session', async () => {
