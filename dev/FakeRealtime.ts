@@ -32,6 +32,10 @@ export class FakeRealtime {
     }
   }
 
+  simulateFailure(): void {
+    this.options?.onFailure();
+  }
+
   simulateReconnection(): void {
     this.options?.onConnect();
   }

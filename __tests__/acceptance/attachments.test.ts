@@ -2,7 +2,8 @@ import { describeAttachmentError } from '@/services/attachments/describeAttachme
 import { prepareAsset } from '@/services/attachments/prepareAsset';
 import type { PickedAsset } from '@/services/native/MediaPicker';
 import { loadProfileStore } from '@/services/servers/profileStore';
-import { openServerSession, type ServerSession } from '@/services/servers/ServerSession';
+import { openServerSession } from '@/services/servers/openServerSession';
+import type { ServerSession } from '@/services/servers/ServerSession';
 
 import { buildDocumentAsset } from '../support/fixtures/attachments';
 import { createUser, enrollUser } from '../support/realServer';

@@ -1,9 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setAppState } from '../support/appState';
+import { createDeferred } from '../support/createDeferred';
 import {
   closeApp,
-  createDeferred,
   listNotificationTexts,
   listServerEntries,
   readProfiles,

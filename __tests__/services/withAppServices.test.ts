@@ -1,7 +1,8 @@
 import { updateProfile } from '@/services/servers/profileStore';
 import { withAppServices } from '@/services/withAppServices';
 
-import { createDeferred, runServices } from '../support/phoneState';
+import { createDeferred } from '../support/createDeferred';
+import { runServices } from '../support/phoneState';
 import { StubServer } from '../support/StubServer';
 
 test('an app that starts during a background task sees its later changes', async () => {

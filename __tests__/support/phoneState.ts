@@ -84,11 +84,3 @@ export function runServices(phone: TestPhone, task: (services: AppServices) => P
     await task(services).finally(services.stop);
   });
 }
-
-export function createDeferred<Value = void>() {
-  let resolve: (value: Value) => void = () => undefined;
-  const promise = new Promise<Value>((resolvePromise) => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
-}

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { ApprovalFilters } from '@/components/approvals/ApprovalFilters';
 import { ApprovalList } from '@/components/approvals/ApprovalList';
 import { Screen, StackHeader } from '@/components/ui';
-import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
 import type { ApprovalFilter } from '@/services/approvals/types';
 import { queryKeys } from '@/services/cache/queryKeys';
 
 export function ApprovalsScreen() {
   const [filter, setFilter] = useState<ApprovalFilter>({ status: 'pending', category: 'all' });
-  useRefetchOnFocus(queryKeys.approvals);
+  useScreenRefresh(queryKeys.approvals);
 
   return (
     <Screen>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ConversationList } from '@/components/conversations/ConversationList';
 import { ShortcutRow } from '@/components/conversations/ShortcutRow';
 import { FilterPills, IconButton, Screen, SearchField, TabHeader } from '@/components/ui';
-import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { ConversationFilter } from '@/services/conversations/types';
 
@@ -19,7 +19,7 @@ export function ConversationListScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const [searchText, setSearchText] = useState('');
-  useRefetchOnFocus(queryKeys.conversationLists, queryKeys.absenceStatuses);
+  useScreenRefresh(queryKeys.conversationLists, queryKeys.absenceStatuses);
 
   return (
     <Screen>

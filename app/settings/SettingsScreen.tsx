@@ -18,13 +18,13 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/servers/useActiveProfile';
-import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
 import { queryKeys } from '@/services/cache/queryKeys';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
   const profile = useActiveProfile();
-  useRefetchOnFocus(queryKeys.currentUser, queryKeys.leaveSettings);
+  useScreenRefresh(queryKeys.currentUser, queryKeys.leaveSettings);
 
   return (
     <Screen>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
-import { useRefetchOnFocus } from '@/hooks/ui/useRefetchOnFocus';
+import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
 import { flattenPages } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { Conversation } from '@/services/conversations/types';
@@ -51,7 +51,7 @@ export function useTimeline({ conversation, threadRoot, sequenceNumber }: Timeli
   }, [threadRoot, messages, outboxEntries, hasOlder, hasNewer, readPosition]);
 
   useMarkRead(conversation, timeline.threadRootId, messages.at(-1)?.sequenceNumber);
-  useRefetchOnFocus(queryKeys.timeline(timeline));
+  useScreenRefresh(queryKeys.timeline(timeline));
 
   /** Replaces the loaded pages with the latest one, unless that is among them. */
   function loadLatestPage() {

@@ -1,4 +1,4 @@
-import { NetworkError } from '@/services/api/errors';
+import { NetworkError } from './errors';
 
 interface TransferOptions {
   /** Any of these aborts the transfer. */

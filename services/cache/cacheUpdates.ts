@@ -27,6 +27,14 @@ export function updateQueries<Data>(
   }
 }
 
+/** Refetches the mounted queries under `queryKeys` that are stale and not being fetched. */
+export function refetchStaleQueries(queryClient: QueryClient, queryKeys: QueryKey[]): void {
+  for (const queryKey of queryKeys) {
+    const filters = { queryKey, type: 'active', stale: true } as const;
+    void queryClient.refetchQueries(filters, { cancelRefetch: false });
+  }
+}
+
 /** Refetches the queries under `queryKey`, discarding responses in flight, which may be outdated. */
 export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
   // Invalidation restarts a refetch by itself, but not a query's first fetch.

@@ -10,11 +10,13 @@ export const queryKeys = {
   channelLists: ['channels'],
   channelList: (query: string) => ['channels', query],
   colleagueList: (query: string) => ['colleagues', query],
+  allConversations: ['conversation'],
   conversation: (conversationId: string) => ['conversation', conversationId],
   conversationLists: ['conversations'],
   conversationList: (filter: string, query: string) => ['conversations', filter, query],
   memberLists: (conversationId: string) => ['members', conversationId],
   memberList: (conversationId: string, query: string) => ['members', conversationId, query],
+  allMessages: ['messages'],
   messages: (conversationId: string) => ['messages', conversationId],
   timeline: ({ conversationId, threadRootId }: Timeline) => [
     'messages',

@@ -12,9 +12,16 @@ export function connectSocket(options: RealtimeOptions): RealtimeConnection {
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelayMax: MAX_BACKOFF_MS,
-    // When signing fails, the unsigned handshake is refused and takes the retry path below.
-    auth: (sendAuth) => options.createAuth().then(sendAuth, () => sendAuth({})),
+    auth: sendHandshake,
   });
+
+  async function sendHandshake(sendAuth: (auth: object) => void): Promise<void> {
+    const { engine } = socket.io;
+    // When signing fails, the server rejects the unsigned handshake and `handleFailure` retries.
+    const auth = await options.createAuth().catch(() => ({}));
+    // A newer transport sends its own handshake, and a second one would close the socket.
+    if (socket.io.engine === engine) sendAuth(auth);
+  }
 
   function handleFailure() {
     options.onFailure();

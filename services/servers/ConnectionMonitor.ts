@@ -8,7 +8,7 @@ const PROBE_INTERVAL_MS = 3000;
 
 /**
  * Tracks whether the server is reachable. Any call can report it offline, but only a probe reports
- * it online again, so that one failing endpoint cannot start a loop of refetches.
+ * it online again, which limits how often the session refetches.
  */
 export class ConnectionMonitor {
   readonly statusStore = createStore<ConnectionStatus>(() => 'online');
@@ -24,26 +24,39 @@ export class ConnectionMonitor {
     });
   }
 
-  probeServer(): void {
+  /** Resolves to whether the probe succeeded. */
+  async probeServer(): Promise<boolean> {
     this.cancelScheduledProbe();
-    this.sendProbe().then(
-      () => this.statusStore.setState('online'),
-      (error: unknown) => this.recordError(error),
-    );
+    try {
+      await this.sendProbe();
+    } catch (error) {
+      this.recordOutage(error);
+      return false;
+    }
+    this.statusStore.setState('online');
+    return true;
   }
 
   recordError(error: unknown): void {
-    if (this.isStopped) return;
-    if (hasErrorCode(error, 'device_unknown')) this.statusStore.setState('deviceUnknown');
-    if (isConnectionError(error)) this.statusStore.setState('offline');
-    if (this.statusStore.getState() === 'offline') {
-      this.probeTimer ??= setTimeout(() => this.probeServer(), PROBE_INTERVAL_MS);
-    }
+    if (isConnectionError(error) || hasErrorCode(error, 'device_unknown')) this.recordOutage(error);
+    // The probe tells a failing server from one failing endpoint.
+    if (hasErrorCode(error, 'internal_error')) this.scheduleProbe();
   }
 
   stop(): void {
     this.isStopped = true;
     this.cancelScheduledProbe();
+  }
+
+  private recordOutage(error: unknown): void {
+    const status = hasErrorCode(error, 'device_unknown') ? 'deviceUnknown' : 'offline';
+    this.statusStore.setState(status);
+    if (status === 'offline') this.scheduleProbe();
+  }
+
+  private scheduleProbe(): void {
+    if (this.isStopped) return;
+    this.probeTimer ??= setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
   }
 
   private cancelScheduledProbe(): void {

@@ -3,7 +3,7 @@ import { readData } from '@/services/api/readData';
 import { onForeground } from '@/utils/appState';
 import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
-import { logUnexpectedError } from './logUnexpectedError';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { findProfile, type ProfileStore, type ServerProfile, updateProfile } from './profileStore';
 import type { ServerManager } from './ServerManager';
 

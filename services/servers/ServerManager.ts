@@ -9,7 +9,8 @@ import { deleteServerData } from './deleteServerData';
 import { findDefaultProfile, findProfile, type ServerProfile, updateProfile } from './profileStore';
 import { saveActiveServer } from './saveActiveServer';
 import { ServerClients } from './ServerClients';
-import { openServerSession, type ServerSession } from './ServerSession';
+import { openServerSession } from './openServerSession';
+import type { ServerSession } from './ServerSession';
 import { signRemovalReport } from './signRemovalReport';
 
 /** Switches and removes the saved servers, one operation at a time, and owns the open session. */

@@ -3,7 +3,7 @@ import { fetchJson } from '@/services/api/fetchWithTimeout';
 import { EMPTY_BODY_DIGEST } from '@/services/api/RequestSigner';
 import type { Network } from '@/services/native/Network';
 
-import { logUnexpectedError } from './logUnexpectedError';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 
 const REQUEST = { method: 'DELETE', target: '/device', bodyDigest: EMPTY_BODY_DIGEST };
 

@@ -10,6 +10,7 @@ import {
   openConversation,
   scrollMessages,
 } from '../../support/conversationScreen';
+import { advanceTime, installFakeTimeouts } from '../../support/fakeTimeouts';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
@@ -64,6 +65,20 @@ test('edits and reactions made while the socket was down appear after it reconne
 
   expect(await screen.findByText('Corrected')).toBeOnTheScreen();
   expect(screen.getByText('🎉 1')).toBeOnTheScreen();
+});
+
+test('new messages are fetched while the socket cannot connect', async () => {
+  const { server } = createChannelServer(buildMessageRange(1, 1));
+  await server.launchApp();
+  installFakeTimeouts();
+  await openConversation();
+  await screen.findByText('Message 1');
+  server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage(buildMessageRange(1, 2)));
+  await advanceTime(5000);
+
+  server.realtime.simulateFailure();
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
 });
 
 test('more than a page of missed messages appears with no gap', async () => {

@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import * as SessionContext from '@/context/SessionContext';
 import { useMessageHistory } from '@/hooks/messages/useMessageHistory';
-import { openServerSession } from '@/services/servers/ServerSession';
+import { openServerSession } from '@/services/servers/openServerSession';
 
 import { MESSAGES_PATH } from '../../support/conversationScreen';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';

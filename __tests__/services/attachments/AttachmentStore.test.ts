@@ -2,7 +2,8 @@ import { NetworkError } from '@/services/api/errors';
 import { prepareAsset } from '@/services/attachments/prepareAsset';
 import { deleteServerData } from '@/services/servers/deleteServerData';
 import type { ServerProfile } from '@/services/servers/profileStore';
-import { openServerSession, type ServerSession } from '@/services/servers/ServerSession';
+import { openServerSession } from '@/services/servers/openServerSession';
+import type { ServerSession } from '@/services/servers/ServerSession';
 
 import { buildAttachment, PHOTO_ASSET } from '../../support/fixtures/attachments';
 import { createErrorResponse, StubServer } from '../../support/StubServer';

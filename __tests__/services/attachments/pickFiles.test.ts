@@ -2,7 +2,8 @@ import { describeAttachmentError } from '@/services/attachments/describeAttachme
 import { pickFiles } from '@/services/attachments/pickFiles';
 import type { AttachmentSource } from '@/services/attachments/types';
 import type { PickedAsset } from '@/services/native/MediaPicker';
-import { openServerSession, type ServerSession } from '@/services/servers/ServerSession';
+import { openServerSession } from '@/services/servers/openServerSession';
+import type { ServerSession } from '@/services/servers/ServerSession';
 
 import { buildDocumentAsset, PHOTO_ASSET } from '../../support/fixtures/attachments';
 import { StubServer } from '../../support/StubServer';

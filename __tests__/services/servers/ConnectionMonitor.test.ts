@@ -1,6 +1,8 @@
 import { ApiError, NetworkError } from '@/services/api/errors';
 import { ConnectionMonitor } from '@/services/servers/ConnectionMonitor';
 
+const INTERNAL_ERROR = new ApiError(500, { code: 'internal_error', message: '', details: {} });
+
 const sendProbe = jest.fn();
 let monitor: ConnectionMonitor;
 
@@ -22,6 +24,26 @@ test.each([
   monitor.recordError(new ApiError(status, { code, message: code, details: {} }));
 
   expect(monitor.statusStore.getState()).toBe(expected);
+});
+
+test('a server that also fails the probe with status=500 is offline', async () => {
+  sendProbe.mockRejectedValue(INTERNAL_ERROR);
+
+  monitor.recordError(INTERNAL_ERROR);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(monitor.statusStore.getState()).toBe('offline');
+});
+
+test('one endpoint that fails with status=500 starts no refetch', async () => {
+  const listener = jest.fn();
+  monitor.onReconnect(listener);
+  sendProbe.mockResolvedValue(undefined);
+
+  monitor.recordError(INTERNAL_ERROR);
+  await jest.advanceTimersByTimeAsync(9000);
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('probes every 3 s while offline, however many calls fail', async () => {

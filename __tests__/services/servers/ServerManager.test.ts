@@ -3,9 +3,9 @@ import { waitFor } from '@testing-library/react-native';
 import type { AppServices } from '@/services/AppServices';
 import type { ServerProfile } from '@/services/servers/profileStore';
 
+import { createDeferred } from '../../support/createDeferred';
 import {
   addServer,
-  createDeferred,
   listServerEntries,
   readProfiles,
   runServices,

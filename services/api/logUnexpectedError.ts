@@ -1,4 +1,4 @@
-import { hasErrorCode, isConnectionError } from '@/services/api/errors';
+import { hasErrorCode, isConnectionError } from './errors';
 import { logError } from '@/utils/logError';
 
 /** Logs a failure of background work, unless a banner or the revocation notice reports its cause. */

@@ -1,0 +1,23 @@
+import { restoreAndPersistCache } from '@/services/cache/cachePersistence';
+import { createQueryClient } from '@/services/cache/createQueryClient';
+import { loadDraftStore } from '@/services/messages/draftStore';
+import { loadOutboxStore } from '@/services/messages/outboxStore';
+import type { NativeServices } from '@/services/native/NativeServices';
+import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+
+/** Loads one server's drafts, outbox and query cache, and saves their changes until it is closed. */
+export async function openSessionStorage(serverId: string, nativeServices: NativeServices) {
+  const storage = await EncryptedStorage.open(serverId, nativeServices);
+  const draftStore = await loadDraftStore(storage);
+  const outboxStore = await loadOutboxStore(storage);
+  const queryClient = createQueryClient();
+  const stopPersistingCache = await restoreAndPersistCache(queryClient, storage);
+
+  function closeStorage(): Promise<void> {
+    stopPersistingCache();
+    queryClient.clear();
+    return storage.close();
+  }
+
+  return { draftStore, outboxStore, queryClient, closeStorage };
+}
