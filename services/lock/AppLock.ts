@@ -8,8 +8,8 @@ import { onAppStateChange } from '@/utils/appState';
 import { logError } from '@/utils/logError';
 
 interface LockState {
-  /** `covered` hides the content in the background, until a return shows whether to lock. */
-  status: 'unlocked' | 'covered' | 'locked';
+  /** The status is `hidden` in the background, until a return shows whether the timeout passed. */
+  status: 'unlocked' | 'hidden' | 'locked';
   isAuthenticating: boolean;
   lastResult: AuthenticationResult | null;
 }
@@ -41,9 +41,10 @@ export class AppLock {
   }
 
   async unlock(): Promise<void> {
-    if (await this.authenticate('Unlock Staffroom')) {
-      this.stateStore.setState({ status: 'unlocked' });
-    }
+    if (!(await this.authenticate('Unlock Staffroom'))) return;
+    this.stateStore.setState({ status: 'unlocked' });
+    // The user can leave before the prompt reports its result, while changes are ignored.
+    if (AppState.currentState === 'background') this.handleBackground();
   }
 
   /** Turning the lock on takes one successful prompt, which proves that it can be opened. */
@@ -64,7 +65,7 @@ export class AppLock {
     if (!this.settingsStore.getState().appLock) return;
     this.backgroundedAtMs ??= this.nativeServices.clock.getElapsedRealtimeMs();
     if (this.stateStore.getState().status === 'unlocked') {
-      this.stateStore.setState({ status: 'covered' });
+      this.stateStore.setState({ status: 'hidden' });
     }
   }
 

@@ -71,6 +71,17 @@ test("cancelling Android's passcode screen does not open it again", async () => 
   expect(phone.biometrics.promptStore.getState()).toBeNull();
 });
 
+test('leaving just before a prompt succeeds starts the timeout', async () => {
+  await phone.launchApp();
+  await setAppState('background');
+  await answerPrompt('success');
+
+  phone.elapsedRealtimeMs += 90_000;
+  await setAppState('active');
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
 test('leaving a locked app briefly does not unlock it', async () => {
   await phone.launchApp();
   await answerPrompt('failure');
