@@ -1,7 +1,10 @@
 import { onForeground } from '@/utils/appState';
+import { logError } from '@/utils/logError';
 
 // Every time zone's offset is a multiple of this, so a date or a half day starts only on a tick.
 const TICK_INTERVAL_MS = 15 * 60 * 1000;
+
+const DATE_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
 const dateFormats = new Map<string | undefined, Intl.DateTimeFormat>();
 
@@ -40,8 +43,17 @@ export function getZonedDate(timeMs: number, timeZone?: string): string {
 
 /** Creating a format is too slow to repeat for each row of a list. */
 function getDateFormat(timeZone?: string): Intl.DateTimeFormat {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const format = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-US', options);
+  const format = dateFormats.get(timeZone) ?? createDateFormat(timeZone);
   dateFormats.set(timeZone, format);
   return format;
+}
+
+/** Uses the phone's zone when its system lacks `timeZone`, as older systems lack Europe/Kyiv. */
+function createDateFormat(timeZone?: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...DATE_FIELDS, timeZone });
+  } catch (error) {
+    logError(error);
+    return new Intl.DateTimeFormat('en-US', DATE_FIELDS);
+  }
 }

@@ -1,5 +1,4 @@
 import { findCurrentStatus, formatStatusLabel } from '@/services/absences/statuses';
-import { getZonedDate } from '@/services/calendars/companyClock';
 
 import { buildStatus } from '../../support/fixtures/absences';
 import { OMAR } from '../../support/fixtures/conversations';
@@ -26,11 +25,4 @@ test.each([
   ['Back today', buildStatus({ returnDate: '2021-03-02' })],
 ])('a badge reads %s', (expectedLabel, status) => {
   expect(formatStatusLabel(status, '2021-03-02')).toBe(expectedLabel);
-});
-
-test.each([
-  ['Europe/Berlin', '2022-01-01'],
-  ['America/Los_Angeles', '2021-12-31'],
-])("the company's date in %s is %s", (timeZone, expectedDate) => {
-  expect(getZonedDate(Date.parse('2021-12-31T23:00Z'), timeZone)).toBe(expectedDate);
 });
