@@ -1,6 +1,11 @@
 import dayjs, { type ConfigType } from 'dayjs';
 import { getCalendars } from 'expo-localization';
 
+/** Compares two ISO 8601 instants. A null `instant` is after nothing. */
+export function isInstantAfter(instant: string | null, reference: string): boolean {
+  return instant !== null && Date.parse(instant) > Date.parse(reference);
+}
+
 /** Formats a time of day by the phone's 12 or 24 hour setting. */
 export function formatTime(value: ConfigType): string {
   return dayjs(value).format(getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm A');

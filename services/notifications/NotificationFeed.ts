@@ -14,7 +14,7 @@ import { logError } from '@/utils/logError';
 import { findNotifyingProfile } from './findNotifyingProfile';
 import { fetchMissedMessages } from './missedMessages';
 import type { NotificationCenter } from './NotificationCenter';
-import { findRegistration, updateRegistration } from './registrationStore';
+import { advanceLastMessageAt, findRegistration, updateRegistration } from './registrationStore';
 import { fetchRequestEvents, getRequestEventKey } from './requestEvents';
 
 /** The route without a gateway: the socket's envelopes, and a periodic check for missed ones. */
@@ -42,26 +42,10 @@ export class NotificationFeed {
     const registration = profile && findRegistration(this.stores.registrationStore, profile.id);
     if (!registration || registration.usesGateway) return;
 
-    const api = this.serverManager.clients.getClient(profile);
-    const [messages, requestEvents] = await Promise.all([
-      fetchMissedMessages(api, profile.userId, registration.lastMessageAt),
-      fetchRequestEvents(api, registration.registeredAt),
+    await Promise.all([
+      this.notifyOfMessages(profile, registration.lastMessageAt),
+      this.notifyOfRequests(profile, registration.registeredAt),
     ]);
-    const isPaused =
-      messages.length > 0 && (await readData(api.GET('/me/leave-settings'))).isPaused;
-    const previews = [
-      ...(isPaused ? [] : messages.map(({ preview }) => preview)),
-      ...requestEvents.filter(
-        (event) => !registration.requestEventKeys.includes(getRequestEventKey(event)),
-      ),
-    ];
-    for (const preview of previews) {
-      await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
-    }
-    await updateRegistration(this.stores.registrationStore, profile.id, {
-      lastMessageAt: messages.at(-1)?.sentAt ?? registration.lastMessageAt,
-      requestEventKeys: requestEvents.map(getRequestEventKey),
-    });
   }
 
   async updateBadge(): Promise<void> {
@@ -69,6 +53,34 @@ export class NotificationFeed {
     if (AppState.currentState === 'active') return;
     const profile = findNotifyingProfile(this.stores);
     await this.pushService.setBadgeCount(profile ? await this.fetchBadgeCount(profile) : 0);
+  }
+
+  private async notifyOfMessages(profile: ServerProfile, since: string): Promise<void> {
+    const api = this.serverManager.clients.getClient(profile);
+    const messages = await fetchMissedMessages(api, { userId: profile.userId, since });
+    if (messages.length === 0) return;
+
+    const { isPaused } = await readData(api.GET('/me/leave-settings'));
+    for (const { sentAt, preview } of messages) {
+      if (!isPaused) {
+        await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
+      }
+      await advanceLastMessageAt(this.stores.registrationStore, profile.id, sentAt);
+    }
+  }
+
+  private async notifyOfRequests(profile: ServerProfile, since: string): Promise<void> {
+    const { registrationStore } = this.stores;
+    const previews = await fetchRequestEvents(this.serverManager.clients.getClient(profile), since);
+
+    // Read after the fetch, during which the socket may have delivered some of these events.
+    const notifiedKeys = findRegistration(registrationStore, profile.id)?.requestEventKeys;
+    for (const preview of previews) {
+      if (notifiedKeys?.includes(getRequestEventKey(preview))) continue;
+      await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
+    }
+    const requestEventKeys = previews.map(getRequestEventKey);
+    await updateRegistration(registrationStore, profile.id, { requestEventKeys });
   }
 
   private async fetchBadgeCount(profile: ServerProfile): Promise<number> {
@@ -84,7 +96,7 @@ export class NotificationFeed {
   private listenToSession({ serverId, realtime }: ServerSession): void {
     const { registrationStore } = this.stores;
     realtime.on('message.created', ({ sentAt }) => {
-      updateRegistration(registrationStore, serverId, { lastMessageAt: sentAt }).catch(logError);
+      advanceLastMessageAt(registrationStore, serverId, sentAt).catch(logError);
     });
     realtime.on('notification.created', (envelope) => {
       this.handleSocketEnvelope(serverId, envelope).catch(logUnexpectedError);

@@ -4,63 +4,75 @@ import type { Conversation } from '@/services/conversations/types';
 import { summarizeMessage } from '@/services/messages/messageTexts';
 import type { Message } from '@/services/messages/types';
 import type { NotificationPreview } from '@/services/native/PushService';
+import { isInstantAfter } from '@/utils/dates';
 
 interface MissedMessage {
   sentAt: string;
   preview: NotificationPreview;
 }
 
-/** Fetches the newest unread message after `since` of each conversation and thread, oldest first. */
+interface MessageFilter {
+  userId: string;
+  /** Only messages that were sent after this instant match. */
+  since: string;
+}
+
+/** Fetches the newest matching unread message of each conversation and thread, oldest first. */
 export async function fetchMissedMessages(
   api: ApiClient,
-  userId: string,
-  since: string,
+  filter: MessageFilter,
 ): Promise<MissedMessage[]> {
-  const isNew = (sentAt: string | null) =>
-    sentAt !== null && Date.parse(sentAt) > Date.parse(since);
-
-  async function fetchNewMessage(conversation: Conversation): Promise<Message | undefined> {
-    if (!isNew(conversation.lastMessageAt)) return undefined;
-    const params = { path: { conversation_id: conversation.id } };
-    const page = await readData(api.GET('/conversations/{conversation_id}/messages', { params }));
-    return page.items.find(
-      ({ sequenceNumber, mentions, deletedAt }) =>
-        !deletedAt &&
-        sequenceNumber > conversation.lastReadSequenceNumber &&
-        (conversation.notificationLevel === 'all' || mentions.some(({ id }) => id === userId)),
-    );
-  }
-
-  async function fetchNewReplies(conversation: Conversation): Promise<(Message | undefined)[]> {
-    if (conversation.unreadReplyCount === 0) return [];
-    const params = { path: { conversation_id: conversation.id } };
-    const page = await readData(
-      api.GET('/conversations/{conversation_id}/unread-threads', { params }),
-    );
-    const threads = page.items.filter(({ root }) => isNew(root.lastReplyAt));
-    return Promise.all(threads.map(({ root }) => fetchNewestReply(api, root.id)));
-  }
-
-  async function fetchConversation(conversation: Conversation): Promise<MissedMessage[]> {
-    const messages = await Promise.all([
-      fetchNewMessage(conversation),
-      fetchNewReplies(conversation),
-    ]);
-    return messages
-      .flat()
-      .filter((message) => message !== undefined)
-      .filter(({ sentAt, authorId }) => isNew(sentAt) && authorId !== userId)
-      .map((message) => ({ sentAt: message.sentAt, preview: buildPreview(message, conversation) }));
-  }
-
-  const page = await readData(
-    api.GET('/conversations', { params: { query: { filter: 'unread' } } }),
+  const params = { query: { filter: 'unread' } } as const;
+  const { items } = await readData(api.GET('/conversations', { params }));
+  const results = await Promise.all(
+    items
+      .filter(({ notificationLevel }) => notificationLevel !== 'none')
+      .map((conversation) => fetchFromConversation(api, conversation, filter)),
   );
-  const conversations = page.items.filter(({ notificationLevel }) => notificationLevel !== 'none');
-  const missedMessages = (await Promise.all(conversations.map(fetchConversation))).flat();
-  return missedMessages.sort(
-    (first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt),
+  return results.flat().sort((first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt));
+}
+
+async function fetchFromConversation(
+  api: ApiClient,
+  conversation: Conversation,
+  filter: MessageFilter,
+): Promise<MissedMessage[]> {
+  const [topLevelMessage, replies] = await Promise.all([
+    fetchTopLevelMessage(api, conversation, filter),
+    fetchThreadReplies(api, conversation, filter),
+  ]);
+  return [topLevelMessage, ...replies]
+    .filter((message) => message !== undefined)
+    .filter(({ sentAt, authorId }) => isInstantAfter(sentAt, filter.since) && authorId !== filter.userId)
+    .map((message) => ({ sentAt: message.sentAt, preview: buildPreview(message, conversation) }));
+}
+
+async function fetchTopLevelMessage(
+  api: ApiClient,
+  conversation: Conversation,
+  { userId, since }: MessageFilter,
+): Promise<Message | undefined> {
+  if (!isInstantAfter(conversation.lastMessageAt, since)) return undefined;
+  const params = { path: { conversation_id: conversation.id } };
+  const page = await readData(api.GET('/conversations/{conversation_id}/messages', { params }));
+  return page.items.find(
+    ({ sequenceNumber, mentions, deletedAt }) =>
+      !deletedAt &&
+      sequenceNumber > conversation.lastReadSequenceNumber &&
+      (conversation.notificationLevel === 'all' || mentions.some(({ id }) => id === userId)),
   );
+}
+
+async function fetchThreadReplies(
+  api: ApiClient,
+  conversation: Conversation,
+  { since }: MessageFilter,
+): Promise<(Message | undefined)[]> {
+  if (conversation.unreadReplyCount === 0) return [];
+  const params = { path: { conversation_id: conversation.id } };
+  const page = await readData(api.GET('/conversations/{conversation_id}/unread-threads', { params }));
+  const threads = page.items.filter(({ root }) => isInstantAfter(root.lastReplyAt, since));
+  return Promise.all(threads.map(({ root }) => fetchNewestReply(api, root.id)));
 }
 
 async function fetchNewestReply(api: ApiClient, rootId: string): Promise<Message | undefined> {

@@ -1,8 +1,9 @@
 import type { KeyValueStore } from '@/services/native/KeyValueStore';
 import { loadPersistedStore, type PersistedStore } from '@/services/storage/PersistedStore';
+import { isInstantAfter } from '@/utils/dates';
 
 /** What the user has been notified of, so that the periodic check repeats none of it. */
-export interface NotificationCheckpoint {
+interface NotificationCheckpoint {
   lastMessageAt: string;
   requestEventKeys: string[];
 }
@@ -43,6 +44,18 @@ export function updateRegistration(
   return store.updateState((registrations) =>
     registrations.map((saved) => (saved.serverId === serverId ? { ...saved, ...changes } : saved)),
   );
+}
+
+/** The socket and the periodic check report concurrently, so an earlier `sentAt` is ignored. */
+export async function advanceLastMessageAt(
+  store: RegistrationStore,
+  serverId: string,
+  sentAt: string,
+): Promise<void> {
+  const registration = findRegistration(store, serverId);
+  if (registration && isInstantAfter(sentAt, registration.lastMessageAt)) {
+    await updateRegistration(store, serverId, { lastMessageAt: sentAt });
+  }
 }
 
 export function removeRegistration(store: RegistrationStore, serverId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { readData } from '@/services/api/readData';
 import { formatDateRange, getDateRange } from '@/services/calendars/localDates';
 import type { NotificationPreview } from '@/services/native/PushService';
 import type { EmployeeRequest } from '@/services/requests/types';
+import { isInstantAfter } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 
 /** Fetches the steps that became the user's to decide, and the user's outcomes, after `since`. */
@@ -10,8 +11,6 @@ export async function fetchRequestEvents(
   api: ApiClient,
   since: string,
 ): Promise<NotificationPreview[]> {
-  const isNew = (instant: string | null) =>
-    instant !== null && Date.parse(instant) > Date.parse(since);
   const [approvals, ownRequests] = await Promise.all([
     readData(api.GET('/approvals', { params: { query: { status: 'pending' } } })),
     readData(api.GET('/requests')),
@@ -19,11 +18,11 @@ export async function fetchRequestEvents(
 
   return [
     ...approvals.items
-      .filter(({ steps }) => steps.some((step) => isNew(step.pendingSince)))
+      .filter(({ steps }) => steps.some((step) => isInstantAfter(step.pendingSince, since)))
       .map(buildApprovalPreview),
     ...ownRequests.items
       .filter(({ status }) => status === 'approved' || status === 'rejected')
-      .filter(({ steps }) => steps.some((step) => isNew(step.decidedAt)))
+      .filter(({ steps }) => steps.some((step) => isInstantAfter(step.decidedAt, since)))
       .map(buildOutcomePreview),
   ];
 }

@@ -3,7 +3,7 @@ import type { Conversation } from '@/services/conversations/types';
 import { setAppState } from '../../support/appState';
 import { buildConversation, buildMessage } from '../../support/fixtures/conversations';
 import { CURRENT_USER, LEAVE_SETTINGS } from '../../support/fixtures/users';
-import { listNotificationTexts, saveSettings } from '../../support/phoneState';
+import { listNotificationTexts, runServices, saveSettings } from '../../support/phoneState';
 import { StubServer } from '../../support/StubServer';
 
 const FUTURE_INSTANT = '2999-01-01T00:00:00Z';
@@ -74,6 +74,27 @@ test('the check skips messages while notifications are paused for leave', async 
   server.stubRoute('get', '/me/leave-settings', () => ({ ...LEAVE_SETTINGS, isPaused: true }));
 
   const phone = await runPeriodicCheck(server);
+
+  expect(listNotificationTexts(phone)).toEqual([]);
+});
+
+test('the next check skips a message that the socket delivered during a check', async () => {
+  const server = createServer();
+  const { phone } = await server.enrollPhone();
+  await phone.backgroundScheduler.runTask();
+  const conversation = buildConversation({ lastMessageAt: FUTURE_INSTANT });
+  server
+    .stubRoute('get', '/conversations', () => ({ items: [conversation], nextCursor: null }))
+    .mockImplementationOnce(() => {
+      const message = buildMessage(2, { sentAt: FUTURE_INSTANT });
+      server.realtime.emitServerEvent('message.created', message);
+      return { items: [], nextCursor: null };
+    });
+
+  await runServices(phone, async () => {
+    await phone.backgroundScheduler.runTask();
+    await phone.backgroundScheduler.runTask();
+  });
 
   expect(listNotificationTexts(phone)).toEqual([]);
 });
