@@ -23,20 +23,24 @@ export class FakePushService implements PushService {
   readonly trayStore = createStore<FakeNotification[]>(() => []);
   readonly permissionStore = createStore<boolean>(() => true);
   badgeCount = 0;
-  isRegistered = false;
+  token: string | null = null;
+  registeredToken: string | null = null;
   private messageHandler: ((envelope: PushEnvelope) => Promise<void>) | null = null;
   private pressListener: ((data: NotificationData) => void) | null = null;
   private launchPress: NotificationData | null = null;
 
   constructor(private readonly secureStore: SecureStore) {}
 
-  async register(): Promise<string | null> {
-    this.isRegistered = true;
-    return null;
+  async fetchToken(): Promise<string | null> {
+    return this.token;
+  }
+
+  async register(token: string | null): Promise<void> {
+    this.registeredToken = token;
   }
 
   async unregister(): Promise<void> {
-    this.isRegistered = false;
+    this.registeredToken = null;
   }
 
   onMessage(handler: (envelope: PushEnvelope) => Promise<void>): void {

@@ -19,8 +19,10 @@ export interface PresentedNotification {
 }
 
 export interface PushService {
-  /** Registers with APNs or FCM. Resolves to the push token, or to null when none is available. */
-  register(): Promise<string | null>;
+  /** Resolves to the APNs or FCM token, or to null when none is available. */
+  fetchToken(): Promise<string | null>;
+  /** Has the system deliver the pushes for `token` to `onMessage`, also while the app is closed. */
+  register(token: string | null): Promise<void>;
   /** Invalidates the push token, so that even an unreachable server can no longer use it. */
   unregister(): Promise<void>;
   /** Sets the handler of remote pushes. Call it at module scope: a push can start the app. */

@@ -37,18 +37,18 @@ export class PushRegistrar {
 
   /** Follows the profiles and the setting, and retries failures. Returns the stop function. */
   start(): () => void {
-    const synchronize = () => void this.synchronizeServers();
+    const synchronizeAll = () => void this.synchronizeServers();
     const retryFailures = () => void this.synchronizeServers([...this.failedServerIds]);
     const retryTimer = setInterval(retryFailures, RETRY_INTERVAL_MS);
-    synchronize();
+    synchronizeAll();
 
     return combineSubscriptions([
-      this.stores.profileStore.subscribe(synchronize),
+      this.stores.profileStore.subscribe(synchronizeAll),
       this.stores.settingsStore.subscribe((settings, previousSettings) => {
-        if (settings.notificationsOn !== previousSettings.notificationsOn) synchronize();
+        if (settings.notificationsOn !== previousSettings.notificationsOn) synchronizeAll();
       }),
       // The system may have replaced the token in the meantime.
-      onForeground(synchronize),
+      onForeground(synchronizeAll),
       this.nativeServices.network.onChange(retryFailures),
       () => clearInterval(retryTimer),
     ]);
@@ -94,8 +94,11 @@ export class PushRegistrar {
       await addRegistration(registrationStore, profile.id);
     }
 
+    const token = await pushService.fetchToken();
+    await pushService.register(token);
+
     const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-    const body = { token: await pushService.register(), platform, publicKey, authSecret } as const;
+    const body = { token, platform, publicKey, authSecret } as const;
     const api = this.clients.getClient(profile);
     const { usesGateway } = await readData(api.POST('/push/register', { body }));
     await updateRegistration(registrationStore, profile.id, { usesGateway });

@@ -28,15 +28,15 @@ test.each([
   expect(handler).toHaveBeenCalledWith(ENVELOPE);
 });
 
-test('a build without push configuration registers with a null token', async () => {
+test('a build without push configuration gets a null token', async () => {
   jest.mocked(getDevicePushTokenAsync).mockRejectedValue(new Error('Firebase is not initialized'));
 
-  expect(await expoRemotePush.register()).toBeNull();
+  expect(await expoRemotePush.fetchToken()).toBeNull();
 });
 
-test('a phone that cannot reach APNs registers with a null token after 5 s', async () => {
+test('a phone that cannot reach APNs gets a null token after 5 s', async () => {
   jest.mocked(getDevicePushTokenAsync).mockReturnValue(new Promise(() => undefined));
-  const token = expoRemotePush.register();
+  const token = expoRemotePush.fetchToken();
 
   await jest.advanceTimersByTimeAsync(5000);
 

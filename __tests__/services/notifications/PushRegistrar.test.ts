@@ -18,6 +18,7 @@ let canUnregister: boolean;
 beforeEach(async () => {
   server = new StubServer();
   ({ phone, profile } = await server.enrollPhone());
+  phone.pushService.token = 'first-token';
   otherProfile = await addServer(server, phone);
   registeredDeviceIds = new Set();
   canUnregister = true;
@@ -75,18 +76,20 @@ test('a failed unregistration is dropped when its server is active again', async
 });
 
 test('turning notifications off unregisters from the server and the system', () =>
-  runServices(phone, async ({ settingsStore }) => {
+  runServices(phone, async ({ pushRegistrar, settingsStore }) => {
+    await pushRegistrar.waitUntilIdle();
+
     await updateSettings(settingsStore, { notificationsOn: false });
 
     await waitForRegistrations([]);
-    expect(phone.pushService.isRegistered).toBe(false);
+    expect(phone.pushService.registeredToken).toBeNull();
   }));
 
 test('a new push token is registered on return to the foreground', () =>
   runServices(phone, async ({ pushRegistrar }) => {
     await pushRegistrar.waitUntilIdle();
     const register = server.stubRoute('post', '/push/register', () => ({ usesGateway: true }));
-    jest.spyOn(phone.pushService, 'register').mockResolvedValue('new-token');
+    phone.pushService.token = 'new-token';
 
     await setAppState('background');
     await setAppState('active');

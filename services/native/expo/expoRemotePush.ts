@@ -15,8 +15,15 @@ const TOKEN_TIMEOUT_MS = 5000;
 const tokenQueue = new TaskQueue();
 
 /** The part of `PushService` that depends on APNs or FCM. */
-export const expoRemotePush: Pick<PushService, 'register' | 'unregister' | 'onMessage'> = {
-  register: () => tokenQueue.enqueue(fetchPushToken),
+type RemotePush = Pick<PushService, 'fetchToken' | 'register' | 'unregister' | 'onMessage'>;
+
+export const expoRemotePush: RemotePush = {
+  fetchToken: () => tokenQueue.enqueue(fetchPushToken),
+
+  async register(token) {
+    if (token !== null) await Notifications.registerTaskAsync(TASK_NAME);
+  },
+
   unregister: () => tokenQueue.enqueue(deletePushToken),
 
   onMessage(handler) {
@@ -28,7 +35,6 @@ export const expoRemotePush: Pick<PushService, 'register' | 'unregister' | 'onMe
     defineTask<Notifications.NotificationTaskPayload>(TASK_NAME, async ({ data: push }) => {
       if ('data' in push) await handlePayload(Platform.OS === 'ios' ? push.data.body : push.data);
     });
-    Notifications.registerTaskAsync(TASK_NAME).catch(logError);
 
     // Asked only in the foreground, where `handler` replaces a push with a local notification.
     Notifications.setNotificationHandler({
