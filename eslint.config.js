@@ -4,6 +4,8 @@ const expoConfig = require('eslint-config-expo/flat');
 // Each layer imports only from the layers after it.
 const LAYERS = ['app', 'components', 'hooks', 'context', 'services', 'theme', 'utils'];
 const PHONE_ONLY_DIRECTORIES = ['components/native', 'services/native/expo', 'modules'];
+// The tests run on Node, so they would not detect a call to one of these.
+const NODE_ONLY_METHODS = ['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'];
 
 const layerZones = LAYERS.map((layer, index) => ({
   target: layer,
@@ -11,7 +13,7 @@ const layerZones = LAYERS.map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'ios', 'android', '**/dist', '**/.expo', '**/*.generated.ts']),
+  globalIgnores(['ios', 'android', '**/{dist,vendor,.expo,.venv,.*_cache}', '**/*.generated.ts']),
   expoConfig,
   {
     settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@/' },
@@ -68,6 +70,15 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colors from the theme.',
         },
+      ],
+    },
+  },
+  {
+    files: [...LAYERS, 'dev'].map((directory) => `${directory}/**`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NODE_ONLY_METHODS.map((property) => ({ property, message: 'Hermes may lack it.' })),
       ],
     },
   },

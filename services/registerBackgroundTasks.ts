@@ -1,6 +1,6 @@
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import type { NativeServices } from '@/services/native/NativeServices';
 import type { PushEnvelope } from '@/services/native/PushService';
-import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 
 import type { AppServices } from './AppServices';
 import { withAppServices } from './withAppServices';

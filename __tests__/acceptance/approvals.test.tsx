@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { ApiClient } from '@/services/api/createApiClient';
 
-import {
-  buildDraft,
-  findWorkWeek,
-  launchAppAs,
-  pressSendingButton,
-  submitRequest,
-} from '../support/realRequests';
+import { buildDraft, findWorkWeek, launchAppAs, submitRequest } from '../support/realRequests';
 import { createUser, enrollUser, type TestUser } from '../support/realServer';
 import { selectOption } from '../support/requestScreens';
 import { pressButton, pressTab } from '../support/TestPhone';
@@ -37,7 +31,7 @@ test('check 9: an approved request leaves Pending, and the count on Home drops t
   await screen.findByLabelText('Waiting for you, 2');
   await pressButton('See all: Waiting for you');
 
-  await pressSendingButton("Approve Alan Turing's sick leave");
+  await pressButton("Approve Alan Turing's sick leave");
 
   await screen.findByText('Pending · 1');
   expect(screen.queryByText('Alan Turing')).not.toBeOnTheScreen();

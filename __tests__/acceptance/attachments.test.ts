@@ -1,8 +1,8 @@
 import { describeAttachmentError } from '@/services/attachments/describeAttachmentError';
 import { prepareAsset } from '@/services/attachments/prepareAsset';
 import type { PickedAsset } from '@/services/native/MediaPicker';
-import { loadProfileStore } from '@/services/servers/profileStore';
 import { openServerSession } from '@/services/servers/openServerSession';
+import { loadProfileStore } from '@/services/servers/profileStore';
 import type { ServerSession } from '@/services/servers/ServerSession';
 
 import { buildDocumentAsset } from '../support/fixtures/attachments';

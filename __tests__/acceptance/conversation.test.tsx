@@ -9,6 +9,7 @@ import {
   openMessageMenu,
   sendText,
 } from '../support/conversationScreen';
+import { createDeferred } from '../support/createDeferred';
 import { PHOTO_ASSET } from '../support/fixtures/attachments';
 import { createUser, enrollUser } from '../support/realServer';
 import { pressButton, TestPhone } from '../support/TestPhone';
@@ -24,15 +25,14 @@ async function sendAsColleague(body: string) {
   });
 }
 
-/** Holds back the phone's uploads. Returns the function that lets them continue. */
+/** Returns the function that resumes the phone's uploads. */
 function pauseUploads() {
-  let resumeUploads: () => void = jest.fn();
-  const resumption = new Promise<void>((resolve) => (resumeUploads = resolve));
+  const resumption = createDeferred();
   phone.network.fetch = async (url, init) => {
-    if (url.includes('/uploads')) await resumption;
+    if (url.includes('/uploads')) await resumption.promise;
     return fetch(url, init);
   };
-  return resumeUploads;
+  return resumption.resolve;
 }
 
 beforeEach(async () => {

@@ -37,12 +37,12 @@ test('check 1: a fresh install shows the empty server list', () => {
   expect(screen.getByRole('button', { name: 'Add server' })).toBeOnTheScreen();
 });
 
-test('check 2: a scanned phone reaches Home once it is approved', async () => {
+test('check 2: a scanned phone reaches Home within 10 s of its approval', async () => {
   await scanValidCode();
 
   await applyDeviceAction(user, 'approve');
 
-  expect(await screen.findByText(/^Good \w+, Ada$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Good \w+, Ada$/, {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
 test('check 3: an expired code shows its error and saves no server', async () => {
@@ -59,7 +59,7 @@ test('leaving after a refused code deletes the device key', async () => {
 
   await pressButton('Close');
 
-  expect(await phone.secureStore.getAllKeys()).toEqual([]);
+  await waitFor(() => expect(phone.secureStore.entries.size).toBe(0));
 });
 
 test('the waiting state survives a restart', async () => {

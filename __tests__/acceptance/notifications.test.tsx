@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import type { ApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
+import { addDays } from '@/services/calendars/localDates';
 
 import { setAppState } from '../support/appState';
 import {
@@ -12,6 +12,7 @@ import {
   saveSettings,
 } from '../support/phoneState';
 import { createMessageSender, ObservedPhone } from '../support/realNotifications';
+import { buildDraft, submitRequest } from '../support/realRequests';
 import { createUser, enrollUser, LIVE_HOST, type TestUser } from '../support/realServer';
 import { pressButton, pressTab } from '../support/TestPhone';
 
@@ -48,14 +49,8 @@ async function openConversation() {
 
 /** Requests a whole week, which holds a working day on any date. */
 async function submitRemoteWork(requesterApi: ApiClient) {
-  const { items: types } = await readData(requesterApi.GET('/request-types'));
-  const body = {
-    idempotencyKey: crypto.randomUUID(),
-    typeId: types.find(({ code }) => code === 'remote')!.id,
-    start: dayjs().add(1, 'day').format('YYYY-MM-DDT09:00:00'),
-    end: dayjs().add(7, 'day').format('YYYY-MM-DDT17:00:00'),
-  };
-  return readData(requesterApi.POST('/requests', { body }));
+  const { today } = await readData(requesterApi.GET('/calendar'));
+  return submitRequest(requesterApi, 'remote', buildDraft(addDays(today, 1), addDays(today, 7)));
 }
 
 async function submitAsReport() {

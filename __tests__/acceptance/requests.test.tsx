@@ -11,7 +11,6 @@ import {
   findWorkWeek,
   launchAppAs,
   loadFormType,
-  pressSendingButton,
   submitRequest,
 } from '../support/realRequests';
 import { createUser, enrollUser, type TestUser } from '../support/realServer';
@@ -31,7 +30,7 @@ async function enterFourDaysOfAnnualLeave(user: TestUser) {
 async function approveFromHome(approver: TestUser) {
   screen.unmount();
   await launchAppAs(approver);
-  await pressSendingButton("Approve Grace Hopper's annual leave");
+  await pressButton("Approve Grace Hopper's annual leave");
   await screen.findByText("Approved Grace's annual leave");
 }
 
@@ -57,7 +56,7 @@ test('check 8: four days against a balance of three show a warning before the su
 test('the server refuses a request above the balance and stores nothing', async () => {
   const { api } = await enterFourDaysOfAnnualLeave(await createUser({ annualDays: 3 }));
 
-  await pressSendingButton('Submit request');
+  await pressButton('Submit request');
 
   await screen.findByText("You don't have enough days left for these dates.");
   expect((await readData(api.GET('/requests'))).items).toEqual([]);
@@ -68,7 +67,7 @@ test('annual leave that the manager and HR approve from Home is taken from the b
   const hrUser = await createUser({ role: 'hr' });
   const employee = await createUser({ displayName: 'Grace Hopper', managerId: manager.id });
   const { phone } = await enterFourDaysOfAnnualLeave(employee);
-  await pressSendingButton('Submit request');
+  await pressButton('Submit request');
   await screen.findByText('Waiting for Ada Lovelace');
 
   await approveFromHome(manager);
@@ -91,11 +90,11 @@ test('a retry after a lost response stores one request, with its attachment', as
     if (init.method === 'POST' && url.endsWith('/requests')) throw new TypeError('Response lost');
     return response;
   });
-  await pressSendingButton('Submit request');
+  await pressButton('Submit request');
   await screen.findByText(OFFLINE_MESSAGE);
   fetchSpy.mockRestore();
 
-  await pressSendingButton('Submit request');
+  await pressButton('Submit request');
 
   await screen.findByText('You sent the request');
   expect(screen.getByText('Request sent')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { updateProfile } from '@/services/servers/profileStore';
+import { updateServerProfile } from '@/services/servers/profileStore';
 import { withAppServices } from '@/services/withAppServices';
 
 import { createDeferred } from '../support/createDeferred';
@@ -10,7 +10,7 @@ test('an app that starts during a background task sees its later changes', async
   const appStart = createDeferred();
   const backgroundTask = withAppServices(phone, async ({ profileStore }) => {
     await appStart.promise;
-    await updateProfile(profileStore, profile.id, { verificationCode: '999000' });
+    await updateServerProfile(profileStore, profile.id, { verificationCode: '999000' });
   });
 
   await runServices(phone, async ({ profileStore }) => {

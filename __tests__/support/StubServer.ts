@@ -2,7 +2,7 @@ import { FakeRealtime } from '@/dev/FakeRealtime';
 import type { paths } from '@/services/api/schema.generated';
 import type { ErrorCode } from '@/services/api/types';
 import { EnrollmentAttempt } from '@/services/servers/EnrollmentAttempt';
-import { loadProfileStore, updateProfile } from '@/services/servers/profileStore';
+import { loadProfileStore, updateServerProfile } from '@/services/servers/profileStore';
 
 import { CURRENT_USER, LEAVE_SETTINGS } from './fixtures/users';
 import { TestPhone } from './TestPhone';
@@ -70,7 +70,7 @@ export class StubServer {
     const profileStore = await loadProfileStore(phone.keyValueStore);
     const attempt = new EnrollmentAttempt(phone, profileStore);
     const profile = await attempt.submitCode({ host: 'https://acme.example', code: 'ABCDE23456' });
-    await updateProfile(profileStore, profile.id, { status: 'active', isActive: true });
+    await updateServerProfile(profileStore, profile.id, { status: 'active', isActive: true });
     return { phone, profile };
   }
 

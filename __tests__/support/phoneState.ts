@@ -5,7 +5,7 @@ import { EnrollmentAttempt } from '@/services/servers/EnrollmentAttempt';
 import {
   loadProfileStore,
   type ServerProfile,
-  updateProfile,
+  updateServerProfile,
 } from '@/services/servers/profileStore';
 import {
   type AppSettings,
@@ -46,7 +46,7 @@ export async function addServer(
     host: 'https://test.acme.example',
     code: 'FGHJK23456',
   });
-  await updateProfile(profileStore, profile.id, { status: 'active', ...fields });
+  await updateServerProfile(profileStore, profile.id, { status: 'active', ...fields });
   return profile;
 }
 

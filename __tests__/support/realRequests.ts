@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type { ApiClient } from '@/services/api/createApiClient';
@@ -20,11 +20,6 @@ export async function launchAppAs(user: TestUser) {
   await phone.launchApp();
   await screen.findByText(/^Good \w+, /);
   return { api, phone };
-}
-
-/** Avoids `userEvent`, under which React warns of a response that arrives as its `act` scope ends. */
-export async function pressSendingButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Finds a week of the company's current year that has no holiday and lies within one month. */

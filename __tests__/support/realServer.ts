@@ -1,7 +1,7 @@
 import { issueEnrollmentCode, postToDevServer } from '@/dev/devServer';
 import { createApiClient } from '@/services/api/createApiClient';
 import { EnrollmentAttempt } from '@/services/servers/EnrollmentAttempt';
-import { loadProfileStore, updateProfile } from '@/services/servers/profileStore';
+import { loadProfileStore, updateServerProfile } from '@/services/servers/profileStore';
 
 import { TestPhone } from './TestPhone';
 
@@ -44,6 +44,6 @@ export async function enrollUser(user: TestUser, phone = new TestPhone()) {
   const profileStore = await loadProfileStore(phone.keyValueStore);
   const attempt = new EnrollmentAttempt(phone, profileStore);
   const profile = await attempt.submitCode({ host: user.host, code });
-  await updateProfile(profileStore, profile.id, { status: 'active' });
+  await updateServerProfile(profileStore, profile.id, { status: 'active' });
   return createApiClient(profile, phone);
 }

@@ -12,14 +12,14 @@ import {
   SearchField,
   StackHeader,
 } from '@/components/ui';
-import { useChannels } from '@/hooks/conversations/useChannels';
+import { usePublicChannels } from '@/hooks/conversations/usePublicChannels';
 import { MAX_CHANNEL_TITLE_LENGTH } from '@/services/conversations/channelInput';
 import type { Channel } from '@/services/conversations/types';
 
 export function BrowseChannelsScreen({ navigation }: ScreenProps<'BrowseChannels'>) {
   const [searchText, setSearchText] = useState('');
   const [channelToLeave, setChannelToLeave] = useState<Channel | null>(null);
-  const channelsQuery = useChannels(searchText.slice(0, MAX_CHANNEL_TITLE_LENGTH));
+  const channelsQuery = usePublicChannels(searchText.slice(0, MAX_CHANNEL_TITLE_LENGTH));
   const openChannelForm = () => navigation.navigate('NewChannel');
   const closeDialog = () => setChannelToLeave(null);
 

@@ -1,5 +1,5 @@
 import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
-import { useMessageSearch } from '@/hooks/conversations/useMessageSearch';
+import { useMessageSearchResults } from '@/hooks/conversations/useMessageSearchResults';
 
 import { SearchResultRow } from './SearchResultRow';
 
@@ -9,7 +9,7 @@ interface SearchResultListProps {
 }
 
 export function SearchResultList({ query, conversationId }: SearchResultListProps) {
-  const resultsQuery = useMessageSearch(query, conversationId);
+  const resultsQuery = useMessageSearchResults(query, conversationId);
   return (
     <PagedList
       query={resultsQuery}

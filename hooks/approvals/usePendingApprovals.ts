@@ -4,13 +4,13 @@ import { useSession } from '@/context/SessionContext';
 import type { ApprovalPages } from '@/services/approvals/approvalCache';
 import type { ApprovalFilter } from '@/services/approvals/types';
 
-import { createApprovalsQuery } from './useApprovals';
+import { getApprovalListOptions } from './useApprovals';
 
 /** Selects the first page of the requests that wait for the user, with their `totalCount`. */
 export function usePendingApprovals(category: ApprovalFilter['category'] = 'all') {
   const { api } = useSession();
   return useInfiniteQuery({
-    ...createApprovalsQuery(api, { status: 'pending', category }),
+    ...getApprovalListOptions(api, { status: 'pending', category }),
     select: getFirstPage,
   });
 }

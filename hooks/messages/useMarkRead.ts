@@ -4,11 +4,10 @@ import { useEffect } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useConnectionStatus } from '@/hooks/servers/useConnectionStatus';
 import { useIsScreenVisible } from '@/hooks/ui/useIsScreenVisible';
-import { isConnectionError } from '@/services/api/errors';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
 import type { Schemas } from '@/services/api/types';
 import type { Conversation } from '@/services/conversations/types';
-import { logError } from '@/utils/logError';
 
 /** Marks a conversation or its thread as read up to `newestSequenceNumber` while it is in view. */
 export function useMarkRead(
@@ -36,10 +35,8 @@ export function useMarkRead(
             }),
       ),
     onSuccess: (readConversation) => conversations.storeConversation(readConversation),
-    onError(error) {
-      // After a connection error, the effect below repeats the call once the server is reachable.
-      if (!isConnectionError(error)) logError(error);
-    },
+    // After a connection error, the effect below repeats the call once the server is reachable.
+    onError: logUnexpectedError,
   });
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { isOutboxEntry, type TimelineRow } from '@/services/messages/timelineRows';
 
-const FOLLOW_DISTANCE = 80;
+const AUTO_SCROLL_THRESHOLD = 80;
 
 /**
  * Keeps the list at its end while the user is within 80 dp of it, and moves there when they send.
@@ -16,40 +16,40 @@ export function useTimelineScroll(latestRow: TimelineRow | undefined, initialInd
   const previousOffset = useRef(0);
   const previousLatestRow = useRef(latestRow);
   // Null until the list has its first layout.
-  const [isFollowing, setIsFollowing] = useState<boolean | null>(null);
+  const [isAutoScrollOn, setIsAutoScrollOn] = useState<boolean | null>(null);
 
   useEffect(() => {
     const previousRow = previousLatestRow.current;
     previousLatestRow.current = latestRow;
     if (!latestRow || !previousRow || latestRow.item === previousRow.item) return;
     const isOwnNewMessage = isOutboxEntry(latestRow.item) && latestRow.key !== previousRow.key;
-    if (isFollowing || isOwnNewMessage) listRef.current?.scrollToEnd({ animated: true });
-  }, [latestRow, isFollowing]);
+    if (isAutoScrollOn || isOwnNewMessage) listRef.current?.scrollToEnd({ animated: true });
+  }, [latestRow, isAutoScrollOn]);
 
   function handleLoad() {
     const list = listRef.current;
     if (!list) return;
     const visibleEnd = (list.getLayout(initialIndex)?.y ?? 0) + list.getWindowSize().height;
     const distanceToEnd = list.getChildContainerDimensions().height - visibleEnd;
-    setIsFollowing(latestRow !== undefined && distanceToEnd <= FOLLOW_DISTANCE);
+    setIsAutoScrollOn(latestRow !== undefined && distanceToEnd <= AUTO_SCROLL_THRESHOLD);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // Only an upward scroll stops following, because a scroll to a tall message starts far from it.
-    if (distanceToEnd <= FOLLOW_DISTANCE) setIsFollowing(latestRow !== undefined);
-    else if (contentOffset.y < previousOffset.current) setIsFollowing(false);
+    // Only an upward scroll ends the auto-scroll, because a scroll to a tall message starts far from it.
+    if (distanceToEnd <= AUTO_SCROLL_THRESHOLD) setIsAutoScrollOn(latestRow !== undefined);
+    else if (contentOffset.y < previousOffset.current) setIsAutoScrollOn(false);
     previousOffset.current = contentOffset.y;
   }
 
   /** The keyboard and a growing composer shrink the list. */
   function handleLayout() {
-    if (isFollowing) listRef.current?.scrollToEnd({ animated: false });
+    if (isAutoScrollOn) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return {
-    isAwayFromEnd: isFollowing === false,
+    isAwayFromEnd: isAutoScrollOn === false,
     scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
     listProps: { ref: listRef, onLoad: handleLoad, onScroll: handleScroll, onLayout: handleLayout },
   };

@@ -4,10 +4,10 @@ import { useSession } from '@/context/SessionContext';
 import { useShowError } from '@/hooks/ui/useShowError';
 import { readData } from '@/services/api/readData';
 import { storeMessage, updateCachedMessage } from '@/services/messages/messageCache';
-import { addReaction, hasReacted, removeReaction } from '@/services/messages/reactions';
+import { addUserReaction, hasReacted, removeUserReaction } from '@/services/messages/reactions';
 import type { Message } from '@/services/messages/types';
 
-import { useOwnSummary } from './useOwnSummary';
+import { useCurrentAuthor } from './useCurrentAuthor';
 
 interface ReactionToggle {
   /** The message as the user saw it. */
@@ -18,7 +18,7 @@ interface ReactionToggle {
 /** Adds or removes the user's reaction at once, and undoes that if the call fails. */
 export function useToggleReaction() {
   const { api, queryClient } = useSession();
-  const user = useOwnSummary();
+  const user = useCurrentAuthor();
   const showError = useShowError();
   const isRemoval = ({ message, emoji }: ReactionToggle) => hasReacted(message, emoji, user.id);
 
@@ -32,7 +32,7 @@ export function useToggleReaction() {
     );
   }
 
-  function updateCache({ message, emoji }: ReactionToggle, update: typeof addReaction) {
+  function updateCache({ message, emoji }: ReactionToggle, update: typeof addUserReaction) {
     updateCachedMessage(queryClient, message, (cached) => update(cached, emoji, user));
   }
 
@@ -40,10 +40,11 @@ export function useToggleReaction() {
     // Mutations in one scope run in order, so the server ends in the state of the last tap.
     scope: { id: 'reactions' },
     mutationFn: sendToggle,
-    onMutate: (toggle) => updateCache(toggle, isRemoval(toggle) ? removeReaction : addReaction),
+    onMutate: (toggle) =>
+      updateCache(toggle, isRemoval(toggle) ? removeUserReaction : addUserReaction),
     onSuccess: (message) => storeMessage(queryClient, message),
     onError(error, toggle) {
-      updateCache(toggle, isRemoval(toggle) ? addReaction : removeReaction);
+      updateCache(toggle, isRemoval(toggle) ? addUserReaction : removeUserReaction);
       showError(error);
     },
   });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSession } from '@/context/SessionContext';
 import type { UserSummary } from '@/services/api/types';
 import { getTimelineId } from '@/services/messages/types';
+import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
 const TYPING_TIMEOUT_MS = 5000;
 
@@ -25,18 +26,15 @@ export function useTypingUsers(timelineId: string): UserSummary[] {
       if (timers.delete(userId)) setTypingUsers((users) => users.filter(({ id }) => id !== userId));
     }
 
-    const subscriptions = [
+    return combineSubscriptions([
       realtime.on('typing', (event) => {
         if (getTimelineId(event) === timelineId) addUser(event.user);
       }),
       realtime.on('message.created', (message) => {
         if (getTimelineId(message) === timelineId) removeUser(message.authorId);
       }),
-    ];
-    return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      timers.forEach((timer) => clearTimeout(timer));
-    };
+      () => timers.forEach((timer) => clearTimeout(timer)),
+    ]);
   }, [realtime, timelineId]);
 
   return typingUsers;

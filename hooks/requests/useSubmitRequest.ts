@@ -12,7 +12,7 @@ import { refreshQueries } from '@/services/cache/cacheUpdates';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { findServerViolation } from '@/services/requests/draftValidation';
 import { storeOwnRequest } from '@/services/requests/requestCache';
-import { hasRequestFields, type RequestFields } from '@/services/requests/requestDraft';
+import { matchesRequestFields, type RequestFields } from '@/services/requests/requestDraft';
 import { logError } from '@/utils/logError';
 
 /** All calls of one mounted hook share an idempotency key, so they create at most one request. */
@@ -32,7 +32,7 @@ export function useSubmitRequest() {
       notificationAsync(NotificationFeedbackType.Success).catch(logError);
       // After a lost response, the server returns the request that the first attempt stored.
       showToast(
-        hasRequestFields(request, fields) && request.attachments.length === files.length
+        matchesRequestFields(request, fields) && request.attachments.length === files.length
           ? { kind: 'success', message: 'Request sent' }
           : { kind: 'info', message: 'This request was already sent, without your last changes.' },
       );

@@ -1,6 +1,7 @@
 import type { UserSummary } from '@/services/api/types';
 import { getCoveredParts } from '@/services/calendars/dayCounting';
 import { formatDateRange } from '@/services/calendars/localDates';
+import { deduplicateBy } from '@/utils/deduplicateBy';
 import { getFirstName, joinDetails, joinWords, lowercaseInitial } from '@/utils/text';
 
 import type { Absence, TeamOverlap } from './types';
@@ -25,7 +26,7 @@ export function describePeriod(absence: Absence): string {
 }
 
 export function listAbsentUsers(absences: Absence[]): UserSummary[] {
-  return [...new Map(absences.map(({ user }) => [user.id, user])).values()];
+  return deduplicateBy(absences, ({ user }) => user.id).map(({ user }) => user);
 }
 
 /** Summarizes the absences that cover `today`: "Priya is on leave, Tom is on remote work". */

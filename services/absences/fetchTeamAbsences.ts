@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/services/api/createApiClient';
 import { readData } from '@/services/api/readData';
 import { addDays, type DateRange } from '@/services/calendars/localDates';
+import { deduplicateBy } from '@/utils/deduplicateBy';
 
 import type { Absence } from './types';
 
@@ -11,7 +12,7 @@ const MAX_RANGE_DAYS = 366;
 export async function fetchTeamAbsences(api: ApiClient, range: DateRange): Promise<Absence[]> {
   const results = await Promise.all(splitRange(range).map((part) => fetchPages(api, part)));
   // An absence across the boundary of two parts is in both results.
-  return [...new Map(results.flat().map((absence) => [absence.id, absence])).values()];
+  return deduplicateBy(results.flat(), ({ id }) => id);
 }
 
 function splitRange({ startDate, endDate }: DateRange): DateRange[] {

@@ -3,7 +3,7 @@ import { getMonth, includesDate } from '@/services/calendars/localDates';
 import {
   type CalendarMark,
   createExceptionMark,
-  removeDuplicates,
+  deduplicateMarks,
 } from '@/services/requests/calendarMarks';
 import { CATEGORY_LABELS } from '@/services/requests/describeRequest';
 
@@ -22,12 +22,12 @@ export function listTeamDateMarks(
     .filter((absence) => includesDate(absence, date))
     .map(({ category, user }) => ({ kind: category, label: `${user.displayName} is away` }));
   const marks = exception ? [createExceptionMark(exception), ...absenceMarks] : absenceMarks;
-  return removeDuplicates(marks).slice(0, MAX_MARK_COUNT);
+  return deduplicateMarks(marks).slice(0, MAX_MARK_COUNT);
 }
 
 export function listTeamMonthMarks(month: string, schedule: WorkSchedule): CalendarMark[] {
   const exceptions = schedule.exceptions.filter(({ date }) => getMonth(date) === month);
-  return removeDuplicates([
+  return deduplicateMarks([
     { kind: 'leave', label: CATEGORY_LABELS.leave },
     { kind: 'duty', label: CATEGORY_LABELS.duty },
     ...exceptions.map(createExceptionMark),

@@ -67,7 +67,7 @@ export function createApiClient(
   }
 
   /** Corrects the cause of `error`, and returns whether a retry can succeed. */
-  function correctRefusal(error: unknown): boolean {
+  function prepareRetry(error: unknown): boolean {
     if (!(error instanceof ApiError)) return false;
     if (error.code === 'clock_skew') signer.setServerTime(String(error.details.serverTime));
     if (error.code === 'token_invalid') tokenProvider.discardToken();
@@ -78,7 +78,7 @@ export function createApiClient(
     const sendOnce = async () => send(await createHeaders(request));
     try {
       return await sendOnce().catch((error: unknown) => {
-        if (!correctRefusal(error)) throw error;
+        if (!prepareRetry(error)) throw error;
         return sendOnce();
       });
     } catch (error) {

@@ -1,5 +1,6 @@
-import { hasErrorCode, isConnectionError } from './errors';
 import { logError } from '@/utils/logError';
+
+import { hasErrorCode, isConnectionError } from './errors';
 
 /** Logs a failure of background work, unless a banner or the revocation notice reports its cause. */
 export function logUnexpectedError(error: unknown): void {

@@ -39,7 +39,7 @@ export class AttachmentStore {
   /** Moves an asset out of the picker's cache. The caller deletes the file when done with it. */
   async importAsset({ uri, ...properties }: PreparedAsset): Promise<LocalFile> {
     const id = randomUUID();
-    const sizeBytes = await this.options.files.moveFile(uri, this.locateLocalFile(id));
+    const sizeBytes = await this.options.files.moveFile(uri, this.getLocalFileLocation(id));
     const file = { ...properties, id, sizeBytes };
     try {
       this.assertSessionIsOpen();
@@ -52,11 +52,11 @@ export class AttachmentStore {
   }
 
   getLocalUri(file: LocalFile): string {
-    return this.options.files.getUri(this.locateLocalFile(file.id));
+    return this.options.files.getUri(this.getLocalFileLocation(file.id));
   }
 
   deleteFiles(localFiles: LocalFile[]): void {
-    for (const { id } of localFiles) this.options.files.deleteFile(this.locateLocalFile(id));
+    for (const { id } of localFiles) this.options.files.deleteFile(this.getLocalFileLocation(id));
   }
 
   /** Deletes the picked files that an app left behind when it was killed before sending them. */
@@ -73,7 +73,7 @@ export class AttachmentStore {
     { signal, onProgress }: UploadOptions = {},
   ): Promise<Attachment> {
     const { api, files, server } = this.options;
-    const location = this.locateLocalFile(file.id);
+    const location = this.getLocalFileLocation(file.id);
     if (!files.hasFile(location)) throw new AttachmentError('file_missing', file.fileName);
 
     onProgress?.(0);
@@ -100,7 +100,7 @@ export class AttachmentStore {
   /** Resolves to the URI of the cached file, which is downloaded if necessary. */
   async downloadAttachment(attachment: Attachment, variant: AttachmentVariant): Promise<string> {
     const { files } = this.options;
-    const location = this.locateDownload(attachment, variant);
+    const location = this.getDownloadLocation(attachment, variant);
     if (!files.hasFile(location)) {
       const target = (variant === 'thumbnail' && attachment.thumbnailUrl) || attachment.url;
       const bytes = await this.fetchContent(target, DOWNLOAD_TIMEOUTS_MS[variant]);
@@ -112,7 +112,10 @@ export class AttachmentStore {
 
   async shareAttachment(attachment: Attachment): Promise<void> {
     await this.downloadAttachment(attachment, 'content');
-    await this.options.files.shareFile(this.locateDownload(attachment, 'content'), attachment.mime);
+    await this.options.files.shareFile(
+      this.getDownloadLocation(attachment, 'content'),
+      attachment.mime,
+    );
   }
 
   private fetchContent(target: string, timeoutMs: number): Promise<Uint8Array<ArrayBuffer>> {
@@ -126,11 +129,14 @@ export class AttachmentStore {
     if (this.options.signal.aborted) throw new NetworkError('The server session is closed');
   }
 
-  private locateLocalFile(fileId: string): FileLocation {
+  private getLocalFileLocation(fileId: string): FileLocation {
     return { serverId: this.options.server.id, directory: 'uploads', path: fileId };
   }
 
-  private locateDownload({ id, fileName }: Attachment, variant: AttachmentVariant): FileLocation {
+  private getDownloadLocation(
+    { id, fileName }: Attachment,
+    variant: AttachmentVariant,
+  ): FileLocation {
     // The share sheet shows the last path segment as the file's name.
     const path = variant === 'content' ? `${id}/${getStoredName(fileName)}` : `${id}.webp`;
     return { serverId: this.options.server.id, directory: 'downloads', path };

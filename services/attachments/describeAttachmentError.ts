@@ -6,11 +6,10 @@ import { MAX_ATTACHMENT_COUNT, MAX_FILE_MEGABYTES, MAX_IMAGE_MEGAPIXELS } from '
 
 /** Returns what to tell the user about a failed pick or upload, or about any other failed call. */
 export function describeAttachmentError(error: unknown): string {
-  const message =
-    error instanceof AttachmentError
-      ? describeReason(error.reason, error.fileName)
-      : error instanceof ApiError && describeReason(error.details.reason);
-  return message || describeError(error);
+  let message: string | undefined;
+  if (error instanceof AttachmentError) message = describeReason(error.reason, error.fileName);
+  if (error instanceof ApiError) message = describeReason(error.details.reason);
+  return message ?? describeError(error);
 }
 
 function describeReason(reason: unknown, fileName?: string): string | undefined {

@@ -1,14 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/services/api/createApiClient';
-import { hasErrorCode, isConnectionError } from '@/services/api/errors';
+import { hasErrorCode } from '@/services/api/errors';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
 import type { Schemas, ServerEvents } from '@/services/api/types';
 import { refreshQueries, updateQueries } from '@/services/cache/cacheUpdates';
 import { flattenPages } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
-import { logError } from '@/utils/logError';
+import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
 import { applyMessage, isOutdated, removeFromPages, storeInPages } from './conversationUpdates';
 import type { Conversation, ConversationPages } from './types';
@@ -16,7 +17,7 @@ import type { Conversation, ConversationPages } from './types';
 /** Keeps every cached copy of a conversation current: in the lists, and in its own query. */
 export class ConversationCache {
   /** The fetches in flight, by conversation ID. A change during a fetch makes it repeat. */
-  private readonly refreshes = new Map<string, { shouldRepeat: boolean }>();
+  private readonly refreshes = new Map<string, { isStale: boolean }>();
 
   constructor(
     private readonly api: ApiClient,
@@ -26,13 +27,12 @@ export class ConversationCache {
 
   /** Returns the unsubscribe function. */
   subscribeToEvents(realtime: RealtimeConnection): () => void {
-    const subscriptions = [
+    return combineSubscriptions([
       realtime.on('conversation.updated', (event) => this.handleConversationEvent(event)),
       realtime.on('message.created', (message) => this.storeMessage(message)),
       realtime.on('message.updated', (message) => this.storeMessage(message)),
       realtime.on('reaction.changed', (message) => this.storeMessage(message)),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   /** Evicts the cached copies when the user is no longer a member. */
@@ -59,12 +59,12 @@ export class ConversationCache {
       .find(({ id }) => id === conversationId);
   }
 
-  /** Stores a response or an event. One that a newer change has overtaken is fetched again. */
+  /** Stores a response or an event. One that is older than the cached copy is fetched again. */
   storeConversation(conversation: Conversation): void {
     if (isOutdated(conversation, this.findConversation(conversation.id))) {
       void this.refreshConversation(conversation.id);
     } else {
-      this.repeatRefresh(conversation.id);
+      this.invalidateRefresh(conversation.id);
       this.writeConversation(conversation);
     }
   }
@@ -79,7 +79,7 @@ export class ConversationCache {
   }
 
   removeConversation(conversationId: string): void {
-    this.repeatRefresh(conversationId);
+    this.invalidateRefresh(conversationId);
     this.evictConversation(conversationId);
     void refreshQueries(this.queryClient, queryKeys.conversation(conversationId));
   }
@@ -91,26 +91,26 @@ export class ConversationCache {
   }
 
   private async refreshConversation(conversationId: string): Promise<void> {
-    if (this.refreshes.has(conversationId)) return this.repeatRefresh(conversationId);
+    if (this.refreshes.has(conversationId)) return this.invalidateRefresh(conversationId);
 
-    const refresh = { shouldRepeat: true };
+    const refresh = { isStale: true };
     this.refreshes.set(conversationId, refresh);
     try {
-      while (refresh.shouldRepeat) {
-        refresh.shouldRepeat = false;
+      while (refresh.isStale) {
+        refresh.isStale = false;
         this.writeConversation(await this.fetchConversation(conversationId));
       }
     } catch (error) {
       // After a connection error, the session refetches everything once it is back online.
-      if (!isConnectionError(error) && !hasErrorCode(error, 'not_found')) logError(error);
+      if (!hasErrorCode(error, 'not_found')) logUnexpectedError(error);
     } finally {
       this.refreshes.delete(conversationId);
     }
   }
 
-  private repeatRefresh(conversationId: string): void {
+  private invalidateRefresh(conversationId: string): void {
     const refresh = this.refreshes.get(conversationId);
-    if (refresh) refresh.shouldRepeat = true;
+    if (refresh) refresh.isStale = true;
   }
 
   private writeConversation(conversation: Conversation): void {

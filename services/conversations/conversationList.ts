@@ -15,8 +15,8 @@ const FILTER_PREDICATES: Record<ConversationFilter, (conversation: Conversation)
 export function mergeLists(...lists: (ConversationPages | undefined)[]): Conversation[] {
   const conversationsById = new Map<string, Conversation>();
   for (const conversation of lists.flatMap((list) => (list ? flattenPages(list) : []))) {
-    const known = conversationsById.get(conversation.id);
-    if (!known || isOutdated(known, conversation))
+    const previousCopy = conversationsById.get(conversation.id);
+    if (!previousCopy || isOutdated(previousCopy, conversation))
       conversationsById.set(conversation.id, conversation);
   }
   return [...conversationsById.values()];

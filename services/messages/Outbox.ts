@@ -5,7 +5,7 @@ import { isConnectionError } from '@/services/api/errors';
 import type { AttachmentStore } from '@/services/attachments/AttachmentStore';
 import { logError } from '@/utils/logError';
 
-import { describeRefusal } from './messageTexts';
+import { describeSendError } from './messageTexts';
 import type { OutboxEntry, OutboxStore, OutgoingMessage } from './outboxStore';
 import { getTimelineId } from './types';
 
@@ -37,14 +37,14 @@ export class Outbox {
       sentAt: new Date().toISOString(),
       state: 'sending',
       attachmentIds: [],
-      refusalMessage: null,
+      errorMessage: null,
     };
     this.store.updateState((entries) => [...entries, entry]).catch(logError);
     this.flushEntries();
   }
 
   retryEntry(key: string): void {
-    this.updateEntry(key, { state: 'sending', refusalMessage: null });
+    this.updateEntry(key, { state: 'sending', errorMessage: null });
     this.flushEntries();
   }
 
@@ -52,7 +52,7 @@ export class Outbox {
   removeEntry(key: string): void {
     const entry = this.store.getState().find(({ idempotencyKey }) => idempotencyKey === key);
     if (!entry) return;
-    this.stopSending(key);
+    this.cancelSend(key);
     this.store
       .updateState((entries) => entries.filter((otherEntry) => otherEntry !== entry))
       .then(() => this.attachments.deleteFiles(entry.files))
@@ -64,17 +64,17 @@ export class Outbox {
     if (this.isStopped) return;
     for (const entry of this.getSendingEntries()) {
       if (!this.timers.has(entry.idempotencyKey)) this.restartTimer(entry.idempotencyKey);
-      if (!this.calls.has(getTimelineId(entry))) void this.advanceEntry(entry);
+      if (!this.calls.has(getTimelineId(entry))) void this.processEntry(entry);
     }
   }
 
   /** Stops sending and leaves the entries as they are, for the next session. */
   stop(): void {
     this.isStopped = true;
-    for (const key of this.timers.keys()) this.stopSending(key);
+    for (const key of this.timers.keys()) this.cancelSend(key);
   }
 
-  private async advanceEntry(entry: OutboxEntry): Promise<void> {
+  private async processEntry(entry: OutboxEntry): Promise<void> {
     const key = entry.idempotencyKey;
     const controller = new AbortController();
     this.calls.set(getTimelineId(entry), { key, controller });
@@ -84,7 +84,7 @@ export class Outbox {
       if (!controller.signal.aborted) {
         // The session calls `flushEntries` when the server is reachable again.
         if (isConnectionError(error)) return;
-        this.failEntry(key, { refusalMessage: describeRefusal(error), attachmentIds: [] });
+        this.failEntry(key, { errorMessage: describeSendError(error), attachmentIds: [] });
       }
     } finally {
       this.calls.delete(getTimelineId(entry));
@@ -121,11 +121,11 @@ export class Outbox {
   }
 
   private failEntry(key: string, fields?: Partial<OutboxEntry>): void {
-    this.stopSending(key);
+    this.cancelSend(key);
     this.updateEntry(key, { ...fields, state: 'failed' });
   }
 
-  private stopSending(key: string): void {
+  private cancelSend(key: string): void {
     clearTimeout(this.timers.get(key));
     this.timers.delete(key);
     [...this.calls.values()].find((call) => call.key === key)?.controller.abort();

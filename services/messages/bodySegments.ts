@@ -29,8 +29,9 @@ function parseMentions(text: string, users: UserSummary[]): BodySegment[] {
   if (!user) return [{ kind: 'text', text }];
 
   const mention: BodySegment = { kind: 'mention', text: `@${user.displayName}`, userId: user.id };
-  return text
-    .split(mention.text)
-    .flatMap((part) => [mention, ...parseMentions(part, otherUsers)])
-    .slice(1);
+  const [firstPart = '', ...laterParts] = text.split(mention.text);
+  return [
+    ...parseMentions(firstPart, otherUsers),
+    ...laterParts.flatMap((part) => [mention, ...parseMentions(part, otherUsers)]),
+  ];
 }

@@ -3,6 +3,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { refreshQueries, updateQueries } from '@/services/cache/cacheUpdates';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { RealtimeConnection } from '@/services/realtime/RealtimeConnection';
+import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
 import {
   type MessageHistory,
@@ -20,7 +21,7 @@ export function subscribeToMessageEvents(
   queryClient: QueryClient,
 ): () => void {
   const handleMessage = (message: Message) => storeMessage(queryClient, message);
-  const subscriptions = [
+  return combineSubscriptions([
     realtime.on('message.created', handleMessage),
     realtime.on('message.updated', handleMessage),
     realtime.on('reaction.changed', handleMessage),
@@ -28,8 +29,7 @@ export function subscribeToMessageEvents(
       if (isMember) void refreshQueries(queryClient, queryKeys.unreadThreads(conversationId));
       else queryClient.removeQueries({ queryKey: queryKeys.messages(conversationId) });
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }
 
 /** Stores a message from an event or a response, unless a newer revision is cached. */

@@ -1,5 +1,5 @@
 import type { UserSummary } from '@/services/api/types';
-import { formatCount } from '@/utils/text';
+import { countCharacters, formatCount } from '@/utils/text';
 
 const MAX_BODY_LENGTH = 10_000;
 const MAX_SUGGESTION_COUNT = 10;
@@ -10,8 +10,7 @@ const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]{1,30}(?: [^\s@]{0,30})?)?)$/;
 /** Returns why the server would refuse `text`, in the user's words, or null. */
 export function getBodyError(text: string): string | null {
   if (text.includes('\0')) return "This text contains an invisible character that can't be sent.";
-  // The server counts code points, not UTF-16 units.
-  const excessCount = [...text.trim()].length - MAX_BODY_LENGTH;
+  const excessCount = countCharacters(text) - MAX_BODY_LENGTH;
   return excessCount > 0
     ? `A message can have up to 10,000 characters. Remove ${formatCount(excessCount, 'character')}.`
     : null;

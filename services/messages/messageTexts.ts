@@ -14,7 +14,7 @@ export const DELETED_MESSAGE_TEXT = 'This message was deleted.';
 const ARCHIVED_MESSAGE = 'This channel is archived.';
 const ANNOUNCEMENT_MESSAGE = 'Only HR and administrators can post here.';
 
-const REFUSAL_MESSAGES: Record<string, string> = {
+const SEND_ERROR_MESSAGES: Record<string, string> = {
   announcement_channel: ANNOUNCEMENT_MESSAGE,
   channel_archived: ARCHIVED_MESSAGE,
   message_empty: 'A message needs text or a file.',
@@ -23,9 +23,9 @@ const REFUSAL_MESSAGES: Record<string, string> = {
 };
 
 /** Returns why the server refused to store a message, in the user's words. */
-export function describeRefusal(error: unknown): string {
+export function describeSendError(error: unknown): string {
   const reason = error instanceof ApiError ? String(error.details.reason) : '';
-  return REFUSAL_MESSAGES[reason] ?? describeAttachmentError(error);
+  return SEND_ERROR_MESSAGES[reason] ?? describeAttachmentError(error);
 }
 
 /** Returns why the user cannot write in `conversation` or in one of its threads, or null. */

@@ -19,7 +19,7 @@ export interface OutboxEntry extends OutgoingMessage {
   /** The IDs of the leading `files` that are uploaded already. */
   attachmentIds: string[];
   /** Why the message was refused, in the user's words. Null after a timeout. */
-  refusalMessage: string | null;
+  errorMessage: string | null;
 }
 
 /** The entries of every timeline, oldest first. */

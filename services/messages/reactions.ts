@@ -8,12 +8,12 @@ export function hasReacted(message: Message, emoji: string, userId: string): boo
   );
 }
 
-export function addReaction(message: Message, emoji: string, user: UserSummary): Message {
+export function addUserReaction(message: Message, emoji: string, user: UserSummary): Message {
   if (hasReacted(message, emoji, user.id)) return message;
   return updateReactionUsers(message, emoji, (users) => [...users, user]);
 }
 
-export function removeReaction(message: Message, emoji: string, user: UserSummary): Message {
+export function removeUserReaction(message: Message, emoji: string, user: UserSummary): Message {
   return updateReactionUsers(message, emoji, (users) => users.filter(({ id }) => id !== user.id));
 }
 

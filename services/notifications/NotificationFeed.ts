@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
 import type { PushEnvelope, PushService } from '@/services/native/PushService';
-import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import type { ServerProfile } from '@/services/servers/profileStore';
 import type { ServerManager } from '@/services/servers/ServerManager';
 import type { ServerSession } from '@/services/servers/ServerSession';

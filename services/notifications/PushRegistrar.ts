@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
 import type { NativeServices } from '@/services/native/NativeServices';
-import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { findProfile, type ServerProfile } from '@/services/servers/profileStore';
 import type { ServerClients } from '@/services/servers/ServerClients';
 import type { AppStores } from '@/services/storage/appStores';

@@ -29,7 +29,9 @@ export async function fetchMissedMessages(
       .filter(({ notificationLevel }) => notificationLevel !== 'none')
       .map((conversation) => fetchFromConversation(api, conversation, filter)),
   );
-  return results.flat().sort((first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt));
+  return results
+    .flat()
+    .sort((first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt));
 }
 
 async function fetchFromConversation(
@@ -43,7 +45,9 @@ async function fetchFromConversation(
   ]);
   return [topLevelMessage, ...replies]
     .filter((message) => message !== undefined)
-    .filter(({ sentAt, authorId }) => isInstantAfter(sentAt, filter.since) && authorId !== filter.userId)
+    .filter(
+      ({ sentAt, authorId }) => isInstantAfter(sentAt, filter.since) && authorId !== filter.userId,
+    )
     .map((message) => ({ sentAt: message.sentAt, preview: buildPreview(message, conversation) }));
 }
 
@@ -70,7 +74,9 @@ async function fetchThreadReplies(
 ): Promise<(Message | undefined)[]> {
   if (conversation.unreadReplyCount === 0) return [];
   const params = { path: { conversation_id: conversation.id } };
-  const page = await readData(api.GET('/conversations/{conversation_id}/unread-threads', { params }));
+  const page = await readData(
+    api.GET('/conversations/{conversation_id}/unread-threads', { params }),
+  );
   const threads = page.items.filter(({ root }) => isInstantAfter(root.lastReplyAt, since));
   return Promise.all(threads.map(({ root }) => fetchNewestReply(api, root.id)));
 }

@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 import type { RealtimeConnection, RealtimeOptions } from './RealtimeConnection';
 
 const MAX_BACKOFF_MS = 30_000;
-const REFUSAL_RETRY_DELAY_MS = 3000;
+const HANDSHAKE_RETRY_DELAY_MS = 3000;
 
 export function connectSocket(options: RealtimeOptions): RealtimeConnection {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -28,7 +28,7 @@ export function connectSocket(options: RealtimeOptions): RealtimeConnection {
     // Socket.IO retries after a transport failure, but not after the server refuses a handshake.
     if (!socket.active) {
       clearTimeout(retryTimer);
-      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+      retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
     }
   }
 

@@ -1,5 +1,6 @@
 import { type CalendarException, findException } from '@/services/calendars/dayCounting';
 import { getDateRange, getMonth, includesDate } from '@/services/calendars/localDates';
+import { deduplicateBy } from '@/utils/deduplicateBy';
 import { joinWords, lowercaseInitial } from '@/utils/text';
 
 import type { BookedRequest, RequestCategory, RequestFormContext, RequestType } from './types';
@@ -31,7 +32,7 @@ export function listMonthMarks(
   context: RequestFormContext,
 ): CalendarMark[] {
   const exceptions = context.calendar.exceptions.filter(({ date }) => getMonth(date) === month);
-  const exceptionMarks = removeDuplicates(exceptions.map(createExceptionMark));
+  const exceptionMarks = deduplicateMarks(exceptions.map(createExceptionMark));
   const holidayMarks = exceptionMarks.filter(({ kind }) => kind === 'holiday');
   const requests = context.bookedRequests.filter(
     ({ start, end }) => getMonth(start) <= month && month <= getMonth(end),
@@ -55,7 +56,7 @@ function mergeHolidayMarks(marks: CalendarMark[], type: RequestType): CalendarMa
 }
 
 function listRequestMarks(requests: BookedRequest[]): CalendarMark[] {
-  return removeDuplicates(
+  return deduplicateMarks(
     requests.map(({ category, label }) => ({
       kind: category,
       label: `Your ${lowercaseInitial(label)}`,
@@ -63,6 +64,6 @@ function listRequestMarks(requests: BookedRequest[]): CalendarMark[] {
   );
 }
 
-export function removeDuplicates(marks: CalendarMark[]): CalendarMark[] {
-  return [...new Map(marks.map((mark) => [mark.label, mark])).values()];
+export function deduplicateMarks(marks: CalendarMark[]): CalendarMark[] {
+  return deduplicateBy(marks, ({ label }) => label);
 }

@@ -46,7 +46,7 @@ export function adaptDraftToType(draft: RequestDraft, type: RequestType): Reques
   return draft.halfDayPart && !type.allowsHalfDay ? selectHalfDayPart(draft, null) : draft;
 }
 
-export function hasRequestFields(request: EmployeeRequest, fields: RequestFields): boolean {
+export function matchesRequestFields(request: EmployeeRequest, fields: RequestFields): boolean {
   const names = Object.keys(fields) as (keyof RequestFields)[];
   return names.every((name) => request[name] === fields[name]);
 }

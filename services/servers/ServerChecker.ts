@@ -1,10 +1,15 @@
 import { hasErrorCode } from '@/services/api/errors';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
 import { onForeground } from '@/utils/appState';
 import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
-import { logUnexpectedError } from '@/services/api/logUnexpectedError';
-import { findProfile, type ProfileStore, type ServerProfile, updateProfile } from './profileStore';
+import {
+  findProfile,
+  type ProfileStore,
+  type ServerProfile,
+  updateServerProfile,
+} from './profileStore';
 import type { ServerManager } from './ServerManager';
 
 const APPROVAL_POLL_INTERVAL_MS = 5000;
@@ -55,7 +60,7 @@ export class ServerChecker {
   private async refreshName(profile: ServerProfile): Promise<void> {
     const api = this.serverManager.clients.getClient(profile);
     const { serverName: name } = await readData(api.GET('/me'));
-    if (name !== profile.name) await updateProfile(this.profileStore, profile.id, { name });
+    if (name !== profile.name) await updateServerProfile(this.profileStore, profile.id, { name });
   }
 
   private async refreshDecision(profile: ServerProfile): Promise<void> {
@@ -65,7 +70,7 @@ export class ServerChecker {
     const isStillPending = findProfile(this.profileStore, profile.id)?.status === 'pending';
     if (status === 'pending' || !isStillPending) return;
     const changes = status === 'active' ? { status } : { isRejected: true };
-    await updateProfile(this.profileStore, profile.id, changes);
+    await updateServerProfile(this.profileStore, profile.id, changes);
   }
 
   /** Returns whether the same host has approved a later enrollment of this phone. */

@@ -6,10 +6,15 @@ import { logError } from '@/utils/logError';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { deleteServerData } from './deleteServerData';
-import { findDefaultProfile, findProfile, type ServerProfile, updateProfile } from './profileStore';
+import { openServerSession } from './openServerSession';
+import {
+  findDefaultProfile,
+  findProfile,
+  type ServerProfile,
+  updateServerProfile,
+} from './profileStore';
 import { saveActiveServer } from './saveActiveServer';
 import { ServerClients } from './ServerClients';
-import { openServerSession } from './openServerSession';
 import type { ServerSession } from './ServerSession';
 import { signRemovalReport } from './signRemovalReport';
 
@@ -84,7 +89,7 @@ export class ServerManager {
     if (!profile) return;
     // Marked first, so that an app that is killed halfway finishes at its next launch.
     const wipeMarker = { status: 'revoked', isActive: false, wipeReason } as const;
-    await updateProfile(this.stores.profileStore, serverId, wipeMarker).catch(logError);
+    await updateServerProfile(this.stores.profileStore, serverId, wipeMarker).catch(logError);
 
     const session = this.findSession(serverId);
     // The session's client is the most likely to know the server's clock.

@@ -40,7 +40,7 @@ export function findDefaultProfile(store: ProfileStore): ServerProfile | undefin
   return approvedProfiles.find(({ isActive }) => isActive) ?? approvedProfiles[0];
 }
 
-export function updateProfile(
+export function updateServerProfile(
   store: ProfileStore,
   serverId: string,
   changes: Partial<ServerProfile>,

@@ -1,9 +1,8 @@
 import type { ApiClient } from '@/services/api/createApiClient';
 import { fetchJson } from '@/services/api/fetchWithTimeout';
+import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { EMPTY_BODY_DIGEST } from '@/services/api/RequestSigner';
 import type { Network } from '@/services/native/Network';
-
-import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 
 const REQUEST = { method: 'DELETE', target: '/device', bodyDigest: EMPTY_BODY_DIGEST };
 

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { EmployeeRequest } from '@/services/requests/types';
+
+import { createDeferred } from '../../support/createDeferred';
 import { buildApproval } from '../../support/fixtures/requests';
 import { OFFLINE_MESSAGE, stubApprovals } from '../../support/requestStubs';
 import { createErrorResponse, StubServer } from '../../support/StubServer';
@@ -54,19 +57,15 @@ test('a decided row leaves the list even if the refetch fails', async () => {
 });
 
 test('both buttons are disabled while the decision is in flight', async () => {
-  const sendResponse = jest.fn();
-  server.stubRoute(
-    'post',
-    APPROVE_PATH,
-    () => new Promise((resolve) => sendResponse.mockImplementation(resolve)),
-  );
+  const response = createDeferred<EmployeeRequest>();
+  server.stubRoute('post', APPROVE_PATH, () => response.promise);
   stubApprovals(server, []);
 
   await pressButton(APPROVE_LABEL);
 
   expect(screen.getByLabelText(APPROVE_LABEL)).toBeDisabled();
   expect(screen.getByLabelText(REJECT_LABEL)).toBeDisabled();
-  sendResponse(DECIDED_REQUEST);
+  response.resolve(DECIDED_REQUEST);
   await screen.findByText('All caught up');
 });
 

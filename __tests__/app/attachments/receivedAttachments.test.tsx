@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Attachment } from '@/services/attachments/types';
 
+import { createChannelServer, launchIntoConversation } from '../../support/conversationScreen';
 import { buildAttachment } from '../../support/fixtures/attachments';
-import { buildConversation, buildMessage } from '../../support/fixtures/conversations';
-import { createErrorResponse, StubServer } from '../../support/StubServer';
-import { pressButton, pressTab } from '../../support/TestPhone';
+import { buildMessage } from '../../support/fixtures/conversations';
+import { createErrorResponse } from '../../support/StubServer';
+import { pressButton } from '../../support/TestPhone';
 
 const PHOTO = buildAttachment({
   kind: 'image',
@@ -17,30 +18,11 @@ const PHOTO = buildAttachment({
 });
 
 function createServer(attachment: Attachment) {
-  const server = new StubServer();
-  const conversation = buildConversation({
-    lastSequenceNumber: 1,
-    lastReadSequenceNumber: 1,
-    revision: 1,
-  });
-  server.stubRoute('get', '/conversations', () => ({ items: [conversation], nextCursor: null }));
-  server.stubRoute('get', '/conversations/{conversation_id}', () => conversation);
-  server.stubRoute('get', '/conversations/{conversation_id}/messages', () => ({
-    items: [buildMessage(1, { attachments: [attachment] })],
-    nextCursor: null,
-    previousCursor: null,
-  }));
+  const { server } = createChannelServer([buildMessage(1, { attachments: [attachment] })]);
   const respond = () => new Response('content');
   const getContent = server.stubRoute('get', '/attachments/{attachment_id}', respond);
   const getThumbnail = server.stubRoute('get', '/attachments/{attachment_id}/thumbnail', respond);
   return { server, getContent, getThumbnail };
-}
-
-async function launchIntoConversation(server: StubServer) {
-  const phone = await server.launchApp();
-  await pressTab('Messages');
-  await pressButton(/^operations/);
-  return phone;
 }
 
 test('a failed file download can be retried', async () => {

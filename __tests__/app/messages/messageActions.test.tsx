@@ -7,6 +7,7 @@ import {
   launchIntoConversation,
   openMessageMenu,
 } from '../../support/conversationScreen';
+import { createDeferred } from '../../support/createDeferred';
 import { buildMessage, OMAR } from '../../support/fixtures/conversations';
 import { MAYA, OWN_AUTHOR_FIELDS } from '../../support/fixtures/timelines';
 import { createErrorResponse } from '../../support/StubServer';
@@ -28,14 +29,13 @@ async function launchWithMessage(message = buildMessage(1)) {
 
 test('a reaction shows before the response, and is undone by a refusal', async () => {
   const server = await launchWithMessage();
-  let sendResponse: (response: Response) => void = jest.fn();
-  const response = new Promise<Response>((resolve) => (sendResponse = resolve));
-  server.stubRoute('post', REACTIONS_PATH, () => response);
+  const response = createDeferred<Response>();
+  server.stubRoute('post', REACTIONS_PATH, () => response.promise);
   await openMessageMenu('Message 1');
   await pressButton('React with 👍');
   await screen.findByText('👍 1');
 
-  sendResponse(createErrorResponse(404, 'not_found'));
+  response.resolve(createErrorResponse(404, 'not_found'));
 
   await screen.findByText('This is no longer available.');
   await waitFor(() => expect(screen.queryByText('👍 1')).not.toBeOnTheScreen());

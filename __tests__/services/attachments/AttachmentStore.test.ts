@@ -1,8 +1,8 @@
 import { NetworkError } from '@/services/api/errors';
 import { prepareAsset } from '@/services/attachments/prepareAsset';
 import { deleteServerData } from '@/services/servers/deleteServerData';
-import type { ServerProfile } from '@/services/servers/profileStore';
 import { openServerSession } from '@/services/servers/openServerSession';
+import type { ServerProfile } from '@/services/servers/profileStore';
 import type { ServerSession } from '@/services/servers/ServerSession';
 
 import { buildAttachment, PHOTO_ASSET } from '../../support/fixtures/attachments';

@@ -31,7 +31,7 @@ async function flushEntries() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-function stallUploads() {
+function stubPendingUploads() {
   attachments.uploadFile.mockImplementation(
     (_, { signal }) =>
       new Promise((_resolve, reject) => {
@@ -68,7 +68,7 @@ test.each([
 });
 
 test('a message waits for the previous one in its timeline, but not in another', async () => {
-  stallUploads();
+  stubPendingUploads();
 
   await enqueueMessage('Photo', [FILE]);
   await enqueueMessage('Same conversation');
@@ -90,7 +90,7 @@ test('entries are sent in order after a restart', async () => {
 });
 
 test('upload progress extends the timeout of its entry and of those behind it', async () => {
-  stallUploads();
+  stubPendingUploads();
   await enqueueMessage('Photo', [FILE]);
   await enqueueMessage('Caption');
 
@@ -102,7 +102,7 @@ test('upload progress extends the timeout of its entry and of those behind it', 
 });
 
 test('an upload is aborted and fails after 30 s without progress', async () => {
-  stallUploads();
+  stubPendingUploads();
   await enqueueMessage('Photo', [FILE]);
 
   getUploadOptions().onProgress(0.5);
@@ -139,7 +139,7 @@ test('a refused entry does not block the next one', async () => {
 });
 
 test('discarding an entry during its upload deletes its files and posts nothing', async () => {
-  stallUploads();
+  stubPendingUploads();
   const key = await enqueueMessage('Photo', [FILE]);
 
   outbox.removeEntry(key);

@@ -16,7 +16,7 @@ beforeEach(async () => {
   ({ phone } = await server.enrollPhone());
 });
 
-function refuseDevice(deviceId: string, code: ErrorCode) {
+function stubDeviceError(deviceId: string, code: ErrorCode) {
   server.stubRoute('get', '/me', ({ headers }) =>
     headers['X-Device-Id'] === deviceId ? createErrorResponse(401, code) : CURRENT_USER,
   );
@@ -32,7 +32,7 @@ test('a return to the foreground finds the revocation of an inactive server', as
   await runServices(phone, async ({ serverChecker }) => {
     await serverChecker.checkServers();
     await setAppState('background');
-    refuseDevice('device-2', 'device_revoked');
+    stubDeviceError('device-2', 'device_revoked');
     await setAppState('active');
 
     await waitFor(async () => expect(await listDeviceIds()).toEqual(['device-1']));
@@ -61,7 +61,7 @@ test.each([
 
 test('a new enrollment replaces the profile that its host no longer knows', async () => {
   await addServer(server, phone, { host: 'https://acme.example' });
-  refuseDevice('device-1', 'device_unknown');
+  stubDeviceError('device-1', 'device_unknown');
 
   await phone.backgroundScheduler.runTask();
 
@@ -70,7 +70,7 @@ test('a new enrollment replaces the profile that its host no longer knows', asyn
 
 test('an enrollment on another host replaces no profile', async () => {
   await addServer(server, phone);
-  refuseDevice('device-1', 'device_unknown');
+  stubDeviceError('device-1', 'device_unknown');
 
   await phone.backgroundScheduler.runTask();
 

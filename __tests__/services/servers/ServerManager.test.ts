@@ -4,12 +4,7 @@ import type { AppServices } from '@/services/AppServices';
 import type { ServerProfile } from '@/services/servers/profileStore';
 
 import { createDeferred } from '../../support/createDeferred';
-import {
-  addServer,
-  listServerEntries,
-  readProfiles,
-  runServices,
-} from '../../support/phoneState';
+import { addServer, listServerEntries, readProfiles, runServices } from '../../support/phoneState';
 import { createErrorResponse, StubServer } from '../../support/StubServer';
 import type { TestPhone } from '../../support/TestPhone';
 

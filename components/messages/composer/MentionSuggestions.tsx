@@ -5,7 +5,7 @@ import { useConversationMembers } from '@/hooks/conversations/useConversationMem
 import { selectSuggestions } from '@/services/messages/messageInput';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
 
-import { MentionSuggestion } from './MentionSuggestion';
+import { MentionSuggestionRow } from './MentionSuggestionRow';
 
 interface MentionSuggestionsProps {
   conversationId: string;
@@ -23,7 +23,11 @@ export function MentionSuggestions({ conversationId, query, onSelect }: MentionS
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {suggestions.map((user) => (
-        <MentionSuggestion key={user.id} user={user} onPress={() => onSelect(user.displayName)} />
+        <MentionSuggestionRow
+          key={user.id}
+          user={user}
+          onPress={() => onSelect(user.displayName)}
+        />
       ))}
     </ScrollView>
   );

@@ -5,9 +5,9 @@ import { PickedFileList } from '@/components/attachments/PickedFileList';
 import { IconButton } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { usePickedFiles } from '@/hooks/attachments/usePickedFiles';
+import { useCurrentAuthor } from '@/hooks/messages/useCurrentAuthor';
 import { useDraftInput } from '@/hooks/messages/useDraftInput';
 import { useEmitTyping } from '@/hooks/messages/useEmitTyping';
-import { useOwnSummary } from '@/hooks/messages/useOwnSummary';
 import { getTimelineId, type Timeline } from '@/services/messages/types';
 
 import { ComposerInput } from './ComposerInput';
@@ -20,7 +20,7 @@ interface MessageComposerProps {
 
 export function MessageComposer({ timeline, placeholder, onSend }: MessageComposerProps) {
   const { outbox } = useSession();
-  const author = useOwnSummary();
+  const author = useCurrentAuthor();
   const emitTyping = useEmitTyping(timeline);
   const [text, setText] = useDraftInput(getTimelineId(timeline));
   const { files, isPicking, addFiles, removeFile, releaseFiles } = usePickedFiles();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text } from '@/components/ui';
 import { useEditMessage } from '@/hooks/messages/useEditMessage';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
-import { describeRefusal } from '@/services/messages/messageTexts';
+import { describeSendError } from '@/services/messages/messageTexts';
 import type { Message } from '@/services/messages/types';
 import { spacing } from '@/theme';
 
@@ -28,7 +28,7 @@ export function MessageEditor({ message, onClose }: MessageEditorProps) {
       placeholder="Edit message"
       autoFocus
       hasFiles={message.attachments.length > 0}
-      errorMessage={editMessage.error && describeRefusal(editMessage.error)}
+      errorMessage={editMessage.error && describeSendError(editMessage.error)}
       leading={<IconButton icon="x" label="Cancel editing" color="secondary" onPress={onClose} />}
       submitAction={{
         icon: 'check',

@@ -40,9 +40,9 @@ export function OutboxEntryContent({ entry, bodyProps, onOptionsPress }: OutboxE
           />
         )}
       </View>
-      {entry.refusalMessage !== null && (
+      {entry.errorMessage !== null && (
         <Text variant="footnote" color="danger">
-          {entry.refusalMessage}
+          {entry.errorMessage}
         </Text>
       )}
       {!isSending && (

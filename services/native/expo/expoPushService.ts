@@ -50,7 +50,7 @@ export const expoPushService: PushService = {
   },
 
   async listNotifications() {
-    return (await Notifications.getPresentedNotificationsAsync()).flatMap(describeNotification);
+    return (await Notifications.getPresentedNotificationsAsync()).flatMap(convertNotification);
   },
 
   dismissNotification: Notifications.dismissNotificationAsync,
@@ -75,7 +75,7 @@ function readNotificationData({ request }: Notifications.Notification): Notifica
   return data?.deviceId ? (data as NotificationData) : null;
 }
 
-function describeNotification(notification: Notifications.Notification): PresentedNotification[] {
+function convertNotification(notification: Notifications.Notification): PresentedNotification[] {
   const { identifier, content } = notification.request;
   const data = readNotificationData(notification);
   if (!data) return [];

@@ -1,20 +1,23 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/context/SessionContext';
+import { useSearchQuery } from '@/hooks/ui/useSearchQuery';
 import { readData } from '@/services/api/readData';
+import { persistRecent } from '@/services/cache/cachePersistence';
 import { cursorPagination, flattenPages } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 
-/** Searches one conversation, or all of the user's when `conversationId` is absent. */
-export function useMessageSearch(query: string, conversationId?: string) {
+/** Lists the public channels whose name contains `searchText`. */
+export function usePublicChannels(searchText: string) {
   const { api } = useSession();
+  const query = useSearchQuery(searchText);
+
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: queryKeys.messageSearch(query, conversationId),
+    ...(query === '' && persistRecent),
+    queryKey: queryKeys.channelList(query),
     queryFn: ({ pageParam: cursor }) =>
-      readData(
-        api.GET('/messages/search', { params: { query: { query, conversationId, cursor } } }),
-      ),
+      readData(api.GET('/channels', { params: { query: { query, cursor } } })),
     select: flattenPages,
     placeholderData: keepPreviousData,
   });

@@ -6,7 +6,7 @@ import { useAbsenceStatus } from '@/hooks/absences/useAbsenceStatus';
 import type { Colleague } from '@/services/api/types';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-export function MentionSuggestion({ user, onPress }: { user: Colleague; onPress: () => void }) {
+export function MentionSuggestionRow({ user, onPress }: { user: Colleague; onPress: () => void }) {
   const status = useAbsenceStatus(user.id);
   const label = `Mention ${user.displayName}`;
 

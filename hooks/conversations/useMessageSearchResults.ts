@@ -1,23 +1,20 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/context/SessionContext';
-import { useSearchQuery } from '@/hooks/ui/useSearchQuery';
 import { readData } from '@/services/api/readData';
-import { persistRecent } from '@/services/cache/cachePersistence';
 import { cursorPagination, flattenPages } from '@/services/cache/pagination';
 import { queryKeys } from '@/services/cache/queryKeys';
 
-/** Lists the public channels whose name contains `searchText`. */
-export function useChannels(searchText: string) {
+/** Searches one conversation, or all of the user's when `conversationId` is absent. */
+export function useMessageSearchResults(query: string, conversationId?: string) {
   const { api } = useSession();
-  const query = useSearchQuery(searchText);
-
   return useInfiniteQuery({
     ...cursorPagination,
-    ...(query === '' && persistRecent),
-    queryKey: queryKeys.channelList(query),
+    queryKey: queryKeys.messageSearch(query, conversationId),
     queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/channels', { params: { query: { query, cursor } } })),
+      readData(
+        api.GET('/messages/search', { params: { query: { query, conversationId, cursor } } }),
+      ),
     select: flattenPages,
     placeholderData: keepPreviousData,
   });
