@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 
+import { setAppState } from '../support/appState';
 import { StubServer } from '../support/StubServer';
 import { pressButton } from '../support/TestPhone';
 
@@ -22,11 +23,24 @@ test('an offline cold start shows the cached data under the banner', async () =>
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
-test('the crash screen restarts the app', async () => {
+async function launchWithUnreadableStorage() {
   const { phone } = await new StubServer().enrollPhone();
   jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   jest.spyOn(phone.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('Storage is locked'));
   await phone.launchApp();
+}
+
+test('a launch that failed in the background is repeated in the foreground', async () => {
+  await setAppState('background');
+  await launchWithUnreadableStorage();
+
+  await setAppState('active');
+
+  expect(await screen.findByText(GREETING)).toBeOnTheScreen();
+});
+
+test('the crash screen restarts the app', async () => {
+  await launchWithUnreadableStorage();
 
   await pressButton('Restart');
 
