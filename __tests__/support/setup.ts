@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -7,6 +9,8 @@ import { failOnConsoleOutput } from './failOnConsoleOutput';
 failOnConsoleOutput();
 configure({ asyncUtilTimeout: 30_000 });
 AppState.currentState = 'active';
+// Each call in flight listens to its session's abort signal, and Node warns above 10 listeners.
+setMaxListeners(100);
 // TanStack Query notifies components from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 // Responses and navigator timers update the app at any moment, also outside `act`.

@@ -2,9 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/context/SessionContext';
 import type { ApprovalPages } from '@/services/approvals/approvalCache';
+import { getApprovalListOptions } from '@/services/approvals/approvalListOptions';
 import type { ApprovalFilter } from '@/services/approvals/types';
-
-import { getApprovalListOptions } from './useApprovals';
 
 /** Selects the first page of the requests that wait for the user, with their `totalCount`. */
 export function usePendingApprovals(category: ApprovalFilter['category'] = 'all') {
