@@ -1,6 +1,7 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { createServer } = require('node:net');
+const { createInterface } = require('node:readline');
 
 /** Starts the real Flask server twice, on temporary databases, for the acceptance tests. */
 module.exports = async function startServers() {
@@ -14,8 +15,10 @@ module.exports = async function startServers() {
 async function startServer(name) {
   const port = await findFreePort();
   const command = `-C server run python -m dev serve ${name} --port ${port} --temporary`;
-  const serverProcess = spawn('poetry', command.split(' '), {
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const serverProcess = spawn('poetry', command.split(' '));
+  // The tests cause warnings on purpose, such as that of a revocation.
+  createInterface({ input: serverProcess.stderr }).on('line', (line) => {
+    if (!line.includes(' WARNING ')) console.error(line);
   });
   globalThis.serverProcesses.push(serverProcess);
   process.once('exit', () => serverProcess.kill());
