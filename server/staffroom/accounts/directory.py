@@ -47,14 +47,6 @@ def list_users_by_id(user_ids: Collection[UUID]) -> Sequence[User]:
     return db.session.scalars(statement.order_by(User.display_name)).all()
 
 
-def list_uninvited_users() -> Sequence[User]:
-    return db.session.scalars(select(User).where(is_uninvited()).order_by(User.display_name)).all()
-
-
-def count_uninvited_users() -> int:
-    return db.session.execute(select(func.count()).where(is_uninvited())).scalar_one()
-
-
 def count_active_users() -> int:
     return db.session.execute(select(func.count()).where(User.is_active)).scalar_one()
 
@@ -70,10 +62,6 @@ def list_departments() -> list[str]:
 
 def matches_search(text: str) -> ColumnElement[bool]:
     return or_(contains_text(User.display_name, text), contains_text(User.email, text))
-
-
-def is_uninvited() -> ColumnElement[bool]:
-    return build_portal_status() == "uninvited"
 
 
 def build_portal_status() -> ColumnElement[str]:

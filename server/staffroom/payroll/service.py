@@ -5,7 +5,7 @@ from staffroom.audit.service import record_audit_event
 from staffroom.extensions import db
 from staffroom.payroll.queries import list_payroll_lines
 from staffroom.payroll.schemas import PayrollPeriod
-from staffroom.payroll.workbook import build_workbook
+from staffroom.payroll.workbook import build_payroll_workbook
 
 
 def export_payroll(period: PayrollPeriod, *, actor: User) -> BytesIO:
@@ -14,4 +14,4 @@ def export_payroll(period: PayrollPeriod, *, actor: User) -> BytesIO:
         "payroll.exported", actor=actor, start_date=period.start_date, end_date=period.end_date
     )
     db.session.commit()
-    return build_workbook(lines)
+    return build_payroll_workbook(lines)

@@ -6,7 +6,7 @@ from typing import cast
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import current_app, redirect, request, session, url_for
+from flask import current_app, request, session
 from flask.typing import ResponseReturnValue
 from flask_login import LoginManager, current_user, login_user, logout_user
 from flask_wtf.csrf import CSRFProtect
@@ -14,6 +14,7 @@ from flask_wtf.csrf import CSRFProtect
 from staffroom.accounts.models import Role, User
 from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
+from staffroom.portal.responses import redirect_to_sign_in
 
 ALL_ROLES = frozenset(Role)
 HR_ROLES = frozenset({Role.HR, Role.ADMIN})
@@ -36,8 +37,7 @@ class PortalBlueprint(APIBlueprint):
         if self.roles is None:
             return None
         if not current_user.is_authenticated:
-            next_path = request.full_path.removesuffix("?") if request.method == "GET" else None
-            return redirect(url_for("portal.authentication.sign_in", next=next_path))
+            return redirect_to_sign_in()
         if (role := get_portal_user().role) not in self.roles:
             raise ForbiddenError(f"role={role} may not open endpoint={request.endpoint}")
         return None

@@ -45,7 +45,7 @@ def describe_action(action: str) -> str:
     return ACTION_LABELS.get(action, action.replace(".", " ").replace("_", " ").capitalize())
 
 
-def describe_details(event: AuditEvent, names_by_user_id: Mapping[str, str]) -> str:
+def describe_details(event: AuditEvent, names_by_user_id: Mapping[str, str]) -> list[str]:
     parts = [str(event.details[key]) for key in READABLE_DETAIL_KEYS if event.details.get(key)]
     parts += describe_leave_details(event)
     if user_ids := event.details.get("user_ids"):
@@ -54,7 +54,7 @@ def describe_details(event: AuditEvent, names_by_user_id: Mapping[str, str]) -> 
         parts.append(ROLE_LABELS[role])
     if field_names := event.details.get("fields"):
         parts.append(", ".join(map(describe_field, field_names)).capitalize())
-    return " · ".join(parts)
+    return parts
 
 
 def describe_leave_details(event: AuditEvent) -> list[str]:

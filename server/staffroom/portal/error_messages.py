@@ -2,6 +2,7 @@
 
 from pydantic_core import ErrorDetails
 
+from staffroom.devices.code_distribution import MAX_PRINTED_CODE_COUNT
 from staffroom.employee_requests.validation import (
     MAX_BACKDATING,
     MAX_DESTINATION_LENGTH,
@@ -40,12 +41,13 @@ SERVICE_ERROR_MESSAGES: dict[str, str] = {
     "no_recipients": "Choose at least one person.",
     "own_request": "Send your own requests from the app.",
     "password_incorrect": "This isn’t your current password.",
+    "reason_required": "Give a reason.",
     "reason_too_long": f"Use at most {MAX_REASON_LENGTH} characters.",
     "sign_in_failed": "The email or password is incorrect.",
     "span_too_long": f"A request can cover at most {MAX_SPAN_DAYS} days.",
     "start_too_early": f"Choose a day at most {MAX_BACKDATING.days} days ago.",
     "title_taken": "A channel with this name already exists.",
-    "too_many_printed_codes": "You can print up to 1,000 codes at a time.",
+    "too_many_printed_codes": f"You can print up to {MAX_PRINTED_CODE_COUNT:,} codes at a time.",
     "type_archived": "This type is archived.",
     "user_deactivated": "This person’s account is deactivated.",
 }

@@ -1,9 +1,12 @@
 """Template filters. Instants are shown in the company's time zone."""
 
+from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
+
+from markupsafe import Markup
 
 from staffroom.clock import get_utc_now
 from staffroom.company.queries import get_company
@@ -52,6 +55,11 @@ def format_age(instant: datetime) -> str:
 
 def convert_to_company_time(instant: datetime) -> datetime:
     return instant.astimezone(ZoneInfo(get_company().time_zone))
+
+
+def join_details(details: Iterable[str | None]) -> Markup:
+    """Isolate each detail, so that right-to-left text does not reorder an adjacent number."""
+    return Markup(" · ").join(Markup("<bdi>{}</bdi>").format(item) for item in details if item)
 
 
 def get_initials(display_name: str) -> str:

@@ -9,6 +9,7 @@ from flask_bootstrap import Bootstrap5
 from staffroom.config import Settings
 from staffroom.portal.access import csrf, login_manager
 from staffroom.portal.error_pages import register_error_pages
+from staffroom.portal.static_files import register_static_caching
 from staffroom.portal.templating import register_template_helpers
 from staffroom.portal.views import (
     audit,
@@ -77,6 +78,7 @@ def register_portal(app: APIFlask, settings: Settings) -> None:
     # The context processor would query the database, also for the page that reports its outage.
     login_manager.init_app(app, add_context_processor=False)
     register_template_helpers(app)
+    register_static_caching(app)
 
     portal = APIBlueprint(
         "portal", __name__, url_prefix="/portal", template_folder="templates", enable_openapi=False

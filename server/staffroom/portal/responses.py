@@ -1,6 +1,7 @@
 import re
 from io import BytesIO
 from pathlib import Path
+from urllib.parse import urlsplit
 
 from flask import flash, redirect, render_template, request, send_file, url_for
 from flask.typing import ResponseReturnValue
@@ -35,3 +36,14 @@ def redirect_with_message(message: str, location: str | None = None) -> Response
     """Confirm an action at `location`, by default on the page that holds its button."""
     flash(message, "success")
     return redirect(location or get_next_path())
+
+
+def redirect_to_sign_in() -> ResponseReturnValue:
+    """The sign-in returns to the requested page, or to the one that submitted the form."""
+    if request.method == "POST":
+        flash("Your session had ended, so nothing was changed. Sign in to continue.", "warning")
+        referrer = urlsplit(request.referrer or "")
+        next_path = f"{referrer.path}?{referrer.query}"
+    else:
+        next_path = request.full_path
+    return redirect(url_for("portal.authentication.sign_in", next=next_path.removesuffix("?")))

@@ -26,6 +26,7 @@ COLUMNS = {
     "display_name": Column(
         "Name", ["Full name", "Display name", "Employee name"], TEXT_ADVICE, is_required=True
     ),
+    "job_title": Column("Job title", ["Position"], TEXT_ADVICE),
     "department": Column("Department", ["Dept"], TEXT_ADVICE),
     "manager_email": Column("Manager email", ["Manager’s email", "Manager"], EMAIL_ADVICE),
     "hire_date": Column(

@@ -14,6 +14,7 @@ from staffroom.extensions import db
 from staffroom.user_import.columns import COLUMNS
 from staffroom.user_import.parsing import ParsedFile
 from staffroom.user_import.plan import ImportPlan, PlannedRow
+from staffroom.user_import.plan_warnings import list_warnings
 from staffroom.user_import.schemas import CellError
 from staffroom.user_import.validation import find_row_errors
 
@@ -65,6 +66,7 @@ def load_stored_values(users: Collection[User]) -> dict[str, dict[str, Any]]:
     return {
         user.email: {
             "display_name": user.display_name,
+            "job_title": user.job_title,
             "department": user.department,
             "manager_email": user.manager.email if user.manager else None,
             "hire_date": user.hire_date,
@@ -83,14 +85,3 @@ def select_first_cell_errors(errors: list[CellError]) -> list[CellError]:
         position = (error.row_number, field_names.index(error.field_name))
         errors_by_position.setdefault(position, error)
     return [errors_by_position[position] for position in sorted(errors_by_position)]
-
-
-def list_warnings(parsed_file: ParsedFile, rows: list[PlannedRow]) -> list[str]:
-    names_by_label = {
-        "Columns that aren’t imported": parsed_file.ignored_headings,
-        "Sheets that aren’t imported": parsed_file.ignored_sheet_names,
-        "Accounts that stay deactivated": [
-            row.email for row in rows if row.user and not row.user.is_active
-        ],
-    }
-    return [f"{label}: {', '.join(names)}." for label, names in names_by_label.items() if names]

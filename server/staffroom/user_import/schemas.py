@@ -15,6 +15,7 @@ class ImportRow(ApiInput):
 
     email: Email | None = None
     display_name: str | None = Field(default=None, max_length=MAX_NAME_LENGTH)
+    job_title: str | None = Field(default=None, max_length=MAX_NAME_LENGTH)
     department: str | None = Field(default=None, max_length=MAX_NAME_LENGTH)
     manager_email: Email | None = None
     hire_date: date | None = None

@@ -50,7 +50,7 @@ def build_path(pattern):
 def is_refused(user, method, path):
     portal = PortalClient(user)
     response = portal.get(path) if method == "GET" else portal.post(path)
-    if user or path == "/portal/sign-out":
+    if user:
         return response.status_code == 403
     return response.status_code == 302 and response.location.startswith("/portal/sign-in")
 

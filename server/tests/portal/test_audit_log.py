@@ -8,8 +8,8 @@ from tests.support.statements import count_statements
 
 
 def list_event_labels(portal, query_string):
-    table = portal.get(f"/portal/audit-log?{query_string}").text.partition("<tbody>")[2]
-    return re.findall(r'<span class="row-title">(.+?)</span>', table)
+    page = portal.get(f"/portal/audit-log?{query_string}").text
+    return re.findall(r'<tr>\s+<td>.+?"row-title">(.+?)<', page, re.DOTALL)
 
 
 def test_person_filter_lists_their_events_newest_first(admin_portal, admin, manager):

@@ -5,6 +5,7 @@ import pytest
 
 from staffroom.messaging.channels.administration import create_channel
 from staffroom.messaging.channels.schemas import ChannelInput
+from tests.support.portal import read_text
 
 
 @pytest.fixture
@@ -87,4 +88,4 @@ def test_form_shows_the_stored_flags(admin_portal, channel):
 def test_audit_log_names_an_admin_who_joins_a_private_channel(admin_portal, admin, channel):
     admin_portal.post(f"/portal/channels/{channel.id}/members", {"member_ids": [admin.id]})
 
-    assert "treasury · Noah Weber" in admin_portal.get("/portal/audit-log").text
+    assert "treasury · Noah Weber" in read_text(admin_portal.get("/portal/audit-log").text)

@@ -7,9 +7,9 @@ import time_machine
 from flask import current_app
 
 from dev.signing import create_signature_headers, export_public_key_pem, generate_private_key
+from staffroom.devices import code_distribution
 from staffroom.devices.code_delivery import build_qr_payload
 from staffroom.devices.models import DeviceStatus
-from staffroom.portal.views import enrollment_codes
 from tests.support.clients import DeviceClient
 
 
@@ -96,7 +96,7 @@ def test_empty_selection_is_explained(admin_portal):
 
 
 def test_sheet_over_the_limit_is_refused(admin_portal, employee, manager, monkeypatch):
-    monkeypatch.setattr(enrollment_codes, "MAX_PRINTED_CODE_COUNT", 1)
+    monkeypatch.setattr(code_distribution, "MAX_PRINTED_CODE_COUNT", 1)
 
     page = distribute_codes(admin_portal, "print", [employee, manager]).text
 

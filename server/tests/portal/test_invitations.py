@@ -1,7 +1,11 @@
+import re
+from base64 import b64decode
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 import time_machine
+from openpyxl import load_workbook
 
 from staffroom.accounts.directory import get_portal_status
 from staffroom.accounts.service import deactivate_user
@@ -60,3 +64,19 @@ def test_admin_sees_a_working_link_without_mail(admin_portal, anonymous_portal, 
 @pytest.mark.usefixtures("unconfigured_mail")
 def test_hr_sees_no_link_without_mail(hr_portal, employee):
     assert hr_portal.post(f"/portal/people/{employee.id}/password-link").status_code == 403
+
+
+@pytest.mark.usefixtures("unconfigured_mail")
+def test_admin_can_show_the_links_again_without_mail(admin_portal, manager):
+    admin_portal.post("/portal/people/invitations")
+
+    assert "Link for Maya Chen" in admin_portal.post("/portal/people/invitations").text
+
+
+@pytest.mark.usefixtures("unconfigured_mail", "employee")
+def test_workbook_pairs_each_email_with_its_link(admin_portal, anonymous_portal):
+    page = admin_portal.post("/portal/people/invitations").text
+
+    content = b64decode(re.search(r';base64,([^"]+)', page)[1])
+    _, *rows = load_workbook(BytesIO(content)).active.values
+    assert [email in anonymous_portal.get(url).text for _, email, url in rows] == [True, True]

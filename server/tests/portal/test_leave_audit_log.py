@@ -9,13 +9,15 @@ from staffroom.balances.service import adjust_balance, set_allowance
 from staffroom.employee_requests.service import cancel_approved_request, record_request
 from staffroom.request_types.queries import get_request_type_by_code
 from tests.support import leave
+from tests.support.portal import read_text
 
 pytestmark = pytest.mark.usefixtures("fixed_clock")
 
 
 def get_latest_entry(portal):
     table = portal.get("/portal/audit-log").text.partition("<tbody>")[2]
-    return ": ".join(re.search(r'"row-title"[^>]*>(.+?)<.+\s+<small>(.*?)<', table).groups())
+    title, details = re.search(r'"row-title"[^>]*>(.+?)<.+\s+<small>(.*)</small>', table).groups()
+    return f"{title}: {read_text(details)}"
 
 
 def test_recording_names_the_dates(admin_portal, admin, employee):

@@ -50,3 +50,25 @@ def test_overview_uses_a_constant_number_of_statements(admin_portal, employee):
         create_pending_request(user)
 
     assert count_statements(lambda: get_overview(admin_portal)) == expected_count
+
+
+def test_new_company_is_offered_the_import(admin_portal):
+    assert "Import people" in get_overview(admin_portal)
+
+
+@pytest.mark.usefixtures("employee_client")
+def test_setup_steps_are_hidden_once_complete(admin_portal, calendar_path):
+    holiday = {"date": "2027-05-01", "name": "May Day", "kind": "holiday"}
+
+    admin_portal.post(f"{calendar_path}/dates/new", holiday)
+
+    assert "Add your people" not in get_overview(admin_portal)
+
+
+def test_admin_does_not_see_the_leave_type_of_an_absence(admin_portal, employee):
+    create_approved_request(employee, "2027-01-04", code="sick")
+
+    page = get_overview(admin_portal)
+
+    assert ">Leave<" in page
+    assert "Sick" not in page

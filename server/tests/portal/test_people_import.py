@@ -67,7 +67,7 @@ def test_filled_template_is_accepted(hr_portal):
     template = hr_portal.get(f"{IMPORT_PATH}/template.csv").data
 
     page = hr_portal.upload(
-        IMPORT_PATH, template + b"ada@acme.example,Ada,IT,,2024-03-31,25,2"
+        IMPORT_PATH, template + b"ada@acme.example,Ada,Analyst,IT,,2024-03-31,25,2"
     ).text
 
     assert ("31 Mar 2024" in page, "aren’t imported" in page) == (True, False)
@@ -88,3 +88,10 @@ def test_file_of_exactly_10_mb_is_imported(hr_portal):
 @pytest.mark.parametrize("size_bytes", [10 * 1024**2 + 1, 20 * 1024**2])
 def test_larger_file_is_refused(hr_portal, size_bytes):
     assert "larger than 10 MB" in hr_portal.upload(IMPORT_PATH, bytes(size_bytes)).text
+
+
+def test_repeated_confirmation_reports_no_change(hr_portal):
+    preview = hr_portal.upload(IMPORT_PATH, CONTENT)
+    confirm_preview(hr_portal, preview)
+
+    assert "already up to date" in confirm_preview(hr_portal, preview).text

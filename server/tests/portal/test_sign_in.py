@@ -93,6 +93,20 @@ def test_session_expires_after_twelve_hours(employee_portal):
         assert not employee_portal.is_signed_in()
 
 
+def test_form_of_an_ended_session_returns_to_its_page_after_sign_in(anonymous_portal):
+    headers = {"Referer": "http://localhost/portal/devices?status=pending"}
+
+    response = anonymous_portal.post("/portal/devices/approve", headers=headers)
+
+    assert response.location == "/portal/sign-in?next=/portal/devices?status%3Dpending"
+
+
+def test_form_of_an_ended_session_is_reported_as_not_saved(anonymous_portal):
+    response = anonymous_portal.post("/portal/settings", follow_redirects=True)
+
+    assert "nothing was changed" in response.text
+
+
 def test_session_does_not_return_with_reactivation(employee_portal, employee):
     deactivate_user(employee.id, actor=None)
     reactivate_user(employee.id, actor=None)

@@ -3,6 +3,7 @@ from io import BytesIO
 
 from argon2 import PasswordHasher, profiles
 from flask import current_app
+from markupsafe import Markup
 
 from staffroom.extensions import db
 
@@ -13,6 +14,10 @@ CHEAP_HASHER = PasswordHasher.from_parameters(profiles.CHEAPEST)
 def store_password(user):
     user.password_hash = CHEAP_HASHER.hash(PASSWORD)
     db.session.commit()
+
+
+def read_text(html):
+    return Markup(html).striptags()
 
 
 def find_password_path(text):

@@ -124,3 +124,9 @@ def test_statement_count_does_not_grow_with_the_row_count():
     large_count = count_statements(lambda: import_lines(HEADER, *build_team_lines("b", 60)))
 
     assert large_count == small_count
+
+
+def test_job_title_is_imported():
+    import_lines("email,name,position", "ada@acme.example,Ada,Analyst")
+
+    assert get_user_by_email("ada@acme.example").job_title == "Analyst"

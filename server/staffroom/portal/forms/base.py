@@ -75,8 +75,8 @@ class PortalForm(Form, Generic[InputT]):
             self.add_error(field_name, describe_service_error(error))
 
     def add_error(self, field_name: str, message: str) -> None:
-        """Show `message` beside the field, or above the form if it has no such field."""
-        if field_name in self:
+        """Show `message` beside the field, or above the form if no such field is visible."""
+        if field_name in self and not isinstance(self[field_name], HiddenField):
             self[field_name].errors = [message]
         else:
             self.form_errors.append(message)

@@ -54,5 +54,7 @@ class PersonForm(PortalForm[UserInput]):
 
     def __init__(self, user: User | None, *, actor: User) -> None:
         super().__init__(user, annual_days=get_field_value(user, "annual_days") if user else None)
+        if user and user.manager and not user.manager.is_active:
+            self.manager_id.description = "This manager is deactivated. Choose a new one."
         restricted_fields = get_restricted_fields(user, actor=actor)
         self.disable_fields(restricted_fields, "Only an administrator can change this.")

@@ -1,10 +1,10 @@
-from flask import redirect, render_template, url_for
+from flask import redirect, render_template
 from flask.typing import ResponseReturnValue
 
 from staffroom.accounts import invitations, passwords
 from staffroom.accounts.password_links import PasswordLinkInvalidError, get_link_user_for_update
 from staffroom.portal import rate_limits
-from staffroom.portal.access import PortalBlueprint, end_portal_session, start_portal_session
+from staffroom.portal.access import PortalBlueprint, start_portal_session
 from staffroom.portal.forms.authentication import NewPasswordForm, PasswordResetForm, SignInForm
 from staffroom.portal.responses import get_next_path, redirect_with_message, render_form_page
 
@@ -21,12 +21,6 @@ def sign_in() -> ResponseReturnValue:
             start_portal_session(passwords.authenticate_user(form.parse_input()))
             return redirect(get_next_path())
     return render_form_page("authentication/sign_in.html", form)
-
-
-@blueprint.post("/sign-out")
-def sign_out() -> ResponseReturnValue:
-    end_portal_session()
-    return redirect_with_message("You are signed out.", url_for(".sign_in"))
 
 
 @blueprint.route("/reset-password", methods=["GET", "POST"])

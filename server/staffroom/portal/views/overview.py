@@ -3,6 +3,7 @@ from flask.typing import ResponseReturnValue
 
 from staffroom.accounts.directory import count_active_users
 from staffroom.company.queries import get_company_today
+from staffroom.company.setup_progress import get_setup_progress
 from staffroom.devices import queries as device_queries
 from staffroom.devices.schemas import DeviceQuery
 from staffroom.employee_requests.directory import count_requests_without_approver
@@ -20,6 +21,7 @@ def show_overview() -> ResponseReturnValue:
     return render_template(
         "overview/page.html",
         today=get_company_today(),
+        setup=get_setup_progress(),
         user_count=count_active_users(),
         unenrolled_count=device_queries.count_users_without_device(),
         devices=[row.Device for row in device_page.rows],

@@ -1,14 +1,12 @@
 from flask import render_template, request
 from flask.typing import ResponseReturnValue
 
-from staffroom.balances.schemas import BalanceQuery
 from staffroom.company.queries import get_company_today
 from staffroom.payroll import queries, service
 from staffroom.payroll.schemas import PayrollPeriod
 from staffroom.portal.access import HR_ROLES, PortalBlueprint, get_portal_user
 from staffroom.portal.responses import send_download
-
-XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+from staffroom.workbooks import XLSX_MIME
 
 blueprint = PortalBlueprint("payroll", __name__, roles=HR_ROLES)
 
@@ -16,7 +14,7 @@ blueprint = PortalBlueprint("payroll", __name__, roles=HR_ROLES)
 @blueprint.get("/payroll")
 def list_months() -> ResponseReturnValue:
     today = get_company_today()
-    year = BalanceQuery.model_validate(request.args.to_dict()).year or today.year
+    year = PayrollPeriod(year=request.args.get("year", today.year)).year
     return render_template(
         "payroll/list.html",
         year=year,

@@ -4,6 +4,7 @@ from flask import render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
 from staffroom.accounts import directory, service
+from staffroom.accounts.invitees import count_invitees
 from staffroom.accounts.permissions import can_control_account
 from staffroom.accounts.queries import get_user
 from staffroom.accounts.schemas import ColleagueQuery
@@ -26,7 +27,7 @@ def list_people() -> ResponseReturnValue:
         filters=filters,
         page=directory.list_users(filters.parse_input()),
         active_count=directory.count_active_users(),
-        uninvited_count=directory.count_uninvited_users(),
+        invitee_count=count_invitees(),
     )
 
 

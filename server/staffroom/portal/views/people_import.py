@@ -1,15 +1,15 @@
 from base64 import urlsafe_b64encode
 from io import BytesIO
 
-from flask import render_template, request, send_file, url_for
+from flask import render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from pydantic import Base64UrlBytes, TypeAdapter
 
-from staffroom.accounts.directory import count_uninvited_users
+from staffroom.accounts.invitees import count_invitees
 from staffroom.portal.access import get_portal_user
 from staffroom.portal.formatting import format_count
 from staffroom.portal.forms.import_files import PeopleFileForm
-from staffroom.portal.responses import redirect_with_message, render_form_page
+from staffroom.portal.responses import redirect_with_message, render_form_page, send_download
 from staffroom.portal.uploads import create_import_blueprint
 from staffroom.user_import import service
 from staffroom.user_import.columns import COLUMNS, build_template
@@ -37,19 +37,26 @@ def import_people() -> ResponseReturnValue:
     plan = service.import_users(content, actor=get_portal_user())
     if plan.errors:
         return render_cell_errors(plan)
-    created_people = format_count(len(plan.list_rows(RowAction.CREATE)), "person", "people")
-    message = f"Added {created_people} and updated {len(plan.list_rows(RowAction.UPDATE)):,}."
-    return redirect_with_message(message, url_for(".show_next_steps"))
+    return redirect_with_message(describe_result(plan), url_for(".show_next_steps"))
 
 
 @blueprint.get("/people/import/next-steps")
 def show_next_steps() -> ResponseReturnValue:
-    return render_template("people_import/next_steps.html", uninvited_count=count_uninvited_users())
+    return render_template("people_import/next_steps.html", invitee_count=count_invitees())
 
 
 @blueprint.get("/people/import/template.csv")
 def download_template() -> ResponseReturnValue:
-    return send_file(BytesIO(build_template()), as_attachment=True, download_name="people.csv")
+    return send_download(BytesIO(build_template()), "people.csv", "text/csv")
+
+
+def describe_result(plan: ImportPlan) -> str:
+    sentences = [
+        f"{verb} {format_count(len(rows), 'person', 'people')}."
+        for verb, action in [("Added", RowAction.CREATE), ("Updated", RowAction.UPDATE)]
+        if (rows := plan.list_rows(action))
+    ]
+    return " ".join(sentences) or "Everyone in this file was already up to date."
 
 
 def render_preview(plan: ImportPlan, content: bytes) -> ResponseReturnValue:

@@ -39,15 +39,9 @@ def edit_type(type_id: UUID) -> ResponseReturnValue:
     return render_form_page("request_types/edit.html", form, request_type=request_type)
 
 
-@blueprint.post("/request-types/<uuid:type_id>/archive")
-def archive_type(type_id: UUID) -> ResponseReturnValue:
-    actor = get_portal_user()
-    request_type = service.set_request_type_archived(type_id, is_archived=True, actor=actor)
-    return redirect_with_message(f"Archived {request_type.label}.")
-
-
-@blueprint.post("/request-types/<uuid:type_id>/restore")
-def restore_type(type_id: UUID) -> ResponseReturnValue:
-    actor = get_portal_user()
-    request_type = service.set_request_type_archived(type_id, is_archived=False, actor=actor)
-    return redirect_with_message(f"Restored {request_type.label}.")
+@blueprint.post("/request-types/<uuid:type_id>/archive", defaults={"is_archived": True})
+@blueprint.post("/request-types/<uuid:type_id>/restore", defaults={"is_archived": False})
+def set_archived(type_id: UUID, is_archived: bool) -> ResponseReturnValue:
+    actor, verb = get_portal_user(), "Archived" if is_archived else "Restored"
+    request_type = service.set_request_type_archived(type_id, is_archived=is_archived, actor=actor)
+    return redirect_with_message(f"{verb} {request_type.label}.")

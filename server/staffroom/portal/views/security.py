@@ -1,4 +1,4 @@
-"""The signed-in user's own devices and password."""
+"""The signed-in user's own devices, password and session."""
 
 from uuid import UUID
 
@@ -12,6 +12,7 @@ from staffroom.portal import rate_limits
 from staffroom.portal.access import (
     ALL_ROLES,
     PortalBlueprint,
+    end_portal_session,
     get_portal_user,
     start_portal_session,
 )
@@ -52,3 +53,9 @@ def change_password() -> ResponseReturnValue:
             start_portal_session(user)
             return redirect_with_message("Password changed.", url_for(".change_password"))
     return render_form_page("security/password.html", form)
+
+
+@blueprint.post("/sign-out")
+def sign_out() -> ResponseReturnValue:
+    end_portal_session()
+    return redirect_with_message("You are signed out.", url_for("portal.authentication.sign_in"))

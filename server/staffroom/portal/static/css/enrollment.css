@@ -10,12 +10,12 @@
   letter-spacing: 0.04em;
 }
 .device-summary {
-  display: grid;
-  grid-template-columns: 1fr auto;
+  flex-wrap: wrap;
 }
-.device-summary > :nth-child(even) {
-  justify-self: end;
-  justify-content: end;
+
+/* Two lines: the model with the verification code, then the status with the actions. */
+.device-summary > :first-child {
+  flex: 1 1 calc(100% - 112px);
 }
 
 .enrollment-code {
@@ -98,6 +98,7 @@
   gap: 16px;
 }
 .code-sheet .card {
+  justify-content: space-between;
   gap: 16px;
   break-inside: avoid;
 }

@@ -16,21 +16,8 @@
   font-weight: 600;
 }
 
-.import-totals {
-  display: grid;
+.statistics.import-totals {
   grid-template-columns: repeat(3, minmax(0, 1fr));
-  gap: clamp(8px, 2vw, 16px);
-  margin: 0;
-  padding: 0;
-}
-.import-totals .card {
-  gap: 12px;
-  padding: 16px clamp(12px, 3vw, 20px);
-}
-.import-totals strong {
-  color: var(--text-heading);
-  font-size: 1.25rem;
-  line-height: 1.25;
 }
 
 .change-list {
@@ -52,11 +39,6 @@
   font-weight: 600;
 }
 
-.next-step {
-  flex-wrap: wrap;
-  padding-block: 16px;
-}
-
 @media (width < 768px) {
   .change-list dt {
     font-size: 0.75rem;
@@ -67,10 +49,6 @@
 }
 
 @media (width >= 768px) {
-  .import-totals .card {
-    flex-direction: row;
-    align-items: center;
-  }
   .change-list {
     grid-template-columns: 128px minmax(0, 1fr);
   }

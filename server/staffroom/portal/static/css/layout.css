@@ -3,12 +3,14 @@ body {
   overflow-wrap: break-word;
   -webkit-font-smoothing: antialiased;
 }
+
 h1 {
   margin: 0;
   font-size: 1.625rem;
   font-weight: 700;
   letter-spacing: -0.02em;
 }
+
 h2,
 h3 {
   margin: 0;
@@ -16,17 +18,21 @@ h3 {
   font-weight: 600;
   line-height: 1.375;
 }
+
 p {
   margin: 0;
 }
+
 a {
   color: var(--accent);
   text-decoration: none;
 }
+
 small {
   color: var(--text-secondary);
   font-size: 0.8125rem;
 }
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
@@ -45,6 +51,7 @@ small {
   gap: 12px;
   min-width: 0;
 }
+
 .brand-name {
   color: var(--text-heading);
   font-size: 1.0625rem;
@@ -52,76 +59,12 @@ small {
   line-height: 1.2;
 }
 
-.top-bar {
-  display: flex;
-  justify-content: space-between;
-  padding: 8px 8px 8px 16px;
-  background: var(--card);
-}
-
-.sidebar {
-  --bs-offcanvas-width: 280px;
-  --bs-offcanvas-border-width: 0;
-  display: flex;
-  flex-direction: column;
-  gap: 20px;
-  height: 100%;
-  padding: 20px 12px 12px;
-  overflow-y: auto;
-  /* Bootstrap makes an expanded offcanvas transparent with the same priority. */
-  background: var(--card) !important;
-}
-.sidebar .brand {
-  padding: 0 8px 4px;
-}
-.sidebar ul {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
-.sidebar-title {
-  padding: 0 12px 4px;
-  color: var(--text-secondary);
-  font-size: 0.75rem;
-  font-weight: 600;
-}
-.sidebar-link {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  min-height: var(--control-height);
-  padding: 0 12px;
-  border-radius: 8px;
-  color: var(--text-body);
-  font-weight: 500;
-}
-.sidebar-link:hover {
-  background: var(--background);
-}
-.sidebar-link[aria-current] {
-  color: var(--accent);
-  background: var(--accent-tint);
-  font-weight: 600;
-}
-.sidebar-account {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  margin-top: auto;
-  padding: 12px 0 0 8px;
-  border-top: 1px solid var(--border);
-}
-.sidebar-account .row-title {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
 .portal-page {
   max-width: 1200px;
   margin: 0 auto;
   padding: 24px 16px 48px;
 }
+
 .page-header {
   display: flex;
   flex-wrap: wrap;
@@ -129,22 +72,27 @@ small {
   gap: 16px;
   margin-bottom: 24px;
 }
+
 .page-header > :is(.avatar, .icon-tile) {
   width: 56px;
   height: 56px;
   font-size: 1.25rem;
 }
+
 .page-header .page-heading {
   flex: 1 1 220px;
   min-width: 0;
 }
+
 .page-header .button-row:empty {
   display: none;
 }
+
 .page-heading p {
   margin-top: 4px;
   color: var(--text-secondary);
 }
+
 .back-link {
   display: inline-flex;
   align-items: center;
@@ -173,34 +121,36 @@ small {
   margin: 0 auto;
   padding: 24px 16px 64px;
 }
+
 .public-page .brand {
   justify-content: center;
 }
+
 .public-page .brand-name {
   font-size: 1.25rem;
 }
+
 .public-page .card {
   gap: 24px;
   padding: clamp(24px, 6vw, 32px);
   border-radius: 20px;
 }
+
 .public-page .notice {
   margin: 0;
 }
+
 .public-page .empty-state {
   padding: 8px 0;
 }
 
+@media (width < 576px) {
+  .page-header > :is(.avatar, .icon-tile) + .page-heading h1 {
+    font-size: 1.25rem;
+  }
+}
+
 @media screen and (width >= 992px) {
-  body:has(.sidebar) {
-    padding-left: 248px;
-  }
-  .sidebar {
-    position: fixed;
-    inset: 0 auto 0 0;
-    width: 248px;
-    border-right: 1px solid var(--border);
-  }
   .portal-page {
     padding: 36px 32px 64px;
   }

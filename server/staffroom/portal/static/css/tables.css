@@ -40,10 +40,14 @@
   font-size: 0.875rem;
 }
 .filter-bar > .form-select {
-  flex: 1 1 136px;
+  flex: 1 1 auto;
   width: 136px;
   text-overflow: ellipsis;
 }
+.filter-bar > :is([name='department'], .ts-wrapper).form-select {
+  width: 168px;
+}
+
 .filter-bar > .btn {
   flex-grow: 1;
 }
@@ -104,6 +108,10 @@
 .data-table tbody tr {
   border-top: 1px solid var(--border);
 }
+.email-cell {
+  overflow-wrap: break-word;
+}
+
 .actions-cell {
   text-align: right;
 }
@@ -114,6 +122,22 @@
 
 .card:has(> .data-table) {
   container-type: inline-size;
+}
+
+@container (width >= 780px) {
+  .data-table .text-cell {
+    width: 18%;
+  }
+
+  .data-table .email-cell {
+    max-width: 200px;
+  }
+}
+
+@media (width < 576px) {
+  .inline-field {
+    flex-basis: 100%;
+  }
 }
 
 /* In a narrow card, each row becomes a block with its first cell as the heading. */

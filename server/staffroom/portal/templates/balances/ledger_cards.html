@@ -1,7 +1,7 @@
 {% import "macros/balances.html" as balance_parts %}
 {% import "macros/ui.html" as ui %}
 
-{% set ENTRY_ICONS = {"accrual": "plus", "carryover": "corner-down-right", "taken": request_type.icon, "adjustment": "sliders"} %}
+{% set ENTRY_ICONS = {"accrual": "plus", "carryover": "corner-down-right", "adjustment": "sliders"} %}
 
 <section class="card" aria-label="Balance">
   <div class="card-body">
@@ -23,17 +23,12 @@
   {{ ui.card_header("Ledger") }}
   {% for entry in entries %}
     <div class="card-row {{ 'linked-row' if entry.request_id }}">
-      <span class="media">
-        {{ ui.icon_tile(ENTRY_ICONS[entry.kind], "accent" if entry.request_id else "neutral") }}
-        <span class="text-stack">
-          {% if entry.request_id %}
-            <a class="row-title stretched-link" href="{{ url_for('portal.employee_requests.show_request', request_id=entry.request_id) }}">Taken</a>
-          {% else %}
-            <span class="row-title">{{ entry.note }}</span>
-          {% endif %}
-          <small>{{ entry.date | format_date_range(entry.end_date or entry.date) }}</small>
-        </span>
-      </span>
+      {% set dates = entry.date | format_date_range(entry.end_date or entry.date) %}
+      {% if entry.request_id %}
+        {{ ui.list_item(ui.icon_tile(request_type.icon), "Taken", dates, url_for("portal.employee_requests.show_request", request_id=entry.request_id)) }}
+      {% else %}
+        {{ ui.list_item(ui.icon_tile(ENTRY_ICONS[entry.kind], "neutral"), entry.note, dates) }}
+      {% endif %}
       <span class="ledger-days {{ 'is-positive' if entry.days > 0 }}">{{ "+" if entry.days > 0 }}{{ entry.days | format_days }}</span>
     </div>
   {% else %}

@@ -14,30 +14,21 @@
       {% endfor %}
     </nav>
   </div>
-  <div class="card">
-    {{ lists.filter_bar(filters) }}
-    {% if page.rows %}
-      {% call lists.table(["Person", "Carried over", "Entitlement", "Used", "Pending", "Remaining"]) %}
-        {% for user, balance in page.rows %}
-          <tr class="linked-row">
-            <td>{{ ui.person(user, user.department, url=balance_parts.url(user.id, query.type_id, query.year)) }}</td>
-            {% set carried_days = balance.carry_over_days - balance.expired_days %}
-            <td class="optional-cell">{{ carried_days | format_days if carried_days else "–" }}</td>
-            <td data-label="Entitlement">{{ balance.entitlement | format_days }}</td>
-            <td data-label="Used">{{ balance.used | format_days if balance.used else "–" }}</td>
-            <td data-label="Pending">{{ balance.pending | format_days if balance.pending else "–" }}</td>
-            <td data-label="Remaining">
-              <span class="balance-cell">
-                <span class="row-title {{ 'is-negative' if balance.remaining < 0 }}">{{ balance.remaining | format_days }}</span>
-                <span class="optional-cell">{{ balance_parts.bar(balance) }}</span>
-              </span>
-            </td>
-          </tr>
-        {% endfor %}
-      {% endcall %}
-      {{ lists.pagination(page) }}
-    {% else %}
-      {{ lists.no_matches() }}
-    {% endif %}
-  </div>
+  {% call(row) lists.filtered_table(filters, page, ["Person", "Carried over", "Entitlement", "Used", "Pending", "Remaining"]) %}
+    {% set user, balance = row %}
+    {% set carried_days = balance.carry_over_days - balance.expired_days %}
+    <tr class="linked-row">
+      <td>{{ ui.person(user, user.department, url=balance_parts.url(user.id, query.type_id, query.year)) }}</td>
+      <td class="optional-cell">{{ carried_days | format_days if carried_days else "–" }}</td>
+      <td class="optional-cell">{{ balance.entitlement | format_days }}</td>
+      <td data-label="Used">{{ balance.used | format_days if balance.used else "–" }}</td>
+      <td data-label="Pending">{{ balance.pending | format_days if balance.pending else "–" }}</td>
+      <td data-label="Remaining">
+        <span class="balance-cell">
+          <span class="row-title {{ 'is-negative' if balance.remaining < 0 }}">{{ balance.remaining | format_days }}</span>
+          <span class="optional-cell">{{ balance_parts.bar(balance) }}</span>
+        </span>
+      </td>
+    </tr>
+  {% endcall %}
 {% endblock %}

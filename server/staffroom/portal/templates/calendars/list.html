@@ -10,15 +10,9 @@
   <div class="card">
     {% call lists.table(["Calendar", "Working days", "Holidays in " ~ year, "People"]) %}
       {% for calendar in calendars %}
-        <tr>
+        <tr class="linked-row">
           <td>
-            <span class="media">
-              {{ ui.icon_tile("calendar") }}
-              <span class="text-stack">
-                <a class="row-title" href="{{ url_for('.edit_calendar', calendar_id=calendar.id) }}">{{ calendar.name }}</a>
-                {% if calendar.id == get_company().default_calendar_id %}<small>Company default</small>{% endif %}
-              </span>
-            </span>
+            {{ ui.list_item(ui.icon_tile("calendar"), calendar.name, "Company default" if calendar.id == get_company().default_calendar_id, url_for(".edit_calendar", calendar_id=calendar.id)) }}
           </td>
           <td data-label="Working days">{% for weekday in calendar.working_weekdays %}{{ labels.WEEKDAY_LABELS[weekday][:3] }}{{ ", " if not loop.last }}{% endfor %}</td>
           <td data-label="Holidays in {{ year }}">{{ holiday_counts[calendar.id] or ui.chip("None yet", "warning") }}</td>

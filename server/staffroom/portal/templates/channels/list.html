@@ -13,15 +13,9 @@
     {% if page.rows %}
       {% call lists.table(["Channel", "Type", "Members"]) %}
         {% for channel in page.rows | map(attribute="Conversation") %}
-          <tr>
+          <tr class="linked-row">
             <td>
-              <span class="media">
-                {{ channels.tile(channel) }}
-                <span class="text-stack">
-                  <a class="row-title" href="{{ url_for('.edit_channel', channel_id=channel.id) }}">{{ channel.title }}</a>
-                  <small>{{ channel.description }}</small>
-                </span>
-              </span>
+              {{ ui.list_item(channels.tile(channel), channel.title, channel.description, url_for(".edit_channel", channel_id=channel.id)) }}
             </td>
             <td>
               {{ ui.chip("Private", "duty") if channel.is_private else ui.chip("Public") }}

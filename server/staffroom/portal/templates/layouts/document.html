@@ -8,11 +8,12 @@
     {{ bootstrap.load_css() }}
     <link rel="stylesheet" href="{{ url_for('static', filename='vendor/inter/wght.css') }}">
     <link rel="stylesheet" href="{{ url_for('static', filename='vendor/tom-select/tom-select.bootstrap5.min.css') }}">
-    {% for name in ["theme", "layout", "components", "buttons", "forms", "pickers", "tables", "enrollment", "overview", "calendars", "imports", "requests", "balances", "request-types"] %}
+    {% for name in ["theme", "layout", "sidebar", "components", "cards", "feedback", "buttons", "forms", "pickers", "tables", "enrollment", "statistics", "calendars", "imports", "requests", "balances", "request-types"] %}
       <link rel="stylesheet" href="{{ url_for('static', filename='css/' ~ name ~ '.css') }}">
     {% endfor %}
+    <script type="module" src="{{ url_for('static', filename='js/formSubmission.js') }}"></script>
   </head>
-  <body>
+  <body{{ {"data-history-url": get_history_url()} | xmlattr }}>
     {% block body %}{% endblock %}
   </body>
 </html>

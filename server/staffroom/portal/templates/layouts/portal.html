@@ -27,6 +27,6 @@
   </dialog>
   {{ bootstrap.load_js() }}
   <script src="{{ url_for('static', filename='vendor/tom-select/tom-select.complete.min.js') }}"></script>
-  <script type="module" src="{{ url_for('static', filename='js/actions.js') }}"></script>
+  <script type="module" src="{{ url_for('static', filename='js/controls.js') }}"></script>
   <script type="module" src="{{ url_for('static', filename='js/pickers.js') }}"></script>
 {% endblock %}

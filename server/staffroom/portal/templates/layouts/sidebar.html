@@ -38,7 +38,7 @@
     {% endfor %}
     <div class="sidebar-account">
       {{ ui.person(get_portal_user(), labels.ROLE_LABELS[get_portal_user().role], is_linked=false) }}
-      <form method="post" action="{{ url_for('portal.authentication.sign_out') }}">
+      <form method="post" action="{{ url_for('portal.security.sign_out') }}">
         {{ forms.csrf_field() }}
         <button class="btn btn-icon" aria-label="Sign out" title="Sign out">{{ ui.icon("log-out") }}</button>
       </form>

@@ -1,17 +1,13 @@
 {% import "macros/forms.html" as forms %}
+{% import "macros/ui.html" as ui %}
 
 {% macro calendar_url(calendar) -%}
   {{ url_for("portal.calendars.edit_calendar", calendar_id=calendar.id) }}
 {%- endmacro %}
 
 {% macro date_summary(exception, note=none, tone="neutral") %}
-  <span class="media">
-    <time class="date-tile tone-{{ tone }}" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>
-    <span class="text-stack">
-      <span class="row-title">{{ exception.name }}</span>
-      <small>{{ [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | select | join(" · ") }}</small>
-    </span>
-  </span>
+  {% set tile %}<time class="date-tile tone-{{ tone }}" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>{% endset %}
+  {{ ui.list_item(tile, exception.name, [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | join_details) }}
 {% endmacro %}
 
 {% macro form_fields(form) %}

@@ -27,6 +27,7 @@
     {{ field.label(class="form-label") }}
     {{ field(
       class="form-select" if field.choices is defined else "form-control",
+      dir="auto" if field.type in ["StringField", "TextAreaField"] else false,
       aria_invalid="true" if field.errors else false,
       aria_describedby=field.id ~ "-note" if field.errors or field.description else false,
       **kwargs

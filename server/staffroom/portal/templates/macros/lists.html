@@ -62,3 +62,17 @@
     </nav>
   {% endif %}
 {% endmacro %}
+
+{# The body of a `call` block receives each of `page.rows` and returns its `tr`. #}
+{% macro filtered_table(filters, page, headings) %}
+  {% set render_row = caller %}
+  <div class="card">
+    {{ filter_bar(filters) }}
+    {% if page.rows %}
+      {% call table(headings) %}{% for row in page.rows %}{{ render_row(row) }}{% endfor %}{% endcall %}
+      {{ pagination(page) }}
+    {% else %}
+      {{ no_matches() }}
+    {% endif %}
+  </div>
+{% endmacro %}

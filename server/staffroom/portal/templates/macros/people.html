@@ -10,13 +10,19 @@
 
 {% macro portal_status(status) %}{{ ui.chip(*PORTAL_STATUS_CHIPS[status]) }}{% endmacro %}
 
-{# Empty for HR on a server without mail, where only an administrator may see the links. #}
-{% macro invite_button(uninvited_count, style="secondary") %}
-  {% if is_mail_configured() or get_portal_user().role == "admin" %}
-    {% set label = "Invite " ~ uninvited_count | format_count("person", "people") %}
-    {{ forms.action_button(label, url_for("portal.invitations.invite_uninvited_people"), style, "send",
-      confirm=(label ~ "?", "Everyone without a password or a valid invitation gets a link to choose their password. It lasts 7 days.")) }}
+{% macro job(user) %}
+  <span class="line-clamp">{{ user.job_title or user.department or "–" }}</span>
+  {% if user.job_title and user.department %}<small class="line-clamp">{{ user.department }}</small>{% endif %}
+{% endmacro %}
+
+{% macro invite_button(invitee_count, style="secondary") %}
+  {% set label = "Invite " ~ invitee_count | format_count("person", "people") %}
+  {% if is_mail_configured() %}
+    {% set message = "Everyone without a password or a valid invitation gets an email with a link to choose one. It lasts 7 days." %}
+  {% else %}
+    {% set message = "This server doesn’t send email. You get a link to hand over for everyone without a password. Each lasts 7 days." %}
   {% endif %}
+  {{ forms.action_button(label, url_for("portal.invitations.invite_users"), style, "send", confirm=(label ~ "?", message)) }}
 {% endmacro %}
 
 {% macro form_sections(form, departments) %}

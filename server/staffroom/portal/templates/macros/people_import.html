@@ -21,10 +21,3 @@
   {%- elif value is number %}{{ value | format_count("day") }}
   {%- else %}{{ value | format_date }}{% endif %}
 {%- endmacro %}
-
-{% macro total(label, rows, icon_name, tone) %}
-  <li class="card">
-    {{ ui.icon_tile(icon_name, tone if rows else "neutral") }}
-    <span class="text-stack"><strong>{{ "{:,}".format(rows | length) }}</strong> <small>{{ label }}</small></span>
-  </li>
-{% endmacro %}

@@ -9,13 +9,8 @@
 {% macro url(employee_request) %}{{ url_for("portal.employee_requests.show_request", request_id=employee_request.id) }}{% endmacro %}
 
 {% macro summary(employee_request) %}
-  <span class="media">
-    {{ type_tile(employee_request.type) }}
-    <span class="text-stack">
-      <a class="row-title stretched-link" href="{{ url(employee_request) }}">{{ employee_request.type.label }}</a>
-      <small>{{ employee_request.start | format_date_range(employee_request.end) }} · {{ employee_request.days | format_count("day") }}</small>
-    </span>
-  </span>
+  {% set details = [employee_request.start | format_date_range(employee_request.end), employee_request.days | format_count("day")] %}
+  {{ ui.list_item(type_tile(employee_request.type), employee_request.type.label, details | join(" · "), url(employee_request)) }}
 {% endmacro %}
 
 {% macro summary_row(employee_request) %}

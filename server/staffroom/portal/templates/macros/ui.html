@@ -16,21 +16,37 @@
   <span class="avatar avatar-{{ user.id | get_avatar_color_index }}" aria-hidden="true">{{ user.display_name | get_initials }}</span>
 {%- endmacro %}
 
-{# The name links to the person's page. With `url`, the enclosing `linked-row` links there instead. #}
-{% macro person(user, detail=none, is_linked=true, url=none) %}
+{# With `url`, the whole enclosing `linked-row` is a link. #}
+{% macro list_item(image, title, detail=none, url=none) %}
   <span class="media">
-    {{ avatar(user) }}
+    {{ image }}
     <span class="text-stack">
       {% if url %}
-        <a class="row-title stretched-link" href="{{ url }}">{{ user.display_name }}</a>
-      {% elif is_linked %}
-        <a class="row-title" href="{{ url_for('portal.people.edit_person', user_id=user.id) }}">{{ user.display_name }}</a>
+        <a class="row-title stretched-link" href="{{ url }}">{{ title }}</a>
       {% else %}
-        <span class="row-title">{{ user.display_name }}</span>
+        <span class="row-title">{{ title }}</span>
       {% endif %}
       {% if detail %}<small>{{ detail }}</small>{% endif %}
     </span>
   </span>
+{% endmacro %}
+
+{# The name links to the user's page. With `url`, the enclosing `linked-row` links there instead. #}
+{% macro person(user, detail=none, is_linked=true, url=none) %}
+  {% set profile_link %}<a href="{{ url_for('portal.people.edit_person', user_id=user.id) }}">{{ user.display_name }}</a>{% endset %}
+  {{ list_item(avatar(user), profile_link if is_linked and not url else user.display_name, detail, url) }}
+{% endmacro %}
+
+{# The body of a `call` block is the row's button or status. #}
+{% macro action_row(icon_name, title, description) %}
+  <div class="card-row action-row">{{ list_item(icon_tile(icon_name), title, description) }}{{ caller() }}</div>
+{% endmacro %}
+
+{% macro statistic(label, count, icon_name, tone) %}
+  <li class="card statistic">
+    {{ icon_tile(icon_name, tone) }}
+    <span class="text-stack"><strong>{{ "{:,}".format(count) }}</strong> <small>{{ label }}</small></span>
+  </li>
 {% endmacro %}
 
 {% macro age(instant) -%}
@@ -42,7 +58,7 @@
 {% endmacro %}
 
 {% macro back_link(label, url) %}
-  <a class="back-link d-print-none" href="{{ url }}">{{ icon("chevron-left") }}{{ label }}</a>
+  <a class="back-link d-print-none" href="{{ url }}">{{ icon("chevron-left") }}<span class="line-clamp">{{ label }}</span></a>
 {% endmacro %}
 
 {% macro card_header(title, description=none) %}

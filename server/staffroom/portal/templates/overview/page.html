@@ -2,26 +2,20 @@
 {% import "macros/requests.html" as request_parts %}
 {% import "macros/ui.html" as ui %}
 
-{% macro statistic(label, count, icon_name, tone) %}
-  <div class="card statistic">
-    {{ ui.icon_tile(icon_name, tone) }}
-    <span class="text-stack"><strong>{{ "{:,}".format(count) }}</strong><small>{{ label }}</small></span>
-  </div>
-{% endmacro %}
-
 {% block title %}Overview{% endblock %}
 {% block subtitle %}{{ today.strftime("%A") }}, {{ today | format_date }}{% endblock %}
 
 {% block content %}
   {{ request_parts.no_approver_notice(no_approver_count) }}
   <div class="card-stack">
-    <div class="statistics">
-      {{ statistic("People", user_count, "users", "accent") }}
-      {{ statistic("Without a phone", unenrolled_count, "smartphone", "duty") }}
-      {{ statistic("Absences today", absences.total_count, "sun", "success") }}
-      {{ statistic("Requests waiting", backlog.total_count, "clock", "warning") }}
-    </div>
-    {% if can_open_endpoint("portal.devices.list_devices") %}
+    {% if not setup.is_complete %}{% include "overview/setup_card.html" %}{% endif %}
+    <ul class="statistics">
+      {{ ui.statistic("Person" if user_count == 1 else "People", user_count, "users", "accent") }}
+      {{ ui.statistic("Without a phone", unenrolled_count, "smartphone", "duty") }}
+      {{ ui.statistic("Away today", absences.total_count, "sun", "success") }}
+      {{ ui.statistic("Request waiting" if backlog.total_count == 1 else "Requests waiting", backlog.total_count, "clock", "warning") }}
+    </ul>
+    {% if setup.has_devices and can_open_endpoint("portal.devices.list_devices") %}
       <section class="card">
         {% call ui.card_header("Devices waiting", "Compare each verification code with the one on the phone." if devices else "No phones are waiting for approval.") %}
           {% if devices %}

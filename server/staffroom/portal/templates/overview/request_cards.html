@@ -26,7 +26,7 @@
   {% endcall %}
   {% for employee_request in backlog.requests %}
     <div class="card-row linked-row">
-      {{ ui.person(employee_request.requester, employee_request.type.label ~ " · " ~ employee_request.days | format_count("day") ~ " from " ~ employee_request.start | format_date, url=request_parts.url(employee_request)) }}
+      {{ ui.person(employee_request.requester, [employee_request.type.label, employee_request.days | format_count("day") ~ " from " ~ employee_request.start | format_date] | join_details, url=request_parts.url(employee_request)) }}
       {{ ui.chip(ui.age(employee_request.created_at), "warning") }}
     </div>
   {% else %}

@@ -17,7 +17,7 @@
       {% set url = url_for("portal.invitations.send_password_link", user_id=user.id) %}
       {% if is_mail_configured() %}
         {{ forms.action_button("Email " ~ link_name, url, icon_name="send") }}
-      {% elif get_portal_user().role == "admin" %}
+      {% elif can_deliver_password_links() %}
         {{ forms.action_button("Show " ~ link_name, url, icon_name="link") }}
       {% else %}
         <p>This server doesn’t send email. An administrator can hand over the {{ link_name }}.</p>

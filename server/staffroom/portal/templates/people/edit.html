@@ -6,7 +6,7 @@
 {% block back_link %}{{ ui.back_link("People", url_for(".list_people")) }}{% endblock %}
 {% block header_image %}{{ ui.avatar(user) }}{% endblock %}
 {% block title %}{{ user.display_name }}{% endblock %}
-{% block subtitle %}{{ [user.job_title, user.department] | select | join(" · ") or user.email }}{% endblock %}
+{% block subtitle %}{{ [user.job_title, user.department] | join_details or user.email }}{% endblock %}
 
 {% block content %}
   <div class="detail-layout">

@@ -5,6 +5,11 @@
 {% block back_link %}{{ ui.back_link("People", url_for("portal.people.list_people")) }}{% endblock %}
 {% block title %}Links to hand over{% endblock %}
 {% block subtitle %}This server doesn’t send email, so pass each link on yourself.{% endblock %}
+{% block actions %}
+  {%- if links | length > 1 -%}
+    <a class="btn btn-primary" href="{{ workbook_url }}" download="invitations.xlsx">{{ ui.icon("download") }}Download for a mail merge</a>
+  {%- endif -%}
+{% endblock %}
 
 {% block content %}
   {{ ui.notice("Whoever opens a link chooses that account’s password. Give it only to its owner.", "warning") }}
@@ -14,7 +19,7 @@
         <tr>
           <td>{{ ui.person(link.user, "Expires " ~ link.expires_at | format_instant, is_linked=false) }}</td>
           <td><input class="form-control" value="{{ link.url }}" aria-label="Link for {{ link.user.display_name }}" readonly></td>
-          <td class="actions-cell"><button class="btn btn-secondary" data-copy="{{ link.url }}" aria-live="polite">Copy</button></td>
+          <td class="actions-cell"><button class="btn btn-secondary" data-clipboard-text="{{ link.url }}" aria-live="polite">Copy</button></td>
         </tr>
       {% endfor %}
     {% endcall %}

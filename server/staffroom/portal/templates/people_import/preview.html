@@ -1,5 +1,6 @@
 {% extends "layouts/portal.html" %}
 {% import "macros/forms.html" as forms %}
+{% import "macros/people.html" as people %}
 {% import "macros/people_import.html" as people_import %}
 {% import "macros/ui.html" as ui %}
 
@@ -24,10 +25,10 @@
 {% block content %}
   {% for warning in plan.warnings %}{{ ui.notice(warning | truncate(400), "warning") }}{% endfor %}
   <div class="card-stack">
-    <ul class="import-totals">
-      {{ people_import.total("New", created_rows, "user-plus", "success") }}
-      {{ people_import.total("Updated", updated_rows, "edit-2", "accent") }}
-      {{ people_import.total("Unchanged", unchanged_rows, "check", "neutral") }}
+    <ul class="statistics import-totals">
+      {{ ui.statistic("New", created_rows | length, "user-plus", "success") }}
+      {{ ui.statistic("Updated", updated_rows | length, "edit-2", "accent") }}
+      {{ ui.statistic("Unchanged", unchanged_rows | length, "check", "neutral") }}
     </ul>
 
     {% if updated_rows %}
@@ -48,13 +49,15 @@
     {% endif %}
 
     {% if created_rows %}
-      {% set headings = {"department": "Department", "manager_email": "Manager", "hire_date": "Hire date", "annual_days": "Annual leave", "carry_over_days": "Carried over"} %}
+      {% set headings = {"hire_date": "Hire date", "annual_days": "Annual leave", "carry_over_days": "Carried over"} %}
       <section class="card">
         {{ ui.card_header("New") }}
-        {% call(row) people_import.bounded_table(["Person"] + headings.values() | list, created_rows) %}
+        {% call(row) people_import.bounded_table(["Person", "Job", "Manager"] + headings.values() | list, created_rows) %}
           <td>{{ ui.person({"id": plan.user_ids_by_email[row.email], "display_name": row.changes.display_name}, row.email, is_linked=false) }}</td>
+          <td data-label="Job" class="text-cell">{{ people.job(row.changes) }}</td>
+          <td data-label="Manager" class="email-cell">{{ people_import.cell_value(row.changes, "manager_email") }}</td>
           {% for name, heading in headings.items() %}
-            <td data-label="{{ heading }}" class="{{ 'text-break' if name in row.changes else 'optional-cell' }}">{{ people_import.cell_value(row.changes, name) }}</td>
+            <td data-label="{{ heading }}" class="{{ 'text-nowrap' if name in row.changes else 'optional-cell' }}">{{ people_import.cell_value(row.changes, name) }}</td>
           {% endfor %}
         {% endcall %}
       </section>

@@ -11,9 +11,9 @@
 
 {% block actions %}
   {%- if request_type.is_archived -%}
-    {{ forms.action_button("Restore", url_for(".restore_type", type_id=request_type.id), icon_name="rotate-ccw") }}
+    {{ forms.action_button("Restore", url_for(".set_archived", type_id=request_type.id, is_archived=false), icon_name="rotate-ccw") }}
   {%- elif request_type -%}
-    {{ forms.action_button("Archive", url_for(".archive_type", type_id=request_type.id), icon_name="archive",
+    {{ forms.action_button("Archive", url_for(".set_archived", type_id=request_type.id, is_archived=true), "outline-danger", "archive",
       confirm=("Archive " ~ request_type.label ~ "?", "Nobody can request it any more. Existing requests stay as they are, and you can restore it.")) }}
   {%- endif -%}
 {% endblock %}

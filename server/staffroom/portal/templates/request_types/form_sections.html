@@ -43,7 +43,7 @@
               {{ step.named_user_id(class="form-select") }}
             </div>
           </div>
-          <button type="button" class="btn btn-icon" data-clears="{{ step.role.id }}" aria-label="Remove step {{ loop.index }}">{{ ui.icon("x") }}</button>
+          <button type="button" class="btn btn-icon" data-clear-target="{{ step.role.id }}" aria-label="Remove step {{ loop.index }}">{{ ui.icon("x") }}</button>
         </li>
       {% endfor %}
     </ol>

@@ -28,24 +28,19 @@
         {% for request_type in page.rows | map(attribute="RequestType") %}
           <tr class="linked-row">
             <td>
-              <span class="media">
-                {{ request_parts.type_tile(request_type) }}
-                <span class="text-stack">
-                  <a class="row-title stretched-link" href="{{ url_for('.edit_type', type_id=request_type.id) }}">{{ request_type.label }}</a>
-                  <small>
-                    {{ labels.CATEGORY_LABELS[request_type.category] }}
-                    {{ "· half days" if request_type.allows_half_day }}
-                    {{ "· destination" if request_type.needs_destination }}
-                    {{ "· calendar days" if request_type.counts_calendar_days }}
-                  </small>
-                </span>
-              </span>
+              {% set details = [
+                labels.CATEGORY_LABELS[request_type.category],
+                "half days" if request_type.allows_half_day,
+                "destination" if request_type.needs_destination,
+                "calendar days" if request_type.counts_calendar_days,
+              ] %}
+              {{ ui.list_item(request_parts.type_tile(request_type), request_type.label, details | join_details, url_for(".edit_type", type_id=request_type.id)) }}
             </td>
             <td data-label="Approval route">
               <span class="status-line">
                 {% for step in request_type.route %}
                   {{ ui.icon("chevron-right") if not loop.first }}
-                  {{ ui.chip(step.named_user.display_name | truncate(28) if step.named_user else labels.APPROVER_ROLE_LABELS[step.role]) }}
+                  {{ ui.chip(step.named_user.display_name if step.named_user else labels.APPROVER_ROLE_LABELS[step.role]) }}
                 {% else %}
                   {{ ui.chip("Approved at once", "success") }}
                 {% endfor %}

@@ -6,7 +6,7 @@
 {% block back_link %}{{ ui.back_link("Requests", url_for(".list_requests")) }}{% endblock %}
 {% block header_image %}{{ request_parts.type_tile(employee_request.type) }}{% endblock %}
 {% block title %}{{ employee_request.type.label }}{% endblock %}
-{% block subtitle %}{{ employee_request.requester.display_name }} · {{ employee_request.days | format_count("day") }}{% endblock %}
+{% block subtitle %}{{ [employee_request.requester.display_name, employee_request.days | format_count("day")] | join_details }}{% endblock %}
 
 {% block actions %}
   {%- if can_change and employee_request.status == "approved" -%}

@@ -27,13 +27,8 @@
   </dl>
   {% for attachment in employee_request.attachments %}
     <div class="card-row linked-row">
-      <span class="media">
-        {{ ui.icon_tile("image" if attachment.kind == "image" else "file-text", "neutral") }}
-        <span class="text-stack">
-          <a class="row-title stretched-link" href="{{ url_for('.download_attachment', request_id=employee_request.id, attachment_id=attachment.id) }}">{{ attachment.file_name }}</a>
-          <small>{{ attachment.size_bytes | filesizeformat }}</small>
-        </span>
-      </span>
+      {% set tile = ui.icon_tile("image" if attachment.kind == "image" else "file-text", "neutral") %}
+      {{ ui.list_item(tile, attachment.file_name, attachment.size_bytes | filesizeformat, url_for(".download_attachment", request_id=employee_request.id, attachment_id=attachment.id)) }}
       {{ ui.icon("download") }}
     </div>
   {% endfor %}

@@ -1,11 +1,13 @@
 .statistics {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: 16px;
+  gap: clamp(8px, 2vw, 16px);
+  margin: 0;
+  padding: 0;
 }
 .statistic {
   gap: 12px;
-  padding: 16px 20px;
+  padding: 16px clamp(12px, 3vw, 20px);
 }
 .statistic .icon-tile {
   width: 44px;
