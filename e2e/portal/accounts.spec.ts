@@ -1,14 +1,16 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import {
   clickButton,
+  submitForm,
   clickLink,
   confirmDialog,
   openMailedLink,
-  selectPerson,
+  selectUser,
   signIn,
   submitSignIn,
 } from './support/actions';
+import { expect } from './support/expect';
 
 test('sign-in returns to the requested page', async ({ page }) => {
   await page.goto('/portal/audit-log');
@@ -33,25 +35,25 @@ test('an invited person sets a password and reaches their devices', async ({ pag
   await page.goto('/portal/people/new');
   await page.getByLabel('Full name').fill('Ada Lovelace');
   await page.getByLabel('Work email').fill('ada@harbor.example');
-  await clickButton(page, 'Add person');
-  await clickButton(page, 'Email invitation');
+  await submitForm(page, 'Add person');
+  await submitForm(page, 'Email invitation');
   await expect(page.getByText('Emailing a link to ada@harbor.example.')).toBeVisible();
   await page.context().clearCookies();
 
   await openMailedLink(page, 'ada@harbor.example');
   await page.getByLabel('New password').fill('analytical engine');
-  await clickButton(page, 'Set password');
+  await submitForm(page, 'Set password');
 
   await expect(page.getByRole('heading', { name: 'Your devices' })).toBeVisible();
 });
 
-test('the person picker sets a manager', async ({ page }) => {
+test('the user picker sets a manager', async ({ page }) => {
   await signIn(page, 'aylin');
   await page.goto('/portal/people');
   await clickLink(page, 'Tom Okafor');
 
-  await selectPerson(page, 'Manager', 'José Álvarez');
-  await clickButton(page, 'Save changes');
+  await selectUser(page, 'Manager', 'José Álvarez');
+  await submitForm(page, 'Save changes');
   await expect(page.getByText('Changes saved.')).toBeVisible();
 
   await clickLink(page, 'People');
@@ -76,19 +78,19 @@ test('a page with every script loads without a console error', async ({ page }) 
   await signIn(page);
 
   await page.goto('/portal/people/new');
-  await selectPerson(page, 'Manager', 'Maya Chen');
+  await selectUser(page, 'Manager', 'Maya Chen');
 
   const errors = (await page.consoleMessages()).filter((message) => message.type() === 'error');
   expect(errors.map((message) => message.text())).toEqual([]);
 });
 
-test('clearing the person picker removes the manager', async ({ page }) => {
+test('clearing the user picker removes the manager', async ({ page }) => {
   await signIn(page, 'aylin');
   await page.goto('/portal/people');
   await clickLink(page, 'Claire Dubois');
 
   await page.getByRole('button', { name: 'Clear' }).click();
-  await clickButton(page, 'Save changes');
+  await submitForm(page, 'Save changes');
   await expect(page.getByText('Changes saved.')).toBeVisible();
 
   await expect(page.getByText('Ingrid Solberg')).toHaveCount(0);

@@ -17,15 +17,15 @@ def read_import_file(stream: IO[bytes]) -> bytes:
     return content
 
 
-def decode_text(content: bytes, *, advice: str) -> str:
-    """Decode UTF-8. `advice` tells the user how to save a file that has another encoding."""
+def decode_text(content: bytes, *, hint: str) -> str:
+    """Decode UTF-8. `hint` tells the user how to save a file that has another encoding."""
     try:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         line_number = error.object.count(b"\n", 0, error.start) + 1
         raise ImportFileError(
-            f"This file’s encoding isn’t UTF-8, so line {line_number} can’t be read. {advice}"
+            f"This file’s encoding isn’t UTF-8, so line {line_number} can’t be read. {hint}"
         ) from error
     if "\x00" in text:
-        raise ImportFileError(f"This file has NUL characters, so it isn’t plain text. {advice}")
+        raise ImportFileError(f"This file has NUL characters, so it isn’t plain text. {hint}")
     return text

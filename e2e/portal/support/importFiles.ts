@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, clickLink } from './actions';
+import { submitForm, clickLink } from './actions';
 
-const PEOPLE_HEADER = 'Email;Name;Department;Manager email;Hire date;Annual days;Carried-over days';
+const USER_FILE_HEADER =
+  'Email;Name;Department;Manager email;Hire date;Annual days;Carried-over days';
 
 async function previewFile(page: Page, name: string, lines: string[]) {
   const buffer = Buffer.from(lines.join('\r\n'));
   await page.locator('[type="file"]').setInputFiles({ name, mimeType: 'text/plain', buffer });
-  await Promise.all([page.waitForEvent('load'), clickButton(page, 'Preview')]);
+  await submitForm(page, 'Preview');
 }
 
-export async function previewPeople(page: Page, rows: string[]) {
-  await previewFile(page, 'people.csv', [PEOPLE_HEADER, ...rows]);
+export async function previewUsers(page: Page, rows: string[]) {
+  await previewFile(page, 'people.csv', [USER_FILE_HEADER, ...rows]);
 }
 
 /** Starts on a calendar's page. The keys of `namesByDate` are MMDD, and repeat every year. */
@@ -31,8 +32,7 @@ export async function previewYearlyEvents(page: Page, namesByDate: Record<string
 export async function createCalendar(page: Page, name: string) {
   await page.goto('/portal/calendars/new');
   await page.getByLabel('Name').fill(name);
-  await clickButton(page, 'Create calendar');
-  await page.getByRole('heading', { name }).waitFor();
+  await submitForm(page, 'Create calendar');
 }
 
 export async function searchRegion(page: Page, text: string) {

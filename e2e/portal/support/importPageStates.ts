@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, clickLink } from './actions';
-import { createCalendar, previewPeople, previewYearlyEvents, searchRegion } from './importFiles';
+import { submitForm, clickLink } from './actions';
+import { createCalendar, previewUsers, previewYearlyEvents, searchRegion } from './importFiles';
 
-function buildPeopleImportState(rows: string[]) {
-  return { path: 'people/import', prepare: (page: Page) => previewPeople(page, rows) };
+function buildUserImportState(rows: string[]) {
+  return { path: 'people/import', prepare: (page: Page) => previewUsers(page, rows) };
 }
 
 function buildCalendarState(prepare?: (page: Page) => Promise<void>) {
@@ -19,20 +19,22 @@ function buildCalendarState(prepare?: (page: Page) => Promise<void>) {
 
 export const IMPORT_PAGE_STATES = {
   'people-import': { path: 'people/import' },
-  'people-import-refused': buildPeopleImportState([]),
-  'people-import-errors': buildPeopleImportState([
+  'people-import-refused': buildUserImportState([]),
+  'people-import-errors': buildUserImportState([
     'nadia.harbor.example;Nadia Petrova;Fleet;;03/04/2024',
     'ravi@harbor.example;;#N/A;mareck@harbor.example;;thirty',
     'maya@harbor.example;Maya Chen;;omar@harbor.example',
   ]),
-  'people-import-preview': buildPeopleImportState([
+  'people-import-preview': buildUserImportState([
     'nadia@harbor.example;Nadia Petrova;Fleet;ravi@harbor.example;03.04.2024;27,5;2',
     'ravi@harbor.example;Ravi Subramaniam-Castellanos;Fleet;marek@harbor.example;15.09.2019;30;0',
-    'wei@harbor.example;Wei Zhang',
+    'wei@harbor.example;张伟',
+    'khalid@harbor.example;عبد الرحمن بن محمد',
+    'maximiliane.wolfeschlegelsteinhausenbergerdorff@harbor.example;Maximiliane Wolfeschlegelsteinhausenbergerdorff',
     'lena@harbor.example;Lena Fischer;Fleet;marek@harbor.example;;28',
     'omar@harbor.example;Omar Haddad',
   ]),
-  'people-import-unchanged': buildPeopleImportState(['omar@harbor.example;Omar Haddad']),
+  'people-import-unchanged': buildUserImportState(['omar@harbor.example;Omar Haddad']),
   'people-import-complete': { path: 'people/import/next-steps' },
   calendar: buildCalendarState(),
   'calendar-empty': {
@@ -42,7 +44,7 @@ export const IMPORT_PAGE_STATES = {
   calendars: { path: 'calendars' },
   'calendar-new-refused': {
     path: 'calendars/new',
-    prepare: (page: Page) => clickButton(page, 'Create calendar'),
+    prepare: (page: Page) => submitForm(page, 'Create calendar'),
   },
   'calendar-date': buildCalendarState((page) => clickLink(page, 'Add date')),
   'calendar-region': buildCalendarState((page) => searchRegion(page, 'United Kingdom')),

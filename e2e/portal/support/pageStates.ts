@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import {
   clickButton,
+  submitForm,
   clickLink,
   openMailedLink,
-  selectPerson,
+  selectUser,
   signIn,
   submitSignIn,
 } from './actions';
@@ -34,8 +35,7 @@ export const PAGE_STATES: Record<string, PageState> = {
       const email = `new.colleague.${Date.now()}@harbor.example`;
       await page.request.post('/dev/users', { data: { email, displayName: 'Vera Lindqvist' } });
       await page.getByLabel('Work email').fill(email);
-      await clickButton(page, 'Email me a link');
-      await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+      await submitForm(page, 'Email me a link');
       await openMailedLink(page, email);
     },
   },
@@ -52,7 +52,7 @@ export const PAGE_STATES: Record<string, PageState> = {
     username: 'aylin',
     prepare: (page) => clickLink(page, 'Aylin Demir'),
   },
-  'person-new-refused': { path: 'people/new', prepare: (page) => clickButton(page, 'Add person') },
+  'person-new-refused': { path: 'people/new', prepare: (page) => submitForm(page, 'Add person') },
   ...IMPORT_PAGE_STATES,
   ...LEAVE_PAGE_STATES,
   devices: { path: 'devices' },
@@ -63,14 +63,14 @@ export const PAGE_STATES: Record<string, PageState> = {
     path: 'devices/codes',
     prepare: async (page) => {
       await page.getByLabel('People I choose').check();
-      await selectPerson(page, 'People', 'Maya Chen');
+      await selectUser(page, 'People', 'Maya Chen');
     },
   },
   'code-sheet': {
     path: 'devices/codes',
     prepare: async (page) => {
       await page.getByLabel('Show the codes here').check();
-      await clickButton(page, 'Issue codes');
+      await submitForm(page, 'Issue codes');
     },
   },
   channels: { path: 'channels' },
@@ -92,7 +92,7 @@ export const PAGE_STATES: Record<string, PageState> = {
   'own-code': {
     path: 'security/devices',
     username: 'daniel',
-    prepare: (page) => clickButton(page, 'Generate code'),
+    prepare: (page) => submitForm(page, 'Generate code'),
   },
   password: { path: 'security/password', username: 'daniel' },
 };
@@ -101,5 +101,4 @@ export async function openPageState(page: Page, { path, username, prepare }: Pag
   if (username !== null) await signIn(page, username);
   await page.goto(`/portal/${path}`);
   await prepare?.(page);
-  await page.waitForLoadState();
 }

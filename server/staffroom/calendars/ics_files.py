@@ -17,19 +17,19 @@ from staffroom.import_files import decode_text
 MAX_LINE_COUNT = 30_000
 MAX_DATE_COUNT = 366
 DEFAULT_NAME = "Holiday"
-EXPORT_ADVICE = "Export or download the calendar again as an .ics file."
+EXPORT_HINT = "Export or download the calendar again as an .ics file."
 
 
 def read_ics_dates(content: bytes, years: range, time_zone: str) -> list[CalendarExceptionInput]:
     """Return a holiday for each date in `years` that an event covers, in date order."""
-    text = decode_text(content, advice=EXPORT_ADVICE).strip()
+    text = decode_text(content, hint=EXPORT_HINT).strip()
     check_calendar_text(text)
     try:
         names_by_date = collect_event_names(text, years, ZoneInfo(time_zone))
     # The libraries read a malformed property only when it is used, with no common exception.
     except (AttributeError, LookupError, OverflowError, TypeError, ValueError) as error:
         raise ImportFileError(
-            f"This calendar has an entry that can’t be read. {EXPORT_ADVICE}"
+            f"This calendar has an entry that can’t be read. {EXPORT_HINT}"
         ) from error
     if not names_by_date:
         raise ImportFileError(f"This calendar has no dates in {years[0]} or {years[-1]}.")
@@ -45,9 +45,9 @@ def read_ics_dates(content: bytes, years: range, time_zone: str) -> list[Calenda
 
 def check_calendar_text(text: str) -> None:
     if not text.upper().startswith("BEGIN:VCALENDAR"):
-        raise ImportFileError(f"This file isn’t a calendar. {EXPORT_ADVICE}")
+        raise ImportFileError(f"This file isn’t a calendar. {EXPORT_HINT}")
     if not text.upper().endswith("END:VCALENDAR"):
-        raise ImportFileError(f"The end of this calendar is missing. {EXPORT_ADVICE}")
+        raise ImportFileError(f"The end of this calendar is missing. {EXPORT_HINT}")
     if text.count("\n") >= MAX_LINE_COUNT:
         raise ImportFileError(
             f"This calendar has more than {MAX_LINE_COUNT:,} lines. Export only the holidays."

@@ -51,8 +51,8 @@ def repeats_within_day(rule: vRecur) -> bool:
 def has_occurrence(rule: vRecur, start: datetime) -> bool:
     # dateutil searches for a date such as 30 February until the year 9999, whatever UNTIL says.
     # The calendar repeats every 400 years, so its last cycle gives the same answer sooner.
-    late_start = start.replace(year=LAST_CYCLE_START_YEAR + start.year % GREGORIAN_CYCLE_YEARS)
-    return any(expand_rule(rule, late_start))
+    shifted_start = start.replace(year=LAST_CYCLE_START_YEAR + start.year % GREGORIAN_CYCLE_YEARS)
+    return any(expand_rule(rule, shifted_start))
 
 
 def count_occurrences(rule: vRecur, start: datetime, end_date: date, *, limit: int) -> int:

@@ -1,4 +1,4 @@
-"""The user's words for an audit event."""
+"""User-facing descriptions of audit events."""
 
 from collections.abc import Mapping
 from datetime import date
@@ -30,7 +30,7 @@ ACTION_LABELS = {
 }
 
 # The `details` that are shown as they are stored. The others are IDs.
-READABLE_DETAIL_KEYS = [
+VERBATIM_DETAIL_KEYS = [
     "name",
     "title",
     "label",
@@ -46,7 +46,7 @@ def describe_action(action: str) -> str:
 
 
 def describe_details(event: AuditEvent, names_by_user_id: Mapping[str, str]) -> list[str]:
-    parts = [str(event.details[key]) for key in READABLE_DETAIL_KEYS if event.details.get(key)]
+    parts = [str(event.details[key]) for key in VERBATIM_DETAIL_KEYS if event.details.get(key)]
     parts += describe_leave_details(event)
     if user_ids := event.details.get("user_ids"):
         parts.append(", ".join(names_by_user_id[user_id] for user_id in user_ids))

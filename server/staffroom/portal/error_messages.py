@@ -1,4 +1,4 @@
-"""The user's words for each refused input."""
+"""User-facing messages for validation errors."""
 
 from pydantic_core import ErrorDetails
 
@@ -79,8 +79,8 @@ INPUT_ERROR_MESSAGES = {
 }
 
 
-def is_correctable(error: ServiceError) -> bool:
-    """Whether `error` refuses the submitted values, as opposed to the user or the page."""
+def is_input_error(error: ServiceError) -> bool:
+    """Whether `error` is about the submitted values, as opposed to a permission or the URL."""
     return error.status_code in (409, 422)
 
 

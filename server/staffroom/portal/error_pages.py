@@ -1,4 +1,4 @@
-"""Turns every failure under /portal into a page or a message in the user's words."""
+"""Turns every failure under /portal into a user-facing page or flash message."""
 
 import logging
 from typing import NoReturn
@@ -11,10 +11,10 @@ from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException
 
 from staffroom.errors import ServiceError
-from staffroom.portal.error_messages import describe_service_error, is_correctable
+from staffroom.portal.error_messages import describe_service_error, is_input_error
 from staffroom.portal.responses import get_next_path
 
-# Icon, title and advice.
+# Icon, title and hint.
 PAGES_BY_STATUS = {
     400: ("alert-circle", "This address isn’t valid", "Check the link, or start again."),
     403: ("lock", "You don’t have access to this", "Ask your administrator if you need it."),
@@ -46,7 +46,7 @@ def reject_unknown_path(path: str) -> NoReturn:
 
 
 def handle_service_error(error: ServiceError) -> ResponseReturnValue:
-    if request.method == "POST" and is_correctable(error):
+    if request.method == "POST" and is_input_error(error):
         flash(describe_service_error(error), "danger")
         return redirect(get_next_path())
     return render_error_page(error.status_code)
@@ -60,6 +60,6 @@ def handle_database_outage(error: database_errors.SQLAlchemyError) -> ResponseRe
 def render_error_page(
     status_code: int, page: tuple[str, str, str] | None = None
 ) -> ResponseReturnValue:
-    icon_name, title, advice = page or PAGES_BY_STATUS.get(status_code, PAGES_BY_STATUS[400])
-    html = render_template("error.html", icon_name=icon_name, title=title, advice=advice)
+    icon_name, title, hint = page or PAGES_BY_STATUS.get(status_code, PAGES_BY_STATUS[400])
+    html = render_template("error.html", icon_name=icon_name, title=title, hint=hint)
     return html, status_code

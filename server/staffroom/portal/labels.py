@@ -1,4 +1,4 @@
-"""The user's words for stored values."""
+"""User-facing labels of stored values."""
 
 from calendar import day_name
 

@@ -23,7 +23,7 @@ class NavigationItem(NamedTuple):
 SECTIONS = {
     "Company": [
         NavigationItem("Overview", "home", "portal.overview.show_overview"),
-        NavigationItem("People", "users", "portal.people.list_people"),
+        NavigationItem("People", "users", "portal.users.list_users"),
     ],
     "Leave and duty": [
         NavigationItem("Requests", "inbox", "portal.employee_requests.list_requests"),

@@ -1,4 +1,4 @@
-"""Limits on password guesses and reset mail. Sign-ins that succeed are not counted."""
+"""Limits on password attempts and reset mail. Sign-ins that succeed are not counted."""
 
 from flask import Response, request
 
@@ -6,7 +6,7 @@ from staffroom.extensions import limiter
 from staffroom.portal.access import get_portal_user
 
 
-def is_refused_form(response: Response) -> bool:
+def has_form_errors(response: Response) -> bool:
     return response.status_code == 422
 
 
@@ -15,16 +15,16 @@ def get_submitted_email() -> str:
 
 
 limit_failures_by_email = limiter.limit(
-    "10 per 15 minutes", key_func=get_submitted_email, methods=["POST"], deduct_when=is_refused_form
+    "10 per 15 minutes", key_func=get_submitted_email, methods=["POST"], deduct_when=has_form_errors
 )
 limit_failures_by_address = limiter.limit(
-    "100 per 15 minutes", methods=["POST"], deduct_when=is_refused_form
+    "100 per 15 minutes", methods=["POST"], deduct_when=has_form_errors
 )
 limit_failures_by_user = limiter.limit(
     "10 per 15 minutes",
     key_func=lambda: get_portal_user().email,
     methods=["POST"],
-    deduct_when=is_refused_form,
+    deduct_when=has_form_errors,
 )
 limit_submissions_by_email = limiter.limit(
     "3 per 15 minutes", key_func=get_submitted_email, methods=["POST"]

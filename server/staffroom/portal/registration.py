@@ -26,10 +26,10 @@ from staffroom.portal.views import (
     invitations,
     overview,
     payroll,
-    people,
-    people_import,
     request_types,
     security,
+    user_import,
+    users,
 )
 
 BLUEPRINTS = [
@@ -47,10 +47,10 @@ BLUEPRINTS = [
     invitations.blueprint,
     overview.blueprint,
     payroll.blueprint,
-    people.blueprint,
-    people_import.blueprint,
     request_types.blueprint,
     security.blueprint,
+    user_import.blueprint,
+    users.blueprint,
 ]
 
 SESSION_LIFETIME = timedelta(hours=12)

@@ -29,7 +29,7 @@ def get_next_path() -> str:
     next_path = request.values.get("next", "")
     if PORTAL_PATH_PATTERN.fullmatch(next_path):
         return next_path
-    return url_for("portal.home.open_start_page")
+    return url_for("portal.home.redirect_to_start_page")
 
 
 def redirect_with_message(message: str, location: str | None = None) -> ResponseReturnValue:

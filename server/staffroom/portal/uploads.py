@@ -14,15 +14,15 @@ MAX_BODY_BYTES = MAX_IMPORT_BYTES * 3 // 2
 def create_import_blueprint(name: str, import_name: str) -> PortalBlueprint:
     blueprint = PortalBlueprint(name, import_name, roles=HR_ROLES)
     # Unlike `before_request`, this runs before the CSRF check reads the body.
-    blueprint.url_value_preprocessor(lambda _endpoint, _values: raise_body_limit())
-    blueprint.register_error_handler(RequestEntityTooLarge, lambda _: refuse_large_file())
+    blueprint.url_value_preprocessor(lambda _endpoint, _values: set_body_limit())
+    blueprint.register_error_handler(RequestEntityTooLarge, lambda _: handle_oversized_body())
     return blueprint
 
 
-def raise_body_limit() -> None:
+def set_body_limit() -> None:
     request.max_content_length = request.max_form_memory_size = MAX_BODY_BYTES
 
 
-def refuse_large_file() -> ResponseReturnValue:
+def handle_oversized_body() -> ResponseReturnValue:
     flash(FILE_TOO_LARGE_MESSAGE, "danger")
     return redirect(request.path)

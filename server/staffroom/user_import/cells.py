@@ -6,7 +6,7 @@ INVISIBLE_CHARACTER_PATTERN = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e
 
 
 def format_cell(value: object) -> str:
-    """Return the text of a cell on one line, without the differences that its author cannot see."""
+    """Return the text of a cell on one line, in NFC and without invisible characters."""
     if value is None:
         return ""
     # A spreadsheet shows 15 significant digits, which hides the rounding error of a formula.

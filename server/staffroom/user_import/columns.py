@@ -7,34 +7,34 @@ from typing import NamedTuple
 
 from staffroom.accounts.schemas import MAX_NAME_LENGTH
 
-EMAIL_ADVICE = "Enter one email address, such as name@company.com."
-TEXT_ADVICE = f"Use at most {MAX_NAME_LENGTH} characters."
-DAYS_ADVICE = "Enter a number from 0 to 366 with at most 2 decimal places, such as 22.5."
+EMAIL_HINT = "Enter one email address, such as name@company.com."
+TEXT_HINT = f"Use at most {MAX_NAME_LENGTH} characters."
+DAYS_HINT = "Enter a number from 0 to 366 with at most 2 decimal places, such as 22.5."
 
 
 class Column(NamedTuple):
     heading: str
     other_headings: list[str]
     # How to correct an invalid cell.
-    advice: str
+    hint: str
     is_required: bool = False
 
 
 # By the name of the `ImportRow` field.
 COLUMNS = {
-    "email": Column("Email", ["Email address", "Work email"], EMAIL_ADVICE, is_required=True),
+    "email": Column("Email", ["Email address", "Work email"], EMAIL_HINT, is_required=True),
     "display_name": Column(
-        "Name", ["Full name", "Display name", "Employee name"], TEXT_ADVICE, is_required=True
+        "Name", ["Full name", "Display name", "Employee name"], TEXT_HINT, is_required=True
     ),
-    "job_title": Column("Job title", ["Position"], TEXT_ADVICE),
-    "department": Column("Department", ["Dept"], TEXT_ADVICE),
-    "manager_email": Column("Manager email", ["Manager’s email", "Manager"], EMAIL_ADVICE),
+    "job_title": Column("Job title", ["Position"], TEXT_HINT),
+    "department": Column("Department", ["Dept"], TEXT_HINT),
+    "manager_email": Column("Manager email", ["Manager’s email", "Manager"], EMAIL_HINT),
     "hire_date": Column(
         "Hire date", ["Date of hire", "Start date"], "Enter a date, such as 2024-03-31."
     ),
-    "annual_days": Column("Annual days", ["Annual leave days", "Annual leave"], DAYS_ADVICE),
+    "annual_days": Column("Annual days", ["Annual leave days", "Annual leave"], DAYS_HINT),
     "carry_over_days": Column(
-        "Carried-over days", ["Carry-over days", "Carried over", "Carry-over"], DAYS_ADVICE
+        "Carried-over days", ["Carry-over days", "Carried over", "Carry-over"], DAYS_HINT
     ),
 }
 

@@ -1,4 +1,4 @@
-"""Reads dates as spreadsheets and people write them, and never guesses between day and month."""
+"""Parses the date formats of spreadsheets. An ambiguous text gives several candidates."""
 
 import calendar
 import re
@@ -52,23 +52,23 @@ def find_date_candidates(texts: Iterable[str]) -> dict[str, list[date]]:
     A text such as 25/03/2024 settles the order of day and month for its whole column.
     """
     matches_by_text = {text: match_formats(text) for text in set(texts)}
-    proven_formats = AMBIGUOUS_FORMATS & {
+    detected_formats = AMBIGUOUS_FORMATS & {
         next(iter(matches)) for matches in matches_by_text.values() if len(matches) == 1
     }
     return {
-        text: select_candidates(text, matches, proven_formats)
+        text: select_candidates(text, matches, detected_formats)
         for text, matches in matches_by_text.items()
     }
 
 
 def select_candidates(
-    text: str, matches: dict[re.Pattern[str], date], proven_formats: set[re.Pattern[str]]
+    text: str, matches: dict[re.Pattern[str], date], detected_formats: set[re.Pattern[str]]
 ) -> list[date]:
     if re.fullmatch(r"[2-5]\d{4}", text):
         return [SERIAL_NUMBER_EPOCH + timedelta(days=int(text))]
     # The locales that separate with dots all write the day before the month.
     default_formats = {DAY_FIRST_FORMAT} if re.match(r"\d+\.", text) else set()
-    formats = (proven_formats or default_formats) & matches.keys()
+    formats = (detected_formats or default_formats) & matches.keys()
     return sorted({matches[date_format] for date_format in formats or matches})
 
 

@@ -13,7 +13,7 @@ from staffroom.user_import.schemas import CellError, ImportRow
 from staffroom.user_import.spreadsheets import (
     MAX_HEADER_ROW_NUMBER,
     MAX_USER_COUNT,
-    SAVE_ADVICE,
+    SAVE_HINT,
     Sheet,
     read_sheet,
 )
@@ -64,7 +64,7 @@ def find_header(sheet: Sheet) -> Header:
     indexes_by_field = find_column_indexes(rows.get(row_number, []))
     if not indexes_by_field:
         raise ImportFileError(
-            f"This file needs a row with the headings “Email” and “Name”. {SAVE_ADVICE}"
+            f"This file needs a row with the headings “Email” and “Name”. {SAVE_HINT}"
         )
     for field_name, column in COLUMNS.items():
         column_count = len(indexes_by_field.get(field_name, []))
@@ -134,11 +134,11 @@ def parse_record(
 def describe_date_error(text: str, candidates: list[date]) -> str:
     if not candidates:
         return describe_invalid_cell("hire_date", text)
-    meanings = " or ".join(f"{day.day} {day:%B %Y}" for day in candidates)
+    interpretations = " or ".join(f"{day.day} {day:%B %Y}" for day in candidates)
     iso_dates = " or ".join(day.isoformat() for day in candidates)
-    return f"“{text}” is ambiguous: it could be {meanings}. Write it as {iso_dates}."
+    return f"“{text}” is ambiguous: it could be {interpretations}. Write it as {iso_dates}."
 
 
 def describe_invalid_cell(field_name: str, text: str) -> str:
     excerpt = text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
-    return f"“{excerpt}” isn’t valid. {COLUMNS[field_name].advice}"
+    return f"“{excerpt}” isn’t valid. {COLUMNS[field_name].hint}"

@@ -39,7 +39,7 @@ class ImportPlan:
     user_ids_by_email: dict[str, UUID]
     # A plan with errors is never stored.
     errors: list[CellError]
-    # What the import leaves out, in the user's words.
+    # User-facing messages about the parts of the file that have no effect.
     warnings: list[str]
 
     def list_rows(self, action: RowAction) -> list[PlannedRow]:

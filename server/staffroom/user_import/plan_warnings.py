@@ -22,7 +22,9 @@ def describe_omissions(parsed_file: ParsedFile, rows: list[PlannedRow]) -> Itera
             row.email for row in rows if row.user and not row.user.is_active
         ],
     }
-    return (f"{label}: {', '.join(names)}." for label, names in names_by_label.items() if names)
+    for label, names in names_by_label.items():
+        if names:
+            yield f"{label}: {', '.join(names).removesuffix('.')}."
 
 
 def describe_expired_carry_over(rows: list[PlannedRow]) -> Iterator[str]:

@@ -20,7 +20,7 @@ from staffroom.user_import.validation import find_row_errors
 
 
 def build_plan(parsed_file: ParsedFile, *, actor: User | None) -> ImportPlan:
-    users_by_email = load_named_users(parsed_file)
+    users_by_email = load_referenced_users(parsed_file)
     rows = list_planned_rows(parsed_file, users_by_email)
     user_ids_by_email = {email: user.id for email, user in users_by_email.items()}
     user_ids_by_email |= {row.email: uuid4() for row in rows if row.user is None}
@@ -33,7 +33,7 @@ def build_plan(parsed_file: ParsedFile, *, actor: User | None) -> ImportPlan:
     )
 
 
-def load_named_users(parsed_file: ParsedFile) -> dict[str, User]:
+def load_referenced_users(parsed_file: ParsedFile) -> dict[str, User]:
     rows = parsed_file.rows_by_number.values()
     emails = {email for row in rows for email in (row.email, row.manager_email) if email}
     users = db.session.scalars(

@@ -38,7 +38,7 @@ class CellError(NamedTuple):
     # As a spreadsheet shows it: the first row of the file is 1.
     row_number: int
     field_name: str
-    # In the user's words.
+    # User-facing.
     message: str
 
     @property

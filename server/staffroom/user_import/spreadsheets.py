@@ -24,7 +24,7 @@ MAX_COLUMN_COUNT = 256
 MAX_UNPACKED_BYTES = 30 * 1024**2
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
-SAVE_ADVICE = "Save it from your spreadsheet as “CSV UTF-8” or “Excel Workbook (.xlsx)”."
+SAVE_HINT = "Save it from your spreadsheet as “CSV UTF-8” or “Excel Workbook (.xlsx)”."
 # openpyxl has no exception of its own for a damaged workbook.
 WORKBOOK_ERRORS = (
     BadZipFile,
@@ -49,12 +49,12 @@ class Sheet(NamedTuple):
 
 def read_sheet(content: bytes) -> Sheet:
     if not content.startswith(ZIP_SIGNATURE):
-        return Sheet(collect_rows(read_csv_rows(decode_text(content, advice=SAVE_ADVICE))), [])
+        return Sheet(collect_rows(read_csv_rows(decode_text(content, hint=SAVE_HINT))), [])
     try:
         check_unpacked_size(content)
         return read_workbook(content)
     except WORKBOOK_ERRORS as error:
-        raise ImportFileError(f"This file isn’t a readable workbook. {SAVE_ADVICE}") from error
+        raise ImportFileError(f"This file isn’t a readable workbook. {SAVE_HINT}") from error
 
 
 def read_csv_rows(text: str) -> Iterator[list[str]]:
@@ -105,11 +105,11 @@ def count_known_columns(rows: RawRows) -> int:
 
 
 def collect_rows(rows: RawRows) -> dict[int, list[str]]:
-    """Number the rows that have a value, and stop once there are certainly too many."""
+    """Return the non-empty rows by row number, reading just past `MAX_USER_COUNT` at most."""
     numbered_rows = (
         (row_number, [format_cell(value) for value in values[:MAX_COLUMN_COUNT]])
         for row_number, values in enumerate(rows, start=1)
         if any(values)
     )
-    filled_rows = ((row_number, cells) for row_number, cells in numbered_rows if any(cells))
-    return dict(islice(filled_rows, MAX_HEADER_ROW_NUMBER + MAX_USER_COUNT + 1))
+    non_empty_rows = ((row_number, cells) for row_number, cells in numbered_rows if any(cells))
+    return dict(islice(non_empty_rows, MAX_HEADER_ROW_NUMBER + MAX_USER_COUNT + 1))

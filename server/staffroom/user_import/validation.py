@@ -1,4 +1,4 @@
-"""Applies the account rules to every row, and words each refusal for the file's author."""
+"""Applies the account rules to every row, with a user-facing message for each error."""
 
 from collections.abc import Iterator
 from uuid import UUID

@@ -26,10 +26,10 @@ MINIMUM_ROLES_BY_BLUEPRINT = {
     "invitations": "hr",
     "overview": "hr",
     "payroll": "hr",
-    "people": "hr",
-    "people_import": "hr",
     "request_types": "hr",
     "security": "employee",
+    "user_import": "hr",
+    "users": "hr",
 }
 
 

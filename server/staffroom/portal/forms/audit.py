@@ -5,7 +5,7 @@ from staffroom.audit.queries import list_recorded_actions
 from staffroom.audit.schemas import AuditQuery
 from staffroom.portal.audit_descriptions import describe_action
 from staffroom.portal.forms.base import FilterForm
-from staffroom.portal.forms.fields import DateTextField, PersonField, build_choices
+from staffroom.portal.forms.fields import DateTextField, UserField, build_choices
 
 
 def list_action_choices() -> list[SelectChoice]:
@@ -16,7 +16,7 @@ def list_action_choices() -> list[SelectChoice]:
 class AuditFilterForm(FilterForm[AuditQuery]):
     input_model = AuditQuery
 
-    user_id = PersonField("Person")
+    user_id = UserField("Person")
     action = SelectField("Event", choices=list_action_choices)
     start_date = DateTextField("From")
     end_date = DateTextField("To")

@@ -5,7 +5,7 @@ from staffroom.balances.directory import list_balance_years
 from staffroom.balances.schemas import AdjustmentInput, AllowanceInput, BalanceDirectoryQuery
 from staffroom.portal.forms.base import FilterForm, PortalForm
 from staffroom.portal.forms.fields import DaysField, build_choices
-from staffroom.portal.forms.people import PeopleFilterForm
+from staffroom.portal.forms.users import UserFilterForm
 
 
 def list_year_choices() -> list[SelectChoice]:
@@ -15,9 +15,9 @@ def list_year_choices() -> list[SelectChoice]:
 class BalanceFilterForm(FilterForm[BalanceDirectoryQuery]):
     input_model = BalanceDirectoryQuery
 
-    query = PeopleFilterForm.query
-    department = PeopleFilterForm.department
-    is_active = PeopleFilterForm.is_active
+    query = UserFilterForm.query
+    department = UserFilterForm.department
+    is_active = UserFilterForm.is_active
     type_id = HiddenField()
     year = SelectField("Year", choices=list_year_choices)
 

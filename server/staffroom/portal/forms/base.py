@@ -13,7 +13,7 @@ from staffroom.extensions import db
 from staffroom.portal.error_messages import (
     describe_input_error,
     describe_service_error,
-    is_correctable,
+    is_input_error,
 )
 
 InputT = TypeVar("InputT", bound=BaseModel)
@@ -35,12 +35,12 @@ class PortalForm(Form, Generic[InputT]):
     def is_submitted(self) -> bool:
         return request.method == "POST"
 
-    def disable_fields(self, field_names: Iterable[str], explanation: str) -> None:
+    def disable_fields(self, field_names: Iterable[str], description: str) -> None:
         """Keep the stored values of these fields, whatever was submitted."""
         for field in (self[name] for name in field_names if name in self):
             field.process(None, field.object_data)
             field.flags.disabled = True
-            field.description = explanation
+            field.description = description
 
     def parse_input(self) -> InputT:
         return self.input_model.model_validate(self.collect_values(self.input_model))
@@ -58,7 +58,7 @@ class PortalForm(Form, Generic[InputT]):
 
     @contextmanager
     def capture_errors(self) -> Iterator[None]:
-        """End the block at a refused input, and attach the refusal to its field."""
+        """Catch an input error in the block, and attach its message to its field."""
         try:
             yield
         except ValidationError as error:
@@ -68,7 +68,7 @@ class PortalForm(Form, Generic[InputT]):
                 field_name = to_snake(path_names[-1]) if path_names else ""
                 self.add_error(field_name, describe_input_error(field_name, item))
         except ServiceError as error:
-            if not is_correctable(error):
+            if not is_input_error(error):
                 raise
             db.session.rollback()
             field_name = to_snake(error.field) if isinstance(error, ValidationFailedError) else ""

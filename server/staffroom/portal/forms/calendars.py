@@ -10,7 +10,7 @@ from staffroom.portal.forms.base import PortalForm
 from staffroom.portal.forms.fields import DateTextField, build_choices
 from staffroom.portal.labels import WEEKDAY_LABELS
 
-KIND_EXPLANATIONS: dict[str, str] = {
+KIND_DESCRIPTIONS: dict[str, str] = {
     CalendarExceptionKind.HOLIDAY: "Holiday: nobody works",
     CalendarExceptionKind.HALF_DAY: "Half day: only the morning is worked",
     CalendarExceptionKind.WORKING_DAY: "Working day: worked, even on a weekend",
@@ -39,7 +39,7 @@ class CalendarExceptionForm(PortalForm[CalendarExceptionInput]):
     date = DateTextField("Date", description="Replaces what the calendar has for this date.")
     name = StringField("Name", description="People see it when they request leave.")
     kind = RadioField(
-        "Counts as", choices=build_choices(KIND_EXPLANATIONS), default=CalendarExceptionKind.HOLIDAY
+        "Counts as", choices=build_choices(KIND_DESCRIPTIONS), default=CalendarExceptionKind.HOLIDAY
     )
 
 

@@ -3,7 +3,7 @@ from wtforms import BooleanField, SearchField, SelectField, StringField
 from staffroom.accounts.schemas import ColleagueQuery
 from staffroom.messaging.channels.schemas import ChannelDirectoryQuery, ChannelInput, MembersInput
 from staffroom.portal.forms.base import FilterForm, PortalForm
-from staffroom.portal.forms.fields import PeopleField, build_choices
+from staffroom.portal.forms.fields import UsersField, build_choices
 
 
 class ChannelFilterForm(FilterForm[ChannelDirectoryQuery]):
@@ -34,4 +34,4 @@ class MemberFilterForm(FilterForm[ColleagueQuery]):
 class MembersForm(PortalForm[MembersInput]):
     input_model = MembersInput
 
-    member_ids = PeopleField("People")
+    member_ids = UsersField("People")

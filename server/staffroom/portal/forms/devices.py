@@ -6,7 +6,7 @@ from staffroom.devices.schemas import CodeDistributionInput, DeviceQuery
 from staffroom.mailing import is_mail_configured
 from staffroom.portal.formatting import format_count
 from staffroom.portal.forms.base import FilterForm, PortalForm
-from staffroom.portal.forms.fields import PeopleField, build_choices
+from staffroom.portal.forms.fields import UsersField, build_choices
 from staffroom.portal.labels import PLATFORM_LABELS, SECURITY_LEVEL_LABELS
 
 
@@ -38,7 +38,7 @@ class CodeDistributionForm(PortalForm[CodeDistributionInput]):
     audience = RadioField(
         "Who needs a code?", choices=list_audience_choices, default="without_device"
     )
-    user_ids = PeopleField("People")
+    user_ids = UsersField("People")
     delivery = RadioField(
         "How do they get it?",
         choices=list_delivery_choices,

@@ -12,7 +12,7 @@ from staffroom.employee_requests.schemas import (
 )
 from staffroom.portal.access import get_portal_user
 from staffroom.portal.forms.base import FilterForm, PortalForm
-from staffroom.portal.forms.fields import DateTextField, PersonField, build_choices
+from staffroom.portal.forms.fields import DateTextField, UserField, build_choices
 from staffroom.portal.labels import CATEGORY_LABELS, HALF_DAY_LABELS
 from staffroom.request_types.models import RequestCategory, RequestType
 from staffroom.request_types.queries import list_all_types
@@ -42,7 +42,7 @@ class RequestFilterForm(FilterForm[RequestDirectoryQuery]):
     input_model = RequestDirectoryQuery
 
     status = HiddenField()
-    user_id = PersonField("Person")
+    user_id = UserField("Person")
     type = SelectField("Type", choices=list_type_filter_choices)
     start_date = DateTextField("From")
     end_date = DateTextField("To")
@@ -52,7 +52,7 @@ class RecordingForm(PortalForm[RecordingInput]):
     input_model = RecordingInput
 
     idempotency_key = HiddenField(default=lambda: str(uuid4()))
-    user_id = PersonField("Person")
+    user_id = UserField("Person")
     type_id = SelectField("Type", choices=list_requestable_type_choices)
     start = DateTextField("First day")
     end = DateTextField("Last day", description="Empty records a single day.")
@@ -64,7 +64,7 @@ class RecordingForm(PortalForm[RecordingInput]):
 class ReassignmentForm(PortalForm[ReassignmentInput]):
     input_model = ReassignmentInput
 
-    approver_id = PersonField(
+    approver_id = UserField(
         "New approver", description="They can then read the whole request, and decide in the app."
     )
 

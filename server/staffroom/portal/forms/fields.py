@@ -17,17 +17,17 @@ def build_choices(labels: Mapping[str, str], blank_label: str | None = None) -> 
 
 
 def normalize_days(value: Decimal | str | None) -> str | None:
-    """Drop a stored value's trailing zeros, and accept the comma that some keypads offer."""
+    """Drop a stored value's trailing zeros, and accept a decimal comma and a minus sign."""
     if isinstance(value, Decimal):
         return f"{value.normalize():f}"
-    return value and value.replace(",", ".")
+    return value and value.replace(",", ".").replace("−", "-")
 
 
 def parse_user_id(value: UUID | str) -> UUID | None:
     return UUID(str(value)) if value else None
 
 
-def list_selected_people(_form: Form, field: SelectField) -> list[SelectChoice]:
+def list_selected_user_choices(_form: Form, field: SelectField) -> list[SelectChoice]:
     if not field.data:
         return []
     user_ids = field.data if isinstance(field.data, list) else [field.data]
@@ -39,10 +39,10 @@ DateTextField = partial(StringField, render_kw={"type": "date"})
 DaysField = partial(StringField, filters=[normalize_days], render_kw={"inputmode": "decimal"})
 
 # The page holds only the selected users. The browser searches for the others as the user types.
-PersonField = partial(
+UserField = partial(
     SelectField,
     coerce=parse_user_id,
-    choices=list_selected_people,
-    render_kw={"data-person-picker": True},
+    choices=list_selected_user_choices,
+    render_kw={"data-user-picker": True},
 )
-PeopleField = partial(SelectMultipleField, **PersonField.keywords)
+UsersField = partial(SelectMultipleField, **UserField.keywords)

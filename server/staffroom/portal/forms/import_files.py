@@ -17,7 +17,7 @@ class ImportFileForm(PortalForm[BaseModel]):
         return read_import_file(upload.stream)
 
 
-class PeopleFileForm(ImportFileForm):
+class UserFileForm(ImportFileForm):
     file = FileField(
         "Spreadsheet",
         description="A CSV or Excel (.xlsx) file with up to 10,000 people and 10 MB.",

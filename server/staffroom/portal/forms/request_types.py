@@ -13,7 +13,7 @@ from wtforms import (
 
 from staffroom.approvals.routing import ApproverRole
 from staffroom.portal.forms.base import FilterForm, PortalForm
-from staffroom.portal.forms.fields import DaysField, PersonField, build_choices
+from staffroom.portal.forms.fields import DaysField, UserField, build_choices
 from staffroom.portal.labels import ACCRUAL_METHOD_LABELS, APPROVER_ROLE_LABELS, CATEGORY_LABELS
 from staffroom.request_types.models import RequestType, RequestTypeIcon
 from staffroom.request_types.schemas import (
@@ -35,7 +35,7 @@ class RequestTypeFilterForm(FilterForm[RequestTypeQuery]):
 
 class RouteStepForm(Form):
     role = SelectField("Approver", choices=build_choices(APPROVER_ROLE_LABELS, "Add a step"))
-    named_user_id = PersonField("Person")
+    named_user_id = UserField("Person")
 
     def collect_values(self) -> dict[str, object]:
         is_named = self.role.data == ApproverRole.NAMED_USER

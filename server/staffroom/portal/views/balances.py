@@ -59,7 +59,7 @@ def edit_balance(user_id: UUID, type_id: UUID, year: int) -> ResponseReturnValue
         entries=ledger.items,
         balance=compute_balance(history, year, get_company_today()),
         policy=history.get_policy(year),
-        can_change=can_change_leave([user_id], actor=get_portal_user()),
+        is_editable=can_change_leave([user_id], actor=get_portal_user()),
     )
 
 

@@ -53,7 +53,7 @@ def show_request(request_id: UUID) -> ResponseReturnValue:
         employee_request=employee_request,
         balances=list_balances([requester_id], [employee_request.start.year]),
         is_redacted=not can_view_request(request_id, viewer),
-        can_change=can_change_leave([requester_id], actor=viewer),
+        is_editable=can_change_leave([requester_id], actor=viewer),
     )
 
 

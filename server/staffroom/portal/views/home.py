@@ -8,7 +8,7 @@ blueprint = PortalBlueprint("home", __name__, roles=ALL_ROLES)
 
 
 @blueprint.get("/")
-def open_start_page() -> ResponseReturnValue:
+def redirect_to_start_page() -> ResponseReturnValue:
     """Redirect to the first page in the user's sidebar."""
     first_section = next(iter(get_navigation().values()))
     return redirect(url_for(first_section[0].endpoint))

@@ -50,4 +50,4 @@ def show_links(users: Sequence[User]) -> ResponseReturnValue:
     links = invitations.issue_password_links(users, actor=get_portal_user())
     workbook = build_workbook(Table("Invitations", LINK_COLUMNS, links))
     workbook_url = f"data:{XLSX_MIME};base64,{b64encode(workbook.read()).decode()}"
-    return render_template("people/password_links.html", links=links, workbook_url=workbook_url)
+    return render_template("users/password_links.html", links=links, workbook_url=workbook_url)

@@ -26,6 +26,6 @@ def show_overview() -> ResponseReturnValue:
         unenrolled_count=device_queries.count_users_without_device(),
         devices=[row.Device for row in device_page.rows],
         absences=list_absences_today(viewer=get_portal_user()),
-        backlog=list_oldest_pending_requests(viewer=get_portal_user()),
+        pending_requests=list_oldest_pending_requests(viewer=get_portal_user()),
         no_approver_count=count_requests_without_approver(),
     )

@@ -49,7 +49,7 @@
   user-select: all;
 }
 
-.enrollment-guide {
+.enrollment-instructions {
   flex-flow: row wrap;
   align-items: center;
   justify-content: space-evenly;

@@ -41,8 +41,7 @@
   font-size: inherit;
 }
 .form-control:focus,
-.form-select:focus,
-.form-check-input:focus {
+.form-select:focus {
   border-color: var(--accent);
   box-shadow: 0 0 0 1px var(--accent);
 }
@@ -57,14 +56,13 @@
   border-color: var(--danger);
 }
 
-.form-check-input {
+.option-row input {
+  flex: none;
   width: 18px;
   height: 18px;
   margin: 0;
-}
-.form-check-input:checked {
-  border-color: var(--accent);
-  background-color: var(--accent);
+  /* The browser picks a mark that contrasts with the accent of either color scheme. */
+  accent-color: var(--accent);
 }
 .option-row {
   display: flex;

@@ -21,6 +21,7 @@
   flex-wrap: nowrap;
 }
 .ts-wrapper.single .item {
+  display: block;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

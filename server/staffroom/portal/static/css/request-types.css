@@ -11,6 +11,7 @@
   display: flex;
   flex-wrap: wrap;
   gap: 4px;
+  max-width: 332px;
 }
 .icon-options label {
   display: grid;
@@ -88,7 +89,7 @@
     display: none;
   }
 }
-.route-role:not(:has([value='named_user']:checked)) + .route-person,
+.route-role:not(:has([value='named_user']:checked)) + .route-user,
 form:not(:has(#uses_balance:checked)) .accrual-fields {
   display: none;
 }

@@ -1,24 +1,25 @@
-.facts {
+.property-list {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
   gap: 16px;
   margin: 0;
   padding: 0 20px 20px;
 }
-.facts dt {
+.property-list dt {
   color: var(--text-secondary);
   font-size: 0.8125rem;
   font-weight: 400;
 }
-.facts dd {
+.property-list dd {
   margin: 2px 0 0;
 }
-.text-fact {
+.text-property {
   grid-column: 1 / -1;
 }
-.text-fact dd,
+.text-property dd,
 .timeline-comment {
   overflow-wrap: anywhere;
+  unicode-bidi: plaintext;
   white-space: pre-line;
 }
 
@@ -59,5 +60,20 @@
 @container (width >= 780px) {
   .payroll-row {
     height: 61px;
+  }
+}
+
+/* Moves the export button next to the month. */
+@container (width < 780px) {
+  .data-table .payroll-row {
+    display: grid;
+    grid-template-columns: 1fr 1fr 104px;
+    align-items: center;
+  }
+  .payroll-row td:is(:first-child, [data-label='Not included']) {
+    grid-column: span 2;
+  }
+  .payroll-row .actions-cell {
+    grid-area: 1 / 3;
   }
 }

@@ -88,6 +88,6 @@
   .sidebar {
     --control-height: 32px;
 
-    gap: 12px;
+    gap: 16px;
   }
 }

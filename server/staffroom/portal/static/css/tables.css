@@ -44,10 +44,6 @@
   width: 136px;
   text-overflow: ellipsis;
 }
-.filter-bar > :is([name='department'], .ts-wrapper).form-select {
-  width: 168px;
-}
-
 .filter-bar > .btn {
   flex-grow: 1;
 }
@@ -108,10 +104,6 @@
 .data-table tbody tr {
   border-top: 1px solid var(--border);
 }
-.email-cell {
-  overflow-wrap: break-word;
-}
-
 .actions-cell {
   text-align: right;
 }
@@ -134,7 +126,20 @@
   }
 }
 
+@media (width >= 576px) {
+  .filter-bar > :is([name='department'], .ts-wrapper).form-select {
+    width: 168px;
+  }
+}
+
 @media (width < 576px) {
+  .tabs {
+    flex-grow: 1;
+  }
+  .tabs a {
+    padding: 0 6px;
+    font-size: 0.8125rem;
+  }
   .inline-field {
     flex-basis: 100%;
   }
@@ -162,13 +167,14 @@
   }
   .data-table tbody tr > td:nth-child(n) {
     flex: 1 1 auto;
+    min-width: 0;
     max-width: 100%;
     padding: 0;
   }
   .data-table td:first-child {
     width: 100%;
   }
-  .data-table td[data-label] .avatar {
+  .data-table td[data-label] :is(.avatar, .icon-tile) {
     display: none;
   }
   .data-table td[data-label]::before {

@@ -86,7 +86,7 @@
 .text-secondary {
   color: var(--text-secondary) !important;
 }
-.text-caution {
+.warning-text {
   color: var(--warning);
   font-weight: 600;
 }

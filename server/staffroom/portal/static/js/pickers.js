@@ -1,20 +1,21 @@
 const CLEAR_BUTTON = '<button type="button" class="clear-button" aria-label="Clear">×</button>';
 
 const { TomSelect } = window;
-const { peopleUrl } = document.querySelector('main').dataset;
+const { userSearchUrl } = document.querySelector('main').dataset;
 
-async function fetchPeople(query) {
-  const response = await fetch(`${peopleUrl}?${new URLSearchParams({ query })}`);
+async function fetchUsers(query) {
+  const response = await fetch(`${userSearchUrl}?${new URLSearchParams({ query })}`);
   return response.json();
 }
 
 function createPicker(select, settings) {
   // Tom Select moves the label to its own control, so a screen reader must skip the original.
   select.hidden = true;
-  return new TomSelect(select, settings);
+  // A throttled refresh would reopen the list after a quick selection, over the submit button.
+  return new TomSelect(select, { refreshThrottle: 0, ...settings });
 }
 
-function createPersonPicker(select) {
+function createUserPicker(select) {
   let emptyMessage = '';
   const picker = createPicker(select, {
     placeholder: 'Search people',
@@ -28,11 +29,11 @@ function createPersonPicker(select) {
     load: async (query, addOptions) => {
       try {
         emptyMessage = 'Nobody matches.';
-        const people = await fetchPeople(query);
+        const users = await fetchUsers(query);
         // A response that arrives after the choice would open the list again.
-        const hasChosen = !picker.isOpen && picker.items.length > 0 && !picker.inputValue();
-        addOptions(people);
-        if (hasChosen) picker.close();
+        const hasSelection = !picker.isOpen && picker.items.length > 0 && !picker.inputValue();
+        addOptions(users);
+        if (hasSelection) picker.close();
       } catch {
         emptyMessage = 'Couldn’t search. Reload the page and try again.';
         addOptions([]);
@@ -46,7 +47,7 @@ function createPersonPicker(select) {
   });
 }
 
-document.querySelectorAll('[data-person-picker]').forEach(createPersonPicker);
+document.querySelectorAll('[data-user-picker]').forEach(createUserPicker);
 document
   .querySelectorAll('[data-searchable]')
   .forEach((select) => createPicker(select, { maxOptions: null }));

@@ -6,7 +6,7 @@
 {% block subtitle %}Every administrative action and decision, newest first.{% endblock %}
 
 {% block content %}
-  {% call(row) lists.filtered_table(filters, page, ["Event", "Concerns", "Done by", "When"]) %}
+  {% call(row) lists.render_filtered_table(filters, page, ["Event", "Concerns", "Done by", "When"]) %}
     {% set event = row.AuditEvent %}
     <tr>
       <td>
@@ -19,7 +19,7 @@
           <small>{{ event | describe_details(member_names) | join_details }}</small>
         </span>
       </td>
-      <td data-label="Concerns">{{ ui.person(event.subject) if event.subject else ui.list_item(ui.icon_tile("briefcase", "neutral"), "Company") }}</td>
+      <td data-label="Concerns">{{ ui.render_user(event.subject) if event.subject else ui.render_list_item(ui.render_icon_tile("briefcase", "neutral"), "Company") }}</td>
       <td data-label="Done by">{{ event.actor.display_name or "System" }}</td>
       <td data-label="When" class="text-secondary text-nowrap">{{ event.created_at | format_instant }}</td>
     </tr>

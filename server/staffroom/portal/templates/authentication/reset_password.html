@@ -10,14 +10,14 @@
       <h1>Reset your password</h1>
       <p>We’ll email you a link to choose a new one.</p>
     </div>
-    {% call forms.post_form(form, class="field-stack") %}
-      {{ forms.field(form.email, autofocus=true) }}
+    {% call forms.render_form(form, class="field-stack") %}
+      {{ forms.render_field(form.email, autofocus=true) }}
       <button class="btn btn-primary">Email me a link</button>
-      {{ ui.link_button("Back to sign in", url_for(".sign_in"), "link") }}
+      {{ ui.render_link_button("Back to sign in", url_for(".sign_in"), "link") }}
     {% endcall %}
   {% else %}
-    {% call ui.empty_state("key", "Ask your administrator", "This server doesn’t send email. Your administrator can give you a link to choose a new password.", heading_tag="h1") %}
-      {{ ui.link_button("Back to sign in", url_for(".sign_in")) }}
+    {% call ui.render_empty_state("key", "Ask your administrator", "This server doesn’t send email. Your administrator can give you a link to choose a new password.", heading_tag="h1") %}
+      {{ ui.render_link_button("Back to sign in", url_for(".sign_in")) }}
     {% endcall %}
   {% endif %}
 {% endblock %}

@@ -8,10 +8,10 @@
     <h1>Choose your password</h1>
     <p>You’ll sign in as {{ user.email }}.</p>
   </div>
-  {% call forms.post_form(form, class="field-stack") %}
+  {% call forms.render_form(form, class="field-stack") %}
     {# Tells a password manager which account the password belongs to. #}
     <input type="email" autocomplete="username" value="{{ user.email }}" hidden>
-    {{ forms.field(form.new_password, autofocus=true) }}
+    {{ forms.render_field(form.new_password, autofocus=true) }}
     <button class="btn btn-primary">Set password</button>
   {% endcall %}
 {% endblock %}

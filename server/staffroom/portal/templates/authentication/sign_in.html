@@ -8,9 +8,9 @@
     <h1>Sign in</h1>
     <p>{{ get_company().name }}</p>
   </div>
-  {% call forms.post_form(form, class="field-stack") %}
-    {{ forms.field(form.email, autofocus=not form.email.data) }}
-    {{ forms.field(form.password, autofocus=true if form.email.data else false) }}
+  {% call forms.render_form(form, class="field-stack") %}
+    {{ forms.render_field(form.email, autofocus=not form.email.data) }}
+    {{ forms.render_field(form.password, autofocus=true if form.email.data else false) }}
     <button class="btn btn-primary">Sign in</button>
     <a class="btn btn-link" href="{{ url_for('.request_password_reset') }}">Forgot your password?</a>
   {% endcall %}

@@ -2,13 +2,13 @@
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
 
-{% block back_link %}{{ ui.back_link(user.display_name, balance_url) }}{% endblock %}
+{% block back_link %}{{ ui.render_back_link(user.display_name, balance_url) }}{% endblock %}
 {% block title %}{{ request_type.label }} allowance{% endblock %}
 {% block subtitle %}Applies to {{ user.display_name }} from this year on. The company’s is {{ request_type.accrual.annual_days | format_count("day") }}.{% endblock %}
 
 {% block content %}
-  {% call forms.post_form(form, class="card card-narrow") %}
-    <div class="card-body">{{ forms.field(form.annual_days) }}</div>
-    {{ forms.footer("Save allowance", balance_url) }}
+  {% call forms.render_form(form, class="card card-narrow") %}
+    <div class="card-body">{{ forms.render_field(form.annual_days) }}</div>
+    {{ forms.render_footer("Save allowance", balance_url) }}
   {% endcall %}
 {% endblock %}

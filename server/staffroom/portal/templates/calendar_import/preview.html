@@ -1,13 +1,13 @@
 {% extends "layouts/portal.html" %}
-{% import "macros/calendars.html" as calendars %}
+{% import "macros/calendars.html" as calendar_ui %}
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
 
 {% set KIND_OPTIONS = labels.EXCEPTION_KIND_LABELS.items() | list + [("", "Ignore")] %}
 
-{% macro date_row(exception, selected_kind, note=none) %}
+{% macro render_date_row(exception, selected_kind, note=none) %}
   <div class="card-row">
-    {{ calendars.date_summary(exception, note) }}
+    {{ calendar_ui.render_date_summary(exception, note) }}
     <input type="hidden" name="date" value="{{ exception.date }}">
     <input type="hidden" name="name-{{ exception.date }}" value="{{ exception.name }}">
     <div class="kind-picker" role="radiogroup" aria-label="{{ exception.name }}, {{ exception.date | format_date }}">
@@ -18,16 +18,16 @@
   </div>
 {% endmacro %}
 
-{% block back_link %}{{ ui.back_link(calendar.name, calendars.calendar_url(calendar)) }}{% endblock %}
+{% block back_link %}{{ ui.render_back_link(calendar.name, calendar_ui.build_url(calendar)) }}{% endblock %}
 {% block title %}Check {{ exceptions | length | format_count("date") }}{% endblock %}
 {% block subtitle %}On a half day, only the morning is worked. A working day counts even on a weekend.{% endblock %}
 
 {% block content %}
   <form method="post" action="{{ url_for('.import_dates', calendar_id=calendar.id) }}" class="card date-preview">
-    {{ forms.csrf_field() }}
+    {{ forms.render_csrf_field() }}
     {% for year, year_exceptions in exceptions | groupby("date.year") %}
       <section>
-        {% call ui.card_header(year, year_exceptions | length | format_count("date")) %}
+        {% call ui.render_card_header(year, year_exceptions | length | format_count("date")) %}
           <select class="form-select w-auto" aria-label="Set every date of {{ year }}" data-set-all>
             <option selected disabled>Set all to…</option>
             {% for kind, label in KIND_OPTIONS %}<option value="{{ kind }}">{{ label }}</option>{% endfor %}
@@ -35,16 +35,16 @@
         {% endcall %}
         {% for exception in year_exceptions %}
           {% if exception.date in stored_kinds %}
-            {{ date_row(exception, "", "Already saved as a " ~ labels.EXCEPTION_KIND_LABELS[stored_kinds[exception.date]] | lower) }}
+            {{ render_date_row(exception, "", "Already saved as a " ~ labels.EXCEPTION_KIND_LABELS[stored_kinds[exception.date]] | lower) }}
           {% elif exception.kind == "half_day" %}
-            {{ date_row(exception, "", "A half day at some workplaces") }}
+            {{ render_date_row(exception, "", "A half day at some workplaces") }}
           {% else %}
-            {{ date_row(exception, exception.kind) }}
+            {{ render_date_row(exception, exception.kind) }}
           {% endif %}
         {% endfor %}
       </section>
     {% endfor %}
-    {{ forms.footer("Save dates", calendars.calendar_url(calendar)) }}
+    {{ forms.render_footer("Save dates", calendar_ui.build_url(calendar)) }}
   </form>
   <script type="module" src="{{ url_for('static', filename='js/datePreview.js') }}"></script>
 {% endblock %}

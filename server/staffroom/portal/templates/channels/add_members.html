@@ -4,13 +4,13 @@
 
 {% set channel_url = url_for(".edit_channel", channel_id=channel.id) %}
 
-{% block back_link %}{{ ui.back_link(channel.title, channel_url) }}{% endblock %}
+{% block back_link %}{{ ui.render_back_link(channel.title, channel_url) }}{% endblock %}
 {% block title %}Add members{% endblock %}
 {% block subtitle %}New members can read the channel’s earlier messages.{% endblock %}
 
 {% block content %}
-  {% call forms.post_form(form, class="card card-narrow") %}
-    <div class="card-body">{{ forms.field(form.member_ids) }}</div>
-    {{ forms.footer("Add members", channel_url) }}
+  {% call forms.render_form(form, class="card card-narrow") %}
+    <div class="card-body">{{ forms.render_field(form.member_ids) }}</div>
+    {{ forms.render_footer("Add members", channel_url) }}
   {% endcall %}
 {% endblock %}

@@ -5,11 +5,11 @@
 {% block subtitle %}These apply to everyone on this server.{% endblock %}
 
 {% block content %}
-  {% call forms.post_form(form, class="card card-narrow") %}
+  {% call forms.render_form(form, class="card card-narrow") %}
     <div class="card-body field-stack">
-      {{ forms.field(form["name"]) }}
-      {{ forms.field(form.time_zone) }}
+      {{ forms.render_field(form["name"]) }}
+      {{ forms.render_field(form.time_zone) }}
     </div>
-    {{ forms.footer("Save changes") }}
+    {{ forms.render_footer("Save changes") }}
   {% endcall %}
 {% endblock %}

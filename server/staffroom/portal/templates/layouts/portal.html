@@ -4,8 +4,8 @@
 {% block body %}
   <a class="visually-hidden-focusable skip-link btn btn-primary" href="#content">Skip to content</a>
   {% include "layouts/sidebar.html" %}
-  <main id="content" class="portal-page" data-people-url="{{ url_for('portal.people.suggest_people') }}">
-    {{ ui.flashed_messages() }}
+  <main id="content" class="portal-page" data-user-search-url="{{ url_for('portal.users.suggest_users') }}">
+    {{ ui.render_flashed_messages() }}
     {% block back_link %}{% endblock %}
     <div class="page-header">
       {% block header_image %}{% endblock %}

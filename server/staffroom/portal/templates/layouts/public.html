@@ -9,7 +9,7 @@
       <span class="brand-name">Staffroom</span>
     </div>
     <div class="card">
-      {{ ui.flashed_messages() }}
+      {{ ui.render_flashed_messages() }}
       {% block content %}{% endblock %}
     </div>
     <p class="text-secondary text-center small">{% block footnote %}{% endblock %}</p>

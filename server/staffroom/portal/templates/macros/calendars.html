@@ -1,18 +1,18 @@
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
 
-{% macro calendar_url(calendar) -%}
+{% macro build_url(calendar) -%}
   {{ url_for("portal.calendars.edit_calendar", calendar_id=calendar.id) }}
 {%- endmacro %}
 
-{% macro date_summary(exception, note=none, tone="neutral") %}
+{% macro render_date_summary(exception, note=none, tone="neutral") %}
   {% set tile %}<time class="date-tile tone-{{ tone }}" datetime="{{ exception.date }}"><small>{{ exception.date.strftime("%b") }}</small> {{ exception.date.day }}</time>{% endset %}
-  {{ ui.list_item(tile, exception.name, [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | join_details) }}
+  {{ ui.render_list_item(tile, exception.name, [labels.WEEKDAY_LABELS[exception.date.isoweekday()], note] | join_details) }}
 {% endmacro %}
 
-{% macro form_fields(form) %}
+{% macro render_form_fields(form) %}
   <div class="card-body field-stack">
-    {{ forms.field(form.name, autocomplete="off") }}
+    {{ forms.render_field(form.name, autocomplete="off") }}
     <fieldset class="field">
       <legend class="form-label">{{ form.working_weekdays.label.text }}</legend>
       <div class="weekday-picker">
@@ -20,7 +20,7 @@
           <label class="toggle">{{ option(aria_label=option.label.text) }}{{ option.label.text[:3] }}</label>
         {% endfor %}
       </div>
-      {{ forms.field_note(form.working_weekdays) }}
+      {{ forms.render_field_note(form.working_weekdays) }}
     </fieldset>
   </div>
 {% endmacro %}

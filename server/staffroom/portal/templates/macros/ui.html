@@ -1,23 +1,23 @@
 {# `name` is a Feather icon. A `tone` is neutral, accent, duty, success, warning or danger. #}
 
-{% macro icon(name) -%}
+{% macro render_icon(name) -%}
   <svg class="icon" aria-hidden="true"><use href="{{ url_for('static', filename='vendor/feather/feather-sprite.svg') }}#{{ name }}"/></svg>
 {%- endmacro %}
 
-{% macro icon_tile(name, tone="accent") -%}
-  <span class="icon-tile tone-{{ tone }}">{{ icon(name) }}</span>
+{% macro render_icon_tile(name, tone="accent") -%}
+  <span class="icon-tile tone-{{ tone }}">{{ render_icon(name) }}</span>
 {%- endmacro %}
 
-{% macro chip(label, tone="neutral") -%}
+{% macro render_chip(label, tone="neutral") -%}
   <span class="chip tone-{{ tone }}">{{ label }}</span>
 {%- endmacro %}
 
-{% macro avatar(user) -%}
+{% macro render_avatar(user) -%}
   <span class="avatar avatar-{{ user.id | get_avatar_color_index }}" aria-hidden="true">{{ user.display_name | get_initials }}</span>
 {%- endmacro %}
 
 {# With `url`, the whole enclosing `linked-row` is a link. #}
-{% macro list_item(image, title, detail=none, url=none) %}
+{% macro render_list_item(image, title, detail=none, url=none) %}
   <span class="media">
     {{ image }}
     <span class="text-stack">
@@ -32,36 +32,36 @@
 {% endmacro %}
 
 {# The name links to the user's page. With `url`, the enclosing `linked-row` links there instead. #}
-{% macro person(user, detail=none, is_linked=true, url=none) %}
-  {% set profile_link %}<a href="{{ url_for('portal.people.edit_person', user_id=user.id) }}">{{ user.display_name }}</a>{% endset %}
-  {{ list_item(avatar(user), profile_link if is_linked and not url else user.display_name, detail, url) }}
+{% macro render_user(user, detail=none, is_linked=true, url=none) %}
+  {% set profile_link %}<a href="{{ url_for('portal.users.edit_user', user_id=user.id) }}">{{ user.display_name }}</a>{% endset %}
+  {{ render_list_item(render_avatar(user), profile_link if is_linked and not url else user.display_name, detail, url) }}
 {% endmacro %}
 
 {# The body of a `call` block is the row's button or status. #}
-{% macro action_row(icon_name, title, description) %}
-  <div class="card-row action-row">{{ list_item(icon_tile(icon_name), title, description) }}{{ caller() }}</div>
+{% macro render_action_row(icon_name, title, description) %}
+  <div class="card-row action-row">{{ render_list_item(render_icon_tile(icon_name), title, description) }}{{ caller() }}</div>
 {% endmacro %}
 
-{% macro statistic(label, count, icon_name, tone) %}
+{% macro render_statistic(label, count, icon_name, tone) %}
   <li class="card statistic">
-    {{ icon_tile(icon_name, tone) }}
+    {{ render_icon_tile(icon_name, tone) }}
     <span class="text-stack"><strong>{{ "{:,}".format(count) }}</strong> <small>{{ label }}</small></span>
   </li>
 {% endmacro %}
 
-{% macro age(instant) -%}
+{% macro render_age(instant) -%}
   <time datetime="{{ instant.isoformat(timespec='seconds') }}" title="{{ instant | format_instant }}">{{ instant | format_age }}</time>
 {%- endmacro %}
 
-{% macro link_button(label, url, style="secondary", icon_name=none) %}
-  <a class="btn btn-{{ style }}" href="{{ url }}">{{ icon(icon_name) if icon_name }}{{ label }}</a>
+{% macro render_link_button(label, url, style="secondary", icon_name=none) %}
+  <a class="btn btn-{{ style }}" href="{{ url }}">{{ render_icon(icon_name) if icon_name }}{{ label }}</a>
 {% endmacro %}
 
-{% macro back_link(label, url) %}
-  <a class="back-link d-print-none" href="{{ url }}">{{ icon("chevron-left") }}<span class="line-clamp">{{ label }}</span></a>
+{% macro render_back_link(label, url) %}
+  <a class="back-link d-print-none" href="{{ url }}">{{ render_icon("chevron-left") }}<span class="line-clamp">{{ label }}</span></a>
 {% endmacro %}
 
-{% macro card_header(title, description=none) %}
+{% macro render_card_header(title, description=none) %}
   <div class="card-header">
     <div>
       <h2>{{ title }}</h2>
@@ -72,24 +72,24 @@
 {% endmacro %}
 
 {# The body of a `call` block is the next action. #}
-{% macro empty_state(icon_name, title, description, heading_tag="h2") %}
+{% macro render_empty_state(icon_name, title, description, heading_tag="h2") %}
   <div class="empty-state">
-    {{ icon_tile(icon_name) }}
+    {{ render_icon_tile(icon_name) }}
     <{{ heading_tag }}>{{ title }}</{{ heading_tag }}>
     <p>{{ description }}</p>
     {{ caller() if caller }}
   </div>
 {% endmacro %}
 
-{% macro notice(message, tone="accent") %}
+{% macro render_notice(message, tone="accent") %}
   <div class="notice tone-{{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">
-    {{ icon({"success": "check-circle", "accent": "info"}.get(tone, "alert-circle")) }}
+    {{ render_icon({"success": "check-circle", "accent": "info"}.get(tone, "alert-circle")) }}
     <span>{{ message }}</span>
   </div>
 {% endmacro %}
 
-{% macro flashed_messages() %}
+{% macro render_flashed_messages() %}
   {% for tone, message in get_flashed_messages(with_categories=true) %}
-    {{ notice(message, tone) }}
+    {{ render_notice(message, tone) }}
   {% endfor %}
 {% endmacro %}

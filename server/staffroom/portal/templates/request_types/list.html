@@ -1,9 +1,9 @@
 {% extends "layouts/portal.html" %}
 {% import "macros/lists.html" as lists %}
-{% import "macros/requests.html" as request_parts %}
+{% import "macros/requests.html" as request_ui %}
 {% import "macros/ui.html" as ui %}
 
-{% macro carry_over(policy) %}
+{% macro render_carry_over(policy) %}
   {% if policy.max_carry_over_days == 0 %}
     No carry-over
   {% else %}
@@ -13,18 +13,18 @@
 
 {% block title %}Request types{% endblock %}
 {% block subtitle %}What people can ask for, who approves it and how many days they get.{% endblock %}
-{% block actions %}{{ ui.link_button("Add type", url_for(".create_type"), "primary", "plus") }}{% endblock %}
+{% block actions %}{{ ui.render_link_button("Add type", url_for(".create_type"), "primary", "plus") }}{% endblock %}
 
 {% block content %}
   <div class="list-toolbar">
     <nav class="tabs" aria-label="Status">
-      {{ lists.tab("Active", url_for(".list_types"), not query.is_archived) }}
-      {{ lists.tab("Archived", url_for(".list_types", is_archived="true"), query.is_archived) }}
+      {{ lists.render_tab("Active", url_for(".list_types"), not query.is_archived) }}
+      {{ lists.render_tab("Archived", url_for(".list_types", is_archived="true"), query.is_archived) }}
     </nav>
   </div>
   <div class="card">
     {% if page.rows %}
-      {% call lists.table(["Type", "Approval route", "Allowance"]) %}
+      {% call lists.render_table(["Type", "Approval route", "Allowance"]) %}
         {% for request_type in page.rows | map(attribute="RequestType") %}
           <tr class="linked-row">
             <td>
@@ -34,15 +34,15 @@
                 "destination" if request_type.needs_destination,
                 "calendar days" if request_type.counts_calendar_days,
               ] %}
-              {{ ui.list_item(request_parts.type_tile(request_type), request_type.label, details | join_details, url_for(".edit_type", type_id=request_type.id)) }}
+              {{ ui.render_list_item(request_ui.render_type_tile(request_type), request_type.label, details | join_details, url_for(".edit_type", type_id=request_type.id)) }}
             </td>
             <td data-label="Approval route">
               <span class="status-line">
                 {% for step in request_type.route %}
-                  {{ ui.icon("chevron-right") if not loop.first }}
-                  {{ ui.chip(step.named_user.display_name if step.named_user else labels.APPROVER_ROLE_LABELS[step.role]) }}
+                  {{ ui.render_icon("chevron-right") if not loop.first }}
+                  {{ ui.render_chip(step.named_user.display_name if step.named_user else labels.APPROVER_ROLE_LABELS[step.role]) }}
                 {% else %}
-                  {{ ui.chip("Approved at once", "success") }}
+                  {{ ui.render_chip("Approved at once", "success") }}
                 {% endfor %}
               </span>
             </td>
@@ -50,7 +50,7 @@
               <td data-label="Allowance">
                 <span class="text-stack">
                   {{ request_type.accrual.annual_days | format_count("day") }} a year{{ ", month by month" if request_type.accrual.method == "monthly" }}
-                  <small>{{ carry_over(request_type.accrual) }}</small>
+                  <small>{{ render_carry_over(request_type.accrual) }}</small>
                 </span>
               </td>
             {% else %}
@@ -59,11 +59,11 @@
           </tr>
         {% endfor %}
       {% endcall %}
-      {{ lists.pagination(page) }}
+      {{ lists.render_pagination(page) }}
     {% elif query.is_archived %}
-      {{ ui.empty_state("archive", "No archived types", "Archive a type to stop new requests and keep its history.") }}
+      {{ ui.render_empty_state("archive", "No archived types", "Archive a type to stop new requests and keep its history.") }}
     {% else %}
-      {{ ui.empty_state("tag", "No request types", "Add or restore one, so that people can send requests.") }}
+      {{ ui.render_empty_state("tag", "No request types", "Add or restore one, so that people can send requests.") }}
     {% endif %}
   </div>
 {% endblock %}

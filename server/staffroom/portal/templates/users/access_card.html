@@ -1,9 +1,9 @@
 {% import "macros/forms.html" as forms %}
-{% import "macros/people.html" as people %}
+{% import "macros/users.html" as user_ui %}
 {% import "macros/ui.html" as ui %}
 
 <section class="card">
-  {% call ui.card_header("Portal access") %}{{ people.portal_status(portal_status) }}{% endcall %}
+  {% call ui.render_card_header("Portal access") %}{{ user_ui.render_portal_status(portal_status) }}{% endcall %}
   <div class="card-body card-summary">
     <p>
       {% if portal_status == "registered" %}Has a password and can sign in.
@@ -16,9 +16,9 @@
       {% set link_name = "password reset link" if portal_status == "registered" else "invitation" %}
       {% set url = url_for("portal.invitations.send_password_link", user_id=user.id) %}
       {% if is_mail_configured() %}
-        {{ forms.action_button("Email " ~ link_name, url, icon_name="send") }}
+        {{ forms.render_action_button("Email " ~ link_name, url, icon_name="send") }}
       {% elif can_deliver_password_links() %}
-        {{ forms.action_button("Show " ~ link_name, url, icon_name="link") }}
+        {{ forms.render_action_button("Show " ~ link_name, url, icon_name="link") }}
       {% else %}
         <p>This server doesn’t send email. An administrator can hand over the {{ link_name }}.</p>
       {% endif %}

@@ -8,7 +8,7 @@ from staffroom.accounts.schemas import DirectoryQuery, UserInput
 from staffroom.accounts.service import get_field_value
 from staffroom.calendars.queries import list_calendars
 from staffroom.portal.forms.base import FilterForm, PortalForm
-from staffroom.portal.forms.fields import DateTextField, DaysField, PersonField, build_choices
+from staffroom.portal.forms.fields import DateTextField, DaysField, UserField, build_choices
 from staffroom.portal.labels import ROLE_LABELS
 
 
@@ -21,7 +21,7 @@ def list_department_choices() -> list[SelectChoice]:
     return build_choices({name: name for name in list_departments()}, "All departments")
 
 
-class PeopleFilterForm(FilterForm[DirectoryQuery]):
+class UserFilterForm(FilterForm[DirectoryQuery]):
     input_model = DirectoryQuery
 
     query = SearchField("Search by name or email")
@@ -30,14 +30,14 @@ class PeopleFilterForm(FilterForm[DirectoryQuery]):
     is_active = SelectField("Status", choices=build_choices({"false": "Deactivated"}, "Active"))
 
 
-class PersonForm(PortalForm[UserInput]):
+class UserForm(PortalForm[UserInput]):
     input_model = UserInput
 
     display_name = StringField("Full name")
     email = EmailField("Work email")
     job_title = StringField("Job title")
     department = StringField("Department", render_kw={"list": "departments"})
-    manager_id = PersonField("Manager", description="Approves this person’s requests.")
+    manager_id = UserField("Manager", description="Approves this person’s requests.")
     calendar_id = SelectField(
         "Calendar", choices=list_calendar_choices, description="Working days and holidays."
     )

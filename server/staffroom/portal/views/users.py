@@ -13,17 +13,17 @@ from staffroom.company.queries import get_company_today
 from staffroom.devices.queries import list_user_devices
 from staffroom.employee_requests.directory import list_recent_requests
 from staffroom.portal.access import HR_ROLES, PortalBlueprint, get_portal_user
-from staffroom.portal.forms.people import PeopleFilterForm, PersonForm
+from staffroom.portal.forms.users import UserFilterForm, UserForm
 from staffroom.portal.responses import redirect_with_message, render_form_page
 
-blueprint = PortalBlueprint("people", __name__, roles=HR_ROLES)
+blueprint = PortalBlueprint("users", __name__, roles=HR_ROLES)
 
 
 @blueprint.get("/people")
-def list_people() -> ResponseReturnValue:
-    filters = PeopleFilterForm()
+def list_users() -> ResponseReturnValue:
+    filters = UserFilterForm()
     return render_template(
-        "people/list.html",
+        "users/list.html",
         filters=filters,
         page=directory.list_users(filters.parse_input()),
         active_count=directory.count_active_users(),
@@ -32,8 +32,8 @@ def list_people() -> ResponseReturnValue:
 
 
 @blueprint.get("/people/suggestions")
-def suggest_people() -> ResponseReturnValue:
-    """List the options of a person picker."""
+def suggest_users() -> ResponseReturnValue:
+    """List the options of a user picker."""
     text = ColleagueQuery.model_validate(request.args.to_dict()).query
     return [
         {"value": user.id, "text": user.display_name, "email": user.email}
@@ -42,20 +42,20 @@ def suggest_people() -> ResponseReturnValue:
 
 
 @blueprint.route("/people/new", methods=["GET", "POST"])
-def create_person() -> ResponseReturnValue:
-    form = PersonForm(None, actor=get_portal_user())
+def create_user() -> ResponseReturnValue:
+    form = UserForm(None, actor=get_portal_user())
     if form.is_submitted():
         with form.capture_errors():
             user = service.create_user(form.parse_input(), actor=get_portal_user())
-            location = url_for(".edit_person", user_id=user.id)
+            location = url_for(".edit_user", user_id=user.id)
             return redirect_with_message(f"Added {user.display_name}.", location)
-    return render_form_page("people/new.html", form, departments=directory.list_departments())
+    return render_form_page("users/new.html", form, departments=directory.list_departments())
 
 
 @blueprint.route("/people/<uuid:user_id>", methods=["GET", "POST"])
-def edit_person(user_id: UUID) -> ResponseReturnValue:
+def edit_user(user_id: UUID) -> ResponseReturnValue:
     user, actor = get_user(user_id), get_portal_user()
-    form = PersonForm(user, actor=actor)
+    form = UserForm(user, actor=actor)
     if form.is_submitted():
         with form.capture_errors():
             service.update_user(user_id, form.parse_input(), actor=actor)
@@ -63,7 +63,7 @@ def edit_person(user_id: UUID) -> ResponseReturnValue:
             location = request.path if actor.role in HR_ROLES else None
             return redirect_with_message("Changes saved.", location)
     return render_form_page(
-        "people/edit.html",
+        "users/edit.html",
         form,
         user=user,
         departments=directory.list_departments(),
@@ -76,12 +76,12 @@ def edit_person(user_id: UUID) -> ResponseReturnValue:
 
 
 @blueprint.post("/people/<uuid:user_id>/deactivate")
-def deactivate_person(user_id: UUID) -> ResponseReturnValue:
+def deactivate_user(user_id: UUID) -> ResponseReturnValue:
     user = service.deactivate_user(user_id, actor=get_portal_user())
     return redirect_with_message(f"Deactivated {user.display_name}.")
 
 
 @blueprint.post("/people/<uuid:user_id>/reactivate")
-def reactivate_person(user_id: UUID) -> ResponseReturnValue:
+def reactivate_user(user_id: UUID) -> ResponseReturnValue:
     user = service.reactivate_user(user_id, actor=get_portal_user())
     return redirect_with_message(f"Reactivated {user.display_name}.")

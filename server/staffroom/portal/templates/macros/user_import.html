@@ -1,12 +1,11 @@
 {% import "macros/lists.html" as lists %}
-{% import "macros/ui.html" as ui %}
 
 {% set MAX_VISIBLE_ROW_COUNT = 500 %}
 
 {# The body of a `call` block receives an item and returns its cells. #}
-{% macro bounded_table(headings, items) %}
+{% macro render_bounded_table(headings, items) %}
   {% set render_cells = caller %}
-  {% call lists.table(headings) %}
+  {% call lists.render_table(headings) %}
     {% for item in items[:MAX_VISIBLE_ROW_COUNT] %}<tr>{{ render_cells(item) }}</tr>{% endfor %}
   {% endcall %}
   {% if items | length > MAX_VISIBLE_ROW_COUNT %}
@@ -14,7 +13,7 @@
   {% endif %}
 {% endmacro %}
 
-{% macro cell_value(values, field_name, empty_text="–") -%}
+{% macro render_cell_value(values, field_name, empty_text="–") -%}
   {% set value = values.get(field_name) %}
   {%- if value is none %}{{ empty_text }}
   {%- elif value is string %}{{ value }}

@@ -13,7 +13,7 @@ from tests.support.statements import count_statements
 NEW_PERSON = {"display_name": "Ada Lovelace", "email": "ada@acme.example"}
 
 
-def edit_person(portal, user, **fields):
+def edit_user(portal, user, **fields):
     values = {"display_name": user.display_name, "email": user.email, "role": user.role, **fields}
     return portal.post(f"/portal/people/{user.id}", values)
 
@@ -51,25 +51,25 @@ def test_refused_form_keeps_the_typed_values(hr_portal, employee):
 
 
 def test_manager_cycle_is_explained(hr_portal, employee, manager):
-    response = edit_person(hr_portal, manager, manager_id=employee.id)
+    response = edit_user(hr_portal, manager, manager_id=employee.id)
 
     assert "people can’t report to themselves or their own team" in response.text
 
 
 def test_blank_manager_removes_the_manager(hr_portal, employee):
-    edit_person(hr_portal, employee, manager_id="")
+    edit_user(hr_portal, employee, manager_id="")
 
     assert employee.manager_id is None
 
 
 def test_allowance_accepts_a_decimal_comma(hr_portal, employee):
-    edit_person(hr_portal, employee, annual_days="22,5")
+    edit_user(hr_portal, employee, annual_days="22,5")
 
     assert 'value="22.5"' in hr_portal.get(f"/portal/people/{employee.id}").text
 
 
 def test_role_submitted_by_hr_is_ignored(hr_portal, employee):
-    edit_person(hr_portal, employee, role="admin", job_title="Driver")
+    edit_user(hr_portal, employee, role="admin", job_title="Driver")
 
     assert (employee.role, employee.job_title) == (Role.EMPLOYEE, "Driver")
 
@@ -77,7 +77,7 @@ def test_role_submitted_by_hr_is_ignored(hr_portal, employee):
 def test_own_edit_by_hr_keeps_the_restricted_fields(hr_portal, hr_user, manager):
     hr_user.manager = manager
 
-    edit_person(hr_portal, hr_user, job_title="HR lead")
+    edit_user(hr_portal, hr_user, job_title="HR lead")
 
     assert (hr_user.job_title, hr_user.manager) == ("HR lead", manager)
 
@@ -116,9 +116,7 @@ def test_next_page_keeps_the_filter(hr_portal):
 
     next_url = html.unescape(re.search(r'href="([^"]+)">Next page', first_page)[1])
 
-    assert re.findall(r'<a class="row-title.*>(.+)</a>', hr_portal.get(next_url).text) == [
-        "Driver"
-    ]
+    assert re.findall(r'<a class="row-title.*>(.+)</a>', hr_portal.get(next_url).text) == ["Driver"]
 
 
 def test_list_uses_a_constant_number_of_statements(hr_portal, employee):

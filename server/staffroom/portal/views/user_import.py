@@ -8,7 +8,7 @@ from pydantic import Base64UrlBytes, TypeAdapter
 from staffroom.accounts.invitees import count_invitees
 from staffroom.portal.access import get_portal_user
 from staffroom.portal.formatting import format_count
-from staffroom.portal.forms.import_files import PeopleFileForm
+from staffroom.portal.forms.import_files import UserFileForm
 from staffroom.portal.responses import redirect_with_message, render_form_page, send_download
 from staffroom.portal.uploads import create_import_blueprint
 from staffroom.user_import import service
@@ -17,22 +17,22 @@ from staffroom.user_import.plan import ImportPlan, RowAction
 
 CONTENT_ADAPTER = TypeAdapter(Base64UrlBytes)
 
-blueprint = create_import_blueprint("people_import", __name__)
+blueprint = create_import_blueprint("user_import", __name__)
 
 
 @blueprint.route("/people/import", methods=["GET", "POST"])
-def preview_people() -> ResponseReturnValue:
-    form = PeopleFileForm()
+def preview_import() -> ResponseReturnValue:
+    form = UserFileForm()
     if form.is_submitted():
         with form.capture_errors():
             content = form.read_file()
             plan = service.preview_import(content, actor=get_portal_user())
             return render_cell_errors(plan) if plan.errors else render_preview(plan, content)
-    return render_form_page("people_import/upload.html", form)
+    return render_form_page("user_import/upload.html", form)
 
 
 @blueprint.post("/people/import/confirm")
-def import_people() -> ResponseReturnValue:
+def import_users() -> ResponseReturnValue:
     content = CONTENT_ADAPTER.validate_python(request.form["content"])
     plan = service.import_users(content, actor=get_portal_user())
     if plan.errors:
@@ -42,7 +42,7 @@ def import_people() -> ResponseReturnValue:
 
 @blueprint.get("/people/import/next-steps")
 def show_next_steps() -> ResponseReturnValue:
-    return render_template("people_import/next_steps.html", invitee_count=count_invitees())
+    return render_template("user_import/next_steps.html", invitee_count=count_invitees())
 
 
 @blueprint.get("/people/import/template.csv")
@@ -60,9 +60,9 @@ def describe_result(plan: ImportPlan) -> str:
 
 
 def render_preview(plan: ImportPlan, content: bytes) -> ResponseReturnValue:
-    """The page carries the file, so that the server keeps nothing of an abandoned import."""
+    """The page embeds `content`, so that the server stores nothing until the confirmation."""
     return render_template(
-        "people_import/preview.html",
+        "user_import/preview.html",
         plan=plan,
         columns=COLUMNS,
         encoded_content=urlsafe_b64encode(content).decode(),
@@ -70,4 +70,4 @@ def render_preview(plan: ImportPlan, content: bytes) -> ResponseReturnValue:
 
 
 def render_cell_errors(plan: ImportPlan) -> ResponseReturnValue:
-    return render_template("people_import/errors.html", form=PeopleFileForm(), plan=plan), 422
+    return render_template("user_import/errors.html", form=UserFileForm(), plan=plan), 422
