@@ -9,7 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@noble',
   '@scure',
   '@shopify',
-  'rn-emoji-keyboard',
+  'gemoji',
   'standard-navigation',
 ];
 

@@ -59,8 +59,6 @@ test('pressing an own reaction removes it', async () => {
 });
 
 test('the emoji picker adds the selected emoji', async () => {
-  // rn-emoji-keyboard uses `InteractionManager`, which logs one deprecation warning.
-  jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
   const server = await launchWithMessage(REACTED_MESSAGE);
   const addReaction = server.stubRoute('post', REACTIONS_PATH, () => REACTED_MESSAGE);
 
