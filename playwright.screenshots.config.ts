@@ -20,7 +20,13 @@ export default defineConfig({
   workers: 2,
   projects: [
     { name: 'portal', testMatch: 'screenshots.ts', workers: 1 },
-    { ...appProject, name: 'app', testMatch: 'screenshots.ts', fullyParallel: true, teardown: 'workday' },
+    {
+      ...appProject,
+      name: 'app',
+      testMatch: 'screenshots.ts',
+      fullyParallel: true,
+      teardown: 'workday',
+    },
     // Runs after `app`, because it changes the demo company.
     { ...appProject, name: 'workday', testMatch: '*.spec.ts', workers: 1 },
   ],
@@ -29,7 +35,7 @@ export default defineConfig({
     defineDemoServer('live', PORTS.live),
     defineDemoServer('test', PORTS.test),
     {
-      command: `expo export --platform web dev && expo serve --port ${PORTS.preview} dev`,
+      command: `expo export --platform web dev && python3 -m http.server --bind 127.0.0.1 --directory dev/dist ${PORTS.preview} 2>/dev/null`,
       env: { EXPO_OFFLINE: '1' },
       url: getOrigin(PORTS.preview),
       timeout: 600_000,

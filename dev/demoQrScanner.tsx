@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { useState } from 'react';
 
+import { ScannerFrame } from '@/components/onboarding/ScannerFrame';
 import {
   Avatar,
   ListRow,
@@ -54,11 +55,13 @@ export const demoQrScanner: QrScanner = {
 function DemoScannerView({ onScan }: QrScannerViewProps) {
   const [host, setHost] = useState(LIVE_HOST);
   const [isPreapproved, setIsPreapproved] = useState(true);
+  const [isFrameShown, setIsFrameShown] = useState(false);
   const codeRequest = useMutation({
     mutationFn: (email: string) => issueEnrollmentCode(host, email, { isPreapproved }),
     onSuccess: (code) => onScan(JSON.stringify({ host, code })),
   });
 
+  if (isFrameShown) return <ScannerFrame />;
   return (
     <ScrollContent>
       <SegmentedControl options={SERVER_OPTIONS} selectedValue={host} onSelect={setHost} />
@@ -85,6 +88,7 @@ function DemoScannerView({ onScan }: QrScannerViewProps) {
           onChange={setIsPreapproved}
         />
         <ListRow title="Scan an unrelated QR code" onPress={() => onScan('WIFI:S:Guests;;')} />
+        <ListRow title="Show the camera frame" onPress={() => setIsFrameShown(true)} />
       </RowGroup>
     </ScrollContent>
   );

@@ -2,11 +2,11 @@
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 8020);
 
 export const PORTS = {
-  portal: FIRST_PORT,
-  preview: FIRST_PORT + 1,
-  live: FIRST_PORT + 2,
+  live: FIRST_PORT,
   // The development entry expects the test server one port above the live server.
-  test: FIRST_PORT + 3,
+  test: FIRST_PORT + 1,
+  preview: FIRST_PORT + 2,
+  portal: FIRST_PORT + 3,
 };
 
 export function getOrigin(port: number): string {

@@ -42,7 +42,7 @@ for (const [name, screen] of Object.entries(SCREENS)) {
       const page = await openScreen(openApp, screen, interceptCalls(/./, respondWithStressData));
       await waitUntilLoaded(page);
       await emulateFontScale(page, STRESS_FONT_SCALE);
-      await captureState(page, `${name}-stress`, [PHONES.large, PHONES.small]);
+      await captureState(page, `${name}-stress`, [PHONES.small, PHONES.large]);
     });
   }
 

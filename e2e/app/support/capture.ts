@@ -1,33 +1,47 @@
 import { expect, type Page } from '@playwright/test';
 
-import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { emulatePhone, type Phone, PHONES } from './phones';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 
-// Sheets and lists are animated by script, so Playwright cannot finish their animations.
-const ANIMATION_DURATION_MS = 700;
+const LAYOUT_POLL_INTERVAL_MS = 350;
 const CONTROL_SELECTOR =
   'input, textarea, select, [role=button], [role=tab], [role=switch], [role=radio], [role=checkbox]';
 
 export async function waitUntilLoaded(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
-/** Checks the page's controls, and saves a light and a dark screenshot for each of `phones`. */
+/** Saves a light and a dark screenshot on each of `phones`, and checks the controls on the last. */
 export async function captureState(
   page: Page,
   name: string,
-  phones: Phone[] = [PHONES.medium, PHONES.small],
+  phones: Phone[] = [PHONES.small, PHONES.medium],
 ): Promise<void> {
-  expect.soft(await listControlFaults(page), `controls of ${name}`).toEqual([]);
   for (const phone of phones) {
     await emulatePhone(page, phone);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForStableLayout(page);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+      await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+      );
       await page.screenshot({ path: `screenshots/app/${name}-${phone.width}-${colorScheme}.png` });
     }
   }
+  expect.soft(await listControlFaults(page), `controls of ${name}`).toEqual([]);
+}
+
+/** Sheets and lists are animated by script, so Playwright cannot finish their animations. */
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async (intervalMs) => {
+    const readLayout = () =>
+      [...document.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect().y).join();
+    let previousLayout;
+    do {
+      previousLayout = readLayout();
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), intervalMs));
+    } while (readLayout() !== previousLayout);
+  }, LAYOUT_POLL_INTERVAL_MS);
 }
 
 /** Describes each visible control that has no label or too small a touch target. */

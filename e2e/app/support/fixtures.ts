@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { PORTS } from '../../servers';
 import { enrollAs } from './actions';
 import { emulatePhone, PHONES } from './phones';
+import { PORTS } from '../../servers';
 
 const ALLOWED_HOSTS = [PORTS.preview, PORTS.live, PORTS.test].map((port) => `localhost:${port}`);
 
