@@ -57,7 +57,7 @@ export const darkColors: Colors = {
   shadow: '#00000066',
 };
 
-const AVATAR_COLORS = [
+export const AVATAR_COLORS = [
   '#4470cf',
   '#1f8060',
   '#22808a',

@@ -6,3 +6,9 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** The padding of a row inside a card. */
 export const rowPadding = { paddingVertical: 12, paddingHorizontal: 14 };
+
+/** Returns the style that extends a control of `height` to 44 dp without moving its neighbors. */
+export function extendTouchHeight(height: number) {
+  const extension = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
+  return { paddingVertical: extension, marginVertical: -extension };
+}

@@ -8,7 +8,7 @@ import { ZoomableView } from '@/components/attachments/ZoomableView';
 import { Button, Notice, ScreenFooter } from '@/components/ui';
 import { useAttachmentUri } from '@/hooks/attachments/useAttachmentUri';
 import { describeError } from '@/services/api/describeError';
-import { createThemedStyles, useTheme } from '@/theme';
+import { createThemedStyles, darkTheme, ThemeContext, useTheme } from '@/theme';
 
 export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const { attachment } = route.params;
@@ -30,7 +30,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
       <ScreenFooter style={styles.footer}>
         {contentQuery.isPending && <ActivityIndicator aria-label="Loading" color={colors.white} />}
         {contentQuery.isLoadingError && (
-          <>
+          <ThemeContext value={darkTheme}>
             <Notice tone="danger" message={describeError(contentQuery.error)} />
             <Button
               label="Try again"
@@ -38,7 +38,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
               variant="secondary"
               onPress={contentQuery.refetch}
             />
-          </>
+          </ThemeContext>
         )}
       </ScreenFooter>
     </View>

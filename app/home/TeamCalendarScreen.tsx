@@ -1,15 +1,7 @@
 import { TeamCalendar } from '@/components/absences/calendar/TeamCalendar';
-import {
-  ErrorState,
-  RowsSkeleton,
-  Screen,
-  ScrollContent,
-  Skeleton,
-  SkeletonBlock,
-  StackHeader,
-} from '@/components/ui';
+import { TeamCalendarSkeleton } from '@/components/absences/calendar/TeamCalendarSkeleton';
+import { ErrorState, Screen, StackHeader } from '@/components/ui';
 import { useWorkCalendar } from '@/hooks/calendars/useWorkCalendar';
-import { radii } from '@/theme';
 
 export function TeamCalendarScreen() {
   return (
@@ -25,12 +17,5 @@ function TeamCalendarContent() {
 
   if (schedule) return <TeamCalendar schedule={schedule} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return (
-    <ScrollContent>
-      <Skeleton>
-        <SkeletonBlock height={320} borderRadius={radii.lg} />
-      </Skeleton>
-      <RowsSkeleton rowCount={3} />
-    </ScrollContent>
-  );
+  return <TeamCalendarSkeleton />;
 }

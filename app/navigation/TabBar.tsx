@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/theme';
@@ -63,8 +63,13 @@ function TabButton({ name, count, isSelected, onPress }: TabButtonProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.card },
-  tab: { flex: 1, minHeight: 54, alignItems: 'center', paddingTop: 8, gap: 2 },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 6, gap: 2 },
   label: { fontSize: 11, lineHeight: 14 },
   badge: { position: 'absolute', top: 3, left: '55%' },
 }));

@@ -1,4 +1,6 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EnrollmentForm } from '@/components/onboarding/EnrollmentForm';
 import { EnrollmentScanner } from '@/components/onboarding/EnrollmentScanner';
@@ -6,10 +8,12 @@ import { Screen, StackHeader } from '@/components/ui';
 import { useCameraPermission } from '@/hooks/enrollment/useCameraPermission';
 import { useEnrollDevice } from '@/hooks/enrollment/useEnrollDevice';
 import type { EnrollmentInput } from '@/services/servers/enrollmentInput';
+import { darkTheme, ThemeContext, useTheme } from '@/theme';
 
 import type { ScreenProps } from '../navigation/types';
 
 export function EnrollScreen({ navigation }: ScreenProps<'Enroll'>) {
+  const theme = useTheme();
   const cameraPermission = useCameraPermission();
   const enrollment = useEnrollDevice();
   const [prefersTyping, setPrefersTyping] = useState(false);
@@ -28,25 +32,35 @@ export function EnrollScreen({ navigation }: ScreenProps<'Enroll'>) {
   }
 
   return (
-    <Screen avoidsKeyboard>
-      <StackHeader title="Add server" backAction="close" />
-      {isScanning && (
-        <EnrollmentScanner
-          isSubmitting={enrollment.isPending}
-          submitError={enrollment.error}
-          onSubmit={submitCode}
-          onClearError={enrollment.reset}
-          onOpenForm={toggleInputMethod}
-        />
-      )}
-      {!isScanning && !cameraPermission.isPending && (
-        <EnrollmentForm
-          isSubmitting={enrollment.isPending}
-          submitError={enrollment.error}
-          onSubmit={submitCode}
-          onOpenScanner={canScan ? toggleInputMethod : undefined}
-        />
-      )}
-    </Screen>
+    <ThemeContext value={isScanning ? darkTheme : theme}>
+      {isScanning && <StatusBar style="light" />}
+      <Screen avoidsKeyboard={!isScanning}>
+        <View style={styles.header}>
+          <StackHeader title="Add server" backAction="close" />
+        </View>
+        {isScanning && (
+          <EnrollmentScanner
+            isSubmitting={enrollment.isPending}
+            submitError={enrollment.error}
+            onSubmit={submitCode}
+            onClearError={enrollment.reset}
+            onOpenForm={toggleInputMethod}
+          />
+        )}
+        {!isScanning && !cameraPermission.isPending && (
+          <EnrollmentForm
+            isSubmitting={enrollment.isPending}
+            submitError={enrollment.error}
+            onSubmit={submitCode}
+            onOpenScanner={canScan ? toggleInputMethod : undefined}
+          />
+        )}
+      </Screen>
+    </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // Stays above the camera, which fills the screen.
+  header: { zIndex: 1 },
+});

@@ -38,7 +38,7 @@ export function ServerListScreen({ navigation }: ScreenProps<'ServerList'>) {
       <ScreenFooter>
         <Button label="Add server" icon="plus" onPress={() => navigation.navigate('Enroll')} />
         <Text variant="footnote" color="secondary" align="center">
-          Your code is in your company&apos;s portal,{'\n'}under Security › Devices.
+          Your code is in your company&apos;s portal, under&nbsp;Security&nbsp;›&nbsp;Devices.
         </Text>
       </ScreenFooter>
     </Screen>

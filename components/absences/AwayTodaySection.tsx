@@ -25,7 +25,7 @@ export function AwayTodaySection() {
       {absencesQuery.data ? (
         <SummaryCard absences={absencesQuery.data} />
       ) : (
-        <SectionFallback query={absencesQuery} />
+        <SectionFallback query={absencesQuery} rowCount={1} />
       )}
     </Section>
   );

@@ -19,13 +19,14 @@ interface ProfileAvatarProps {
 export function ProfileAvatar({ user, size = 40, isInsideButton = false }: ProfileAvatarProps) {
   // Not a boolean, because a list can recycle this row for another user while the sheet is open.
   const [shownUser, setShownUser] = useState<UserSummary | null>(null);
+  const touchExtension = Math.max(0, (MIN_TOUCH_SIZE - size) / 2);
 
   return (
     <>
       <Touchable
         {...(isInsideButton ? NESTED_PROPS : { 'aria-label': `Profile of ${user.displayName}` })}
-        hitSlop={Math.max(0, (MIN_TOUCH_SIZE - size) / 2)}
         onPress={() => setShownUser(user)}
+        style={{ padding: touchExtension, margin: -touchExtension }}
       >
         <Avatar user={user} size={size} />
       </Touchable>

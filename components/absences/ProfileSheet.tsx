@@ -27,7 +27,7 @@ export function ProfileSheet({ user, onClose }: { user: UserSummary; onClose: ()
     <Sheet onClose={onClose}>
       <View style={styles.heading}>
         <Avatar user={user} size={72} />
-        <View>
+        <View style={styles.text}>
           <Text role="heading" variant="title" align="center">
             {user.displayName}
           </Text>
@@ -80,5 +80,6 @@ export function ProfileSheet({ user, onClose }: { user: UserSummary; onClose: ()
 }
 
 const styles = StyleSheet.create({
+  text: { alignSelf: 'stretch' },
   heading: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, SelectPill } from '@/components/ui';
 import { usePendingApprovals } from '@/hooks/approvals/usePendingApprovals';
+import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
 import type { ApprovalFilter } from '@/services/approvals/types';
 import { CATEGORY_LABELS } from '@/services/requests/describeRequest';
 import { spacing } from '@/theme';
@@ -18,6 +19,7 @@ interface ApprovalFiltersProps {
 }
 
 export function ApprovalFilters({ filter, onChange }: ApprovalFiltersProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const pendingCount = usePendingApprovals(filter.category).data?.totalCount;
   const selectedCategory = CATEGORY_OPTIONS.find(({ value }) => value === filter.category);
 
@@ -25,7 +27,10 @@ export function ApprovalFilters({ filter, onChange }: ApprovalFiltersProps) {
     <View style={styles.filters}>
       <SegmentedControl<ApprovalFilter['status']>
         options={[
-          { value: 'pending', label: pendingCount ? `Pending · ${pendingCount}` : 'Pending' },
+          {
+            value: 'pending',
+            label: pendingCount && !isNarrowScreen ? `Pending · ${pendingCount}` : 'Pending',
+          },
           { value: 'approved', label: 'Approved' },
           { value: 'rejected', label: 'Rejected' },
         ]}

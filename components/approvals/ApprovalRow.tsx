@@ -1,11 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ApprovalContext } from '@/components/absences/ApprovalContext';
@@ -14,6 +8,7 @@ import { StatusChip } from '@/components/requests/StatusChip';
 import { Text, Touchable } from '@/components/ui';
 import { useDecideRequest } from '@/hooks/approvals/useDecideRequest';
 import { useExitAnimation } from '@/hooks/ui/useExitAnimation';
+import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
 import { describeBalancesAfter } from '@/services/balances/describeBalance';
 import { formatDateRange, getDateRange } from '@/services/calendars/localDates';
 import { describeDuration } from '@/services/requests/describeRequest';
@@ -22,9 +17,6 @@ import { rowPadding, spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { DecisionButtons } from './DecisionButtons';
-
-// On a narrower screen, the avatar and both buttons would leave the text one or two words a line.
-const MIN_WIDTH_FOR_AVATAR = 350;
 
 interface ApprovalRowProps {
   request: EmployeeRequest;
@@ -36,11 +28,10 @@ interface ApprovalRowProps {
 /** Holds the state of its request's decision, so a list must key it by the request's ID. */
 export function ApprovalRow({ request, isDetailed = false, style }: ApprovalRowProps) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const exitAnimation = useExitAnimation();
   const decision = useDecideRequest(request, exitAnimation.startAnimation);
   const isDecidable = request.ownStep?.state === 'pending';
-  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useIsNarrowScreen();
 
   return (
     <Animated.View onLayout={exitAnimation.onLayout} style={exitAnimation.style}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
 import { useBalances } from '@/hooks/balances/useBalances';
+import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
 import { formatDays } from '@/services/balances/describeBalance';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
@@ -12,6 +13,7 @@ import { BalanceBar } from './BalanceBar';
 /** The annual balance at a glance, with the button that starts a new request. */
 export function BalanceSummary() {
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const balancesQuery = useBalances();
   const balances = balancesQuery.data?.items;
   const balance = balances?.find(({ isAnnual }) => isAnnual) ?? balances?.[0];
@@ -19,6 +21,14 @@ export function BalanceSummary() {
     accessibilityHint: 'Opens your balance',
     onPress: () => navigation.navigate('Balance'),
   };
+  const newRequestButton = (
+    <Button
+      label="New request"
+      icon="plus"
+      size="compact"
+      onPress={() => navigation.navigate('NewRequest')}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -38,13 +48,7 @@ export function BalanceSummary() {
         ) : (
           <FigureFallback query={balancesQuery} />
         )}
-        <Button
-          label="New request"
-          icon="plus"
-          size="compact"
-          onPress={() => navigation.navigate('NewRequest')}
-          style={styles.button}
-        />
+        {!isNarrowScreen && newRequestButton}
       </View>
       {balance && (
         <Touchable {...linkProps} style={styles.bar}>
@@ -57,6 +61,7 @@ export function BalanceSummary() {
           <SkeletonBlock width="40%" height={16} />
         </Skeleton>
       )}
+      {isNarrowScreen && <View style={styles.footer}>{newRequestButton}</View>}
     </Card>
   );
 }
@@ -91,10 +96,9 @@ function FigureFallback({ query }: { query: ReturnType<typeof useBalances> }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  // The figure takes the free width of a shared line; a button that wraps fills its own line.
-  figure: { flexGrow: 1000, flexShrink: 1 },
-  button: { flexGrow: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figure: { flex: 1 },
+  footer: { marginTop: spacing.md },
   entitlement: { letterSpacing: 0, lineHeight: 32 },
   bar: { paddingTop: 10 },
   skeleton: { gap: spacing.md },

@@ -5,6 +5,7 @@ import {
   EmptyState,
   ErrorState,
   RowGroup,
+  RowsSkeleton,
   Section,
   Skeleton,
   SkeletonBlock,
@@ -20,7 +21,16 @@ import { LedgerSection } from './LedgerSection';
 export function YearBalances({ year }: { year: number | null }) {
   const balancesQuery = useBalances(year);
 
-  if (balancesQuery.isPending) return <ChartSkeleton />;
+  if (balancesQuery.isPending) {
+    return (
+      <>
+        <ChartSkeleton />
+        <Card>
+          <RowsSkeleton rowCount={3} leadingSize={0} />
+        </Card>
+      </>
+    );
+  }
   if (!balancesQuery.data) {
     return <ErrorState error={balancesQuery.error} onRetry={balancesQuery.refetch} />;
   }

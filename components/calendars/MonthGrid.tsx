@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
+import { spacing } from '@/theme';
 
 import { MonthHeader, type MonthNavigationProps } from './MonthHeader';
 
@@ -26,7 +27,7 @@ export function MonthGrid({ renderDay, ...navigationProps }: MonthGridProps) {
   const firstWeekday = (getCalendars()[0].firstWeekday ?? 2) - 1;
 
   return (
-    <View>
+    <View style={styles.grid}>
       <MonthHeader {...navigationProps} firstWeekday={firstWeekday} />
       <RenderDayContext value={renderDay}>
         <Calendar
@@ -54,5 +55,7 @@ function EmptyHeader() {
 }
 
 const styles = StyleSheet.create({
+  // Takes part of the card's padding, so that a day is 44 dp wide on a screen of 360 dp.
+  grid: { marginHorizontal: -spacing.sm },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });

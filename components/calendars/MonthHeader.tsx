@@ -62,7 +62,7 @@ function formatWeekdayInitial(weekday: number): string {
 }
 
 const styles = StyleSheet.create({
-  navigation: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  navigation: { flexDirection: 'row', alignItems: 'center', marginLeft: spacing.sm },
   weekdays: { flexDirection: 'row' },
   fill: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ColleagueRow } from '@/components/colleagues/ColleagueRow';
-import { ErrorState, IconTile, ListRow, RowGroup, RowsSkeleton, Section } from '@/components/ui';
+import { IconTile, ListRow, RowGroup, Section, SectionFallback } from '@/components/ui';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import { useOpenDirectMessage } from '@/hooks/conversations/useOpenDirectMessage';
 import type { Conversation } from '@/services/conversations/types';
@@ -33,12 +33,7 @@ export function MembersSection({ channel }: { channel: Conversation }) {
             onPress={() => navigation.navigate('AddMembers', params)}
           />
         )}
-        {membersQuery.isPending && (
-          <RowsSkeleton rowCount={Math.min(channel.memberCount, MAX_ROW_COUNT)} />
-        )}
-        {membersQuery.isLoadingError && (
-          <ErrorState error={membersQuery.error} onRetry={membersQuery.refetch} />
-        )}
+        {!membersQuery.data && <SectionFallback query={membersQuery} />}
         {membersQuery.data?.slice(0, MAX_ROW_COUNT).map((member) => (
           <ColleagueRow
             key={member.id}

@@ -1,9 +1,8 @@
 import { type BarcodeSettings, Camera, CameraView } from 'expo-camera';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ScannerFrame } from '@/components/onboarding/ScannerFrame';
 import type { QrScanner, QrScannerViewProps } from '@/services/native/QrScanner';
-import { createThemedStyles } from '@/theme';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
@@ -12,20 +11,16 @@ export const cameraQrScanner: QrScanner = {
   View: CameraScannerView,
 };
 
+/** The camera fills the whole screen, and the frame the space between its header and footer. */
 function CameraScannerView({ onScan }: QrScannerViewProps) {
-  const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <>
       <CameraView
         barcodeScannerSettings={BARCODE_SETTINGS}
         onBarcodeScanned={({ data }) => onScan(data)}
         style={StyleSheet.absoluteFill}
       />
       <ScannerFrame />
-    </View>
+    </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, backgroundColor: colors.black },
-}));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
-import { createThemedStyles, radii, rowPadding, spacing, useTheme } from '@/theme';
+import { createThemedStyles, spacing, useTheme } from '@/theme';
 
 const CORNER_PATHS = [
   'M2 50V22A20 20 0 0 1 22 2H50',
@@ -17,20 +17,20 @@ export function ScannerFrame() {
 
   return (
     <View style={styles.overlay}>
-      <Svg width={250} height={250}>
-        <Path
-          d={CORNER_PATHS}
-          fill="none"
-          stroke={colors.white}
-          strokeWidth={4}
-          strokeLinecap="round"
-        />
-      </Svg>
-      <View style={styles.hint}>
-        <Text variant="preview" weight="medium" color="white" align="center">
-          Point the camera at the QR code
-        </Text>
+      <View style={styles.frame}>
+        <Svg width={250} height={250}>
+          <Path
+            d={CORNER_PATHS}
+            fill="none"
+            stroke={colors.white}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        </Svg>
       </View>
+      <Text variant="headline" color="white" align="center">
+        Point the camera at the QR code
+      </Text>
     </View>
   );
 }
@@ -43,5 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xl,
     padding: spacing.lg,
   },
-  hint: { ...rowPadding, borderRadius: radii.xl, backgroundColor: colors.backdrop },
+  // The shadow dims the camera around the frame, so that the text over it stays legible.
+  frame: { borderRadius: 22, boxShadow: `0 0 0 1000px ${colors.backdrop}` },
 }));

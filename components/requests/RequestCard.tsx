@@ -30,15 +30,17 @@ export function RequestCard({ request, showsRequester }: RequestCardProps) {
     <RowGroup>
       <View style={styles.heading}>
         <RequestTypeTile type={type} size={48} />
-        <View style={styles.title}>
-          <Text role="heading" variant="title">
-            {type.label}
-          </Text>
-          <Text variant="preview" color="secondary">
-            {days} {getDayUnit(days, type)}
-          </Text>
+        <View style={styles.summary}>
+          <View style={styles.title}>
+            <Text role="heading" variant="title">
+              {type.label}
+            </Text>
+            <Text variant="preview" color="secondary">
+              {days} {getDayUnit(days, type)}
+            </Text>
+          </View>
+          <StatusChip status={request.status} />
         </View>
-        <StatusChip status={request.status} />
       </View>
       {showsRequester && (
         <ListRow
@@ -97,7 +99,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  // The status moves below a title that needs the whole width.
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  title: { flexGrow: 1, flexShrink: 1 },
   dates: { ...rowPadding, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   dateColumn: { flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ export function RequestRow({ request }: { request: EmployeeRequest }) {
       leading={<RequestTypeTile type={request.type} />}
       title={request.type.label}
       subtitle={joinDetails(formatDateRange(getDateRange(request)), describeDuration(request))}
-      trailing={<StatusChip status={request.status} />}
+      status={<StatusChip status={request.status} />}
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     />
   );

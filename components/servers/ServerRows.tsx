@@ -27,7 +27,7 @@ export function ServerRows({ children }: PropsWithChildren) {
           title={profile.name}
           subtitle={formatHost(profile.host)}
           leading={<IconTile icon="server" tone={profile.isActive ? 'accent' : 'duty'} />}
-          trailing={<ServerStatusChip profile={profile} />}
+          status={<ServerStatusChip profile={profile} />}
           disabled={activation.isPending}
           onPress={() => openServer(profile)}
         />

@@ -1,19 +1,19 @@
-import { Avatar, Card, ListRow, RowsSkeleton } from '@/components/ui';
+import { Avatar, Card, ListRow, SectionFallback } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { joinDetails } from '@/utils/text';
 
 export function ProfileCard() {
-  const { data: user, isPending } = useCurrentUser();
+  const userQuery = useCurrentUser();
+  const user = userQuery.data;
+
+  if (!user) return <SectionFallback query={userQuery} rowCount={1} />;
   return (
     <Card>
-      {isPending && <RowsSkeleton rowCount={1} leadingSize={48} />}
-      {user && (
-        <ListRow
-          leading={<Avatar user={user} size={48} />}
-          title={user.displayName}
-          subtitle={joinDetails(user.jobTitle, user.department) || user.email}
-        />
-      )}
+      <ListRow
+        leading={<Avatar user={user} size={48} />}
+        title={user.displayName}
+        subtitle={joinDetails(user.jobTitle, user.department) || user.email}
+      />
     </Card>
   );
 }

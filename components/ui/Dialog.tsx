@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,13 @@ export function Dialog({
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top }]}
         >
-          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            testID="dialog-backdrop"
+            // A press beside an input is meant to hide the keyboard, not to discard the text.
+            onPress={children ? Keyboard.dismiss : onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"

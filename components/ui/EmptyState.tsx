@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
-  text: { maxWidth: 280, gap: 6 },
+  text: { maxWidth: 300, gap: 6 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
 import { type ColorName, rowPadding, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A setting's current value, shown with a chevron. */
   value?: string;
+  /** A chip at the end of the row. On a narrow screen it is shown as a `badge`. */
+  status?: ReactNode;
   trailing?: ReactNode;
   color?: ColorName;
   /** Makes the row one option of a single choice. */
@@ -33,12 +36,14 @@ export function ListRow({
   icon,
   leading,
   value,
+  status,
   trailing,
   color,
   isSelected,
   disabled,
   onPress,
 }: ListRowProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
@@ -53,6 +58,7 @@ export function ListRow({
             {title}
           </Text>
           {badge}
+          {isNarrowScreen && status}
         </View>
         {subtitle ? (
           <Text variant="footnote" color="secondary">
@@ -61,6 +67,7 @@ export function ListRow({
         ) : null}
       </View>
       {value !== undefined && <RowValue value={value} />}
+      {!isNarrowScreen && status}
       {trailing}
       {isSelected && <Icon name="check" color="accent" />}
     </>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -41,7 +41,7 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
-  if (query.isPending) return skeleton;
+  if (query.isPending) return <View style={styles.skeleton}>{skeleton}</View>;
   if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (query.data.length === 0) {
     return <ScrollContent onRefresh={query.refetch}>{emptyState}</ScrollContent>;
@@ -79,5 +79,6 @@ function getItemId(item: { id: string }): string {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { flex: 1, overflow: 'hidden' },
   spinner: { padding: spacing.lg },
 });

@@ -7,11 +7,12 @@ import { RowsSkeleton } from './Skeleton';
 
 interface SectionFallbackProps {
   query: { error: unknown; refetch: () => unknown };
+  rowCount?: number;
   leadingShape?: 'circle' | 'square';
 }
 
 /** The loading or error state of one section of a screen, while its `query` has no data. */
-export function SectionFallback({ query, leadingShape }: SectionFallbackProps) {
+export function SectionFallback({ query, rowCount = 2, leadingShape }: SectionFallbackProps) {
   return (
     <Card>
       {query.error ? (
@@ -29,7 +30,7 @@ export function SectionFallback({ query, leadingShape }: SectionFallbackProps) {
           }
         />
       ) : (
-        <RowsSkeleton rowCount={2} leadingShape={leadingShape} />
+        <RowsSkeleton rowCount={rowCount} leadingShape={leadingShape} />
       )}
     </Card>
   );

@@ -37,6 +37,7 @@ export function SkeletonBlock(dimensions: SkeletonBlockProps) {
 
 interface RowsSkeletonProps {
   rowCount: number;
+  /** 0 is for rows with text only. */
   leadingSize?: number;
   leadingShape?: 'circle' | 'square';
 }
@@ -50,7 +51,9 @@ export function RowsSkeleton({ rowCount, leadingSize = 40, leadingShape }: RowsS
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={leadingSize} height={leadingSize} borderRadius={borderRadius} />
+          {leadingSize > 0 && (
+            <SkeletonBlock width={leadingSize} height={leadingSize} borderRadius={borderRadius} />
+          )}
           <View style={styles.lines}>
             <SkeletonBlock width={index % 2 === 0 ? '45%' : '35%'} height={14} />
             <SkeletonBlock width={index % 2 === 0 ? '70%' : '80%'} />

@@ -40,7 +40,7 @@ export function StackHeader({
         iconSize={24}
         onPress={navigation.goBack}
       />
-      <View style={styles.heading}>
+      <View style={[styles.heading, !trailing && styles.gutter]}>
         {leading}
         <View style={styles.text}>
           <Text role="heading" variant="headline" weight="bold" numberOfLines={1}>
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  gutter: { marginRight: spacing.md },
   text: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

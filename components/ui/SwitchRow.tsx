@@ -1,7 +1,9 @@
+import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles, radii } from '@/theme';
+import { logError } from '@/utils/logError';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -24,6 +26,11 @@ export function SwitchRow({ isOn, disabled, onChange, ...rowProps }: SwitchRowPr
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
 
+  function toggleSwitch() {
+    selectionAsync().catch(logError);
+    onChange(!isOn);
+  }
+
   return (
     <Pressable
       role="switch"
@@ -31,7 +38,7 @@ export function SwitchRow({ isOn, disabled, onChange, ...rowProps }: SwitchRowPr
       accessibilityHint={rowProps.subtitle ?? undefined}
       aria-checked={isOn}
       disabled={disabled}
-      onPress={() => onChange(!isOn)}
+      onPress={toggleSwitch}
     >
       {({ pressed }) => (
         <ListRow

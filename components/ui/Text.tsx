@@ -15,10 +15,18 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
-  align?: 'center' | 'right';
+  /** The default keeps a right-to-left name beside its avatar; `auto` follows the text's script. */
+  align?: 'auto' | 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align = 'left',
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   const defaultColor = HEADING_VARIANTS.includes(variant) ? 'heading' : 'body';
 

@@ -81,6 +81,15 @@ test('a rejection sends its comment', async () => {
   expect(reject.mock.lastCall?.[0].body).toEqual({ comment: 'Stocktaking week', stepOrder: 2 });
 });
 
+test('a press beside the rejection dialog keeps the comment', async () => {
+  await pressButton(REJECT_LABEL);
+  await fillField('Comment (optional)', 'Stocktaking week');
+
+  await userEvent.press(screen.getByTestId('dialog-backdrop', { includeHiddenElements: true }));
+
+  expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Stocktaking week');
+});
+
 test('a comment over 500 characters cannot be sent', async () => {
   await pressButton(REJECT_LABEL);
 

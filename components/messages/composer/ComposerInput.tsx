@@ -3,7 +3,7 @@ import { type TextInput as NativeTextInput, View } from 'react-native';
 
 import { Notice, Text, TextInput } from '@/components/ui';
 import { completeMention, findMentionQuery, getBodyError } from '@/services/messages/messageInput';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { MentionSuggestions } from './MentionSuggestions';
 import { type SubmitAction, SubmitButton } from './SubmitButton';
@@ -101,5 +101,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   field: { flex: 1, alignSelf: 'center', justifyContent: 'center' },
   placeholder: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  input: { maxHeight: 120, paddingTop: 11, paddingBottom: 11 },
+  input: { minHeight: MIN_TOUCH_SIZE, maxHeight: 120, paddingTop: 11, paddingBottom: 11 },
 }));

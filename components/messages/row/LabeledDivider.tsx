@@ -4,19 +4,26 @@ import { Text } from '@/components/ui';
 import { createThemedStyles, spacing } from '@/theme';
 
 interface LabeledDividerProps {
-  label: string;
-  isAccented?: boolean;
+  label?: string;
+  precedesUnread?: boolean;
 }
 
-export function LabeledDivider({ label, isAccented = false }: LabeledDividerProps) {
+export function LabeledDivider({ label, precedesUnread = false }: LabeledDividerProps) {
   const styles = useStyles();
-  const lineStyle = [styles.line, isAccented && styles.accentedLine];
+  const lineStyle = [styles.line, precedesUnread && styles.accentedLine];
   return (
     <View style={styles.divider}>
       <View style={lineStyle} />
-      <Text variant="caption" weight="semibold" color={isAccented ? 'accent' : 'secondary'}>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="caption" weight="semibold" color="secondary">
+          {label}
+        </Text>
+      )}
+      {precedesUnread && (
+        <Text variant="caption" weight="semibold" color="accent">
+          New
+        </Text>
+      )}
       <View style={lineStyle} />
     </View>
   );

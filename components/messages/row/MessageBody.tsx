@@ -58,7 +58,7 @@ export function MessageBody({ body, mentions, isEdited = false, ...textProps }: 
 
   if (body === '') return null;
   return (
-    <Text {...textProps}>
+    <Text {...textProps} align="auto">
       {segments.map(renderSegment)}
       {isEdited && (
         <Text variant="caption" color="secondary" style={styles.editedLabel}>

@@ -52,8 +52,12 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <>
-      {startsDay && <LabeledDivider label={formatDayLabel(item.sentAt)} />}
-      {isFirstUnread && <LabeledDivider label="New" isAccented />}
+      {(startsDay || isFirstUnread) && (
+        <LabeledDivider
+          label={startsDay ? formatDayLabel(item.sentAt) : undefined}
+          precedesUnread={isFirstUnread}
+        />
+      )}
       <Pressable
         accessible={false}
         delayLongPress={LONG_PRESS_DELAY_MS}
@@ -68,7 +72,7 @@ export const MessageRow = memo(function MessageRow({
               <Text variant="headline" numberOfLines={1} style={styles.authorName}>
                 {item.author.displayName}
               </Text>
-              <Text variant="caption" color="secondary">
+              <Text variant="caption" color="secondary" style={styles.time}>
                 {formatTime(item.sentAt)}
               </Text>
             </View>
@@ -102,4 +106,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1, gap: 3 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   authorName: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 }));

@@ -5,12 +5,9 @@ import { LocalFileList } from '@/components/attachments/LocalFileList';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import type { OutboxEntry } from '@/services/messages/outboxStore';
-import { spacing } from '@/theme';
+import { extendTouchHeight, spacing, typography } from '@/theme';
 
 import { MessageBody } from './MessageBody';
-
-// Extends a line of 18 dp to a 44 dp touch target.
-const ACTION_HIT_SLOP = { top: 13, bottom: 13 };
 
 interface OutboxEntryContentProps {
   entry: OutboxEntry;
@@ -47,17 +44,13 @@ export function OutboxEntryContent({ entry, bodyProps, onOptionsPress }: OutboxE
       )}
       {!isSending && (
         <View aria-live="polite" style={styles.actions}>
-          <Touchable
-            hitSlop={ACTION_HIT_SLOP}
-            onPress={() => outbox.retryEntry(entry.idempotencyKey)}
-            style={styles.retry}
-          >
+          <Touchable onPress={() => outbox.retryEntry(entry.idempotencyKey)} style={styles.action}>
             <Icon name="refresh-cw" size={14} color="danger" />
             <Text variant="footnote" weight="medium" color="danger">
               Not sent. Tap to retry
             </Text>
           </Touchable>
-          <Touchable hitSlop={ACTION_HIT_SLOP} onPress={onOptionsPress}>
+          <Touchable onPress={onOptionsPress} style={styles.action}>
             <Text variant="footnote" weight="medium" color="secondary">
               Options
             </Text>
@@ -72,5 +65,10 @@ const styles = StyleSheet.create({
   content: { gap: 3 },
   sending: { opacity: 0.6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  retry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  action: {
+    ...extendTouchHeight(typography.footnote.lineHeight),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

@@ -1,17 +1,17 @@
-import { selectionAsync } from 'expo-haptics';
-import { View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { type PressableProps, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { formatReactorNames } from '@/services/messages/messageTexts';
 import type { Message } from '@/services/messages/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
-import { logError } from '@/utils/logError';
+import { createThemedStyles, extendTouchHeight, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import type { MessageActions } from '../MessageActions';
 
-// Extends a chip of 28 dp to a 44 dp touch target.
-const CHIP_HIT_SLOP = { top: 8, bottom: 8 };
+const CHIP_HEIGHT = 28;
+const CHIP_ANIMATION = ZoomIn.duration(180);
 
 interface ReactionBarProps {
   message: Message;
@@ -23,57 +23,75 @@ export function ReactionBar({ message, actions }: ReactionBarProps) {
   const { userId } = useSession();
   const showReactors = () => actions.openOverlay('reactions', message);
 
-  function toggleReaction(emoji: string) {
-    selectionAsync().catch(logError);
-    actions.toggleReaction(message, emoji);
-  }
-
   return (
     <View style={styles.bar}>
       {message.reactions.map((reaction) => {
-        const isOwn = reaction.userIds.includes(userId);
+        const { emoji, userIds } = reaction;
+        const isOwn = userIds.includes(userId);
         return (
-          <Touchable
-            key={reaction.emoji}
-            aria-label={`${reaction.emoji} ${formatReactorNames(reaction, userId)}`}
-            aria-selected={isOwn}
-            hitSlop={CHIP_HIT_SLOP}
-            onPress={actions.canModify ? () => toggleReaction(reaction.emoji) : showReactors}
+          <ReactionChip
+            key={emoji}
+            aria-label={`${emoji} ${formatReactorNames(reaction, userId)}`}
+            isSelected={isOwn}
+            onPress={
+              actions.canModify ? () => actions.toggleReaction(message, emoji) : showReactors
+            }
             onLongPress={showReactors}
-            style={[styles.chip, isOwn && styles.ownChip]}
           >
-            <Text variant="footnote" weight="semibold" color={isOwn ? 'accent' : 'body'}>
-              {reaction.emoji} {reaction.userIds.length}
-            </Text>
-          </Touchable>
+            <Animated.View key={userIds.length} entering={CHIP_ANIMATION}>
+              <Text variant="footnote" weight="semibold" color={isOwn ? 'accent' : 'body'}>
+                {emoji} {userIds.length}
+              </Text>
+            </Animated.View>
+          </ReactionChip>
         );
       })}
       {actions.canModify && (
-        <Touchable
+        <ReactionChip
           aria-label="Add reaction"
-          hitSlop={CHIP_HIT_SLOP}
           onPress={() => actions.openOverlay('emojiPicker', message)}
-          style={styles.chip}
         >
           <Icon name="smile" size={16} color="secondary" />
-        </Touchable>
+        </ReactionChip>
       )}
     </View>
   );
 }
 
+interface ReactionChipProps extends Omit<PressableProps, 'children' | 'style'>, PropsWithChildren {
+  isSelected?: boolean;
+}
+
+function ReactionChip({ isSelected, children, ...pressableProps }: ReactionChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable {...pressableProps} aria-selected={isSelected} style={styles.target}>
+      <Animated.View
+        entering={CHIP_ANIMATION}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+      >
+        {children}
+      </Animated.View>
+    </Touchable>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 3 },
+  target: extendTouchHeight(CHIP_HEIGHT),
   chip: {
     minWidth: MIN_TOUCH_SIZE,
-    minHeight: 28,
+    minHeight: CHIP_HEIGHT,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
+    overflow: 'hidden',
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
-  ownChip: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  selectedChip: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

@@ -4,10 +4,9 @@ import { Avatar, Chip, Text, Touchable } from '@/components/ui';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { formatLastReplyTime, formatReplyCount } from '@/services/messages/messageTexts';
 import type { Message } from '@/services/messages/types';
-import { spacing } from '@/theme';
+import { extendTouchHeight, spacing } from '@/theme';
 
-// Extends the row of 28 dp to a 44 dp touch target.
-const HIT_SLOP = { top: 8, bottom: 8 };
+const ROW_HEIGHT = 28;
 
 interface ReplySummaryProps {
   root: Message;
@@ -17,13 +16,13 @@ interface ReplySummaryProps {
 export function ReplySummary({ root, unreadCount }: ReplySummaryProps) {
   const openThread = useOpenThread();
   return (
-    <Touchable hitSlop={HIT_SLOP} onPress={() => openThread(root)} style={styles.summary}>
+    <Touchable onPress={() => openThread(root)} style={styles.summary}>
       <View style={styles.avatars}>
         {root.recentRepliers.map((user) => (
           <Avatar key={user.id} user={user} size={22} />
         ))}
       </View>
-      <Text variant="preview" weight="semibold" color="accent">
+      <Text variant="preview" weight="semibold" color="accent" style={styles.count}>
         {formatReplyCount(root.replyCount)}
       </Text>
       {unreadCount > 0 && <Chip label={`${unreadCount} new`} tone="accent" />}
@@ -37,7 +36,8 @@ export function ReplySummary({ root, unreadCount }: ReplySummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  avatars: { flexDirection: 'row', gap: spacing.xs },
+  summary: { ...extendTouchHeight(ROW_HEIGHT), flexDirection: 'row', alignItems: 'center', gap: 6 },
+  avatars: { height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  count: { flexShrink: 0 },
   time: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import type { AccessibilityProps } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { Text } from '@/components/ui';
@@ -39,7 +40,10 @@ export function SentMessageContent({
       {message.attachments.length > 0 && (
         <AttachmentList attachments={message.attachments} onLongPress={onLongPress} />
       )}
-      {message.reactions.length > 0 && <ReactionBar message={message} actions={actions} />}
+      {/* Only a change animates, not the reactions with which a row is mounted or recycled. */}
+      <LayoutAnimationConfig key={message.id} skipEntering>
+        {message.reactions.length > 0 && <ReactionBar message={message} actions={actions} />}
+      </LayoutAnimationConfig>
       {showsReplySummary && message.replyCount > 0 && (
         <ReplySummary root={message} unreadCount={unreadReplyCount} />
       )}

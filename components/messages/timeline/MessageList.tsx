@@ -14,6 +14,7 @@ import {
 import { spacing } from '@/theme';
 
 import type { MessageActions } from '../MessageActions';
+import { HistoryFallback } from './HistoryFallback';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { PageStatus } from './PageStatus';
 import { MessageRow } from '../row/MessageRow';
@@ -24,6 +25,8 @@ const CONVERSATION_POSITION = { startRenderingFromBottom: true };
 
 interface MessageListProps extends TimelineState {
   actions: MessageActions;
+  /** The key of the row whose message is open in the editor. */
+  editedRowKey: string | null;
 }
 
 export function MessageList({
@@ -36,6 +39,7 @@ export function MessageList({
   loadNewerPage,
   loadLatestPage,
   actions,
+  editedRowKey,
 }: MessageListProps) {
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer, isFetching } = historyQuery;
   const anchorRow = findAnchorRow(rows, anchorSequenceNumber);
@@ -55,11 +59,17 @@ export function MessageList({
       <MessageRow
         {...row}
         isThreadRoot={row.item.threadRootId !== timeline.threadRootId}
-        isHighlighted={isAnchorHighlighted && key === anchorRow?.key}
+        isHighlighted={key === editedRowKey || (isAnchorHighlighted && key === anchorRow?.key)}
         unreadReplyCount={unreadThread?.unreadCount ?? 0}
         actions={actions}
       />
     );
+  }
+
+  function renderFooter() {
+    if (!historyQuery.data) return <HistoryFallback historyQuery={historyQuery} />;
+    if (!hasNewer) return null;
+    return <PageStatus label="Load more messages" isLoading={isFetching} onLoad={loadNewerPage} />;
   }
 
   return (
@@ -85,11 +95,7 @@ export function MessageList({
             />
           ) : null
         }
-        ListFooterComponent={
-          hasNewer || !historyQuery.data ? (
-            <PageStatus label="Load more messages" isLoading={isFetching} onLoad={loadNewerPage} />
-          ) : null
-        }
+        ListFooterComponent={renderFooter()}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { type TimelineOptions, useTimeline } from '@/hooks/messages/useTimeline'
 import { useToggleReaction } from '@/hooks/messages/useToggleReaction';
 import { getItemKey } from '@/services/messages/timelineRows';
 import type { Message } from '@/services/messages/types';
+import { logError } from '@/utils/logError';
 
 import { ComposerFooter } from '../composer/ComposerFooter';
 import type { MessageActions, OverlayKind } from '../MessageActions';
@@ -28,7 +30,10 @@ export function TimelineView(options: TimelineOptions) {
       canModify: !conversation.isArchived,
       openOverlay: (kind, item) => setOverlay({ kind, rowKey: getItemKey(item) }),
       startEditing: setEditedMessage,
-      toggleReaction: (message, emoji) => toggleReaction({ message, emoji }),
+      toggleReaction: (message, emoji) => {
+        selectionAsync().catch(logError);
+        toggleReaction({ message, emoji });
+      },
     }),
     [conversation.isArchived, toggleReaction],
   );
@@ -38,7 +43,14 @@ export function TimelineView(options: TimelineOptions) {
     if (rows.length > 0 || historyQuery.hasNextPage) {
       // A list takes its scroll position when it mounts, so each newly loaded history gets its own.
       const listKey = `${anchorSequenceNumber}:${hasHistory}`;
-      return <MessageList key={listKey} {...timelineState} actions={actions} />;
+      return (
+        <MessageList
+          key={listKey}
+          {...timelineState}
+          actions={actions}
+          editedRowKey={editedMessage && getItemKey(editedMessage)}
+        />
+      );
     }
     if (hasHistory) return <TimelineEmptyState conversation={conversation} />;
     return <TimelinePlaceholder error={historyQuery.error} onRetry={historyQuery.refetch} />;
