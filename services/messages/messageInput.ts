@@ -1,4 +1,4 @@
-import type { UserSummary } from '@/services/api/types';
+import type { Colleague, UserSummary } from '@/services/api/types';
 import { countCharacters, formatCount } from '@/utils/text';
 
 const MAX_BODY_LENGTH = 10_000;
@@ -33,6 +33,13 @@ export function selectSuggestions<User extends UserSummary>(
   return candidates
     .sort((first, second) => Number(startsWord(second)) - Number(startsWord(first)))
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Adds the job title when one of `members` has the same name, so that only `user` is mentioned. */
+export function getMentionName(user: Colleague, members: UserSummary[]): string {
+  const { id, displayName, jobTitle } = user;
+  const isAmbiguous = members.some((other) => other.id !== id && other.displayName === displayName);
+  return isAmbiguous && jobTitle ? `${displayName} (${jobTitle})` : displayName;
 }
 
 /** Replaces the partial name before `cursorIndex` with `displayName`. */

@@ -2,6 +2,7 @@ import {
   completeMention,
   findMentionQuery,
   getBodyError,
+  getMentionName,
   selectSuggestions,
 } from '@/services/messages/messageInput';
 
@@ -30,4 +31,13 @@ test('completeMention keeps the text after the cursor', () => {
 
 test('getBodyError counts an emoji as one character', () => {
   expect(getBodyError('👍'.repeat(10_000))).toBeNull();
+});
+
+test.each([
+  ['Omar Haddad', 'Omar Haddad (Driver)'],
+  ['Omar Khan', 'Omar Khan'],
+])('getMentionName gives %s, in a channel with Omar Haddad, as %s', (displayName, expected) => {
+  const driver = { id: 'user-driver', displayName, jobTitle: 'Driver', department: null };
+
+  expect(getMentionName(driver, [OMAR, driver])).toBe(expected);
 });

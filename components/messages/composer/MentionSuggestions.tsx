@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
-import { selectSuggestions } from '@/services/messages/messageInput';
+import { getMentionName, selectSuggestions } from '@/services/messages/messageInput';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { MentionSuggestionRow } from './MentionSuggestionRow';
@@ -26,7 +26,7 @@ export function MentionSuggestions({ conversationId, query, onSelect }: MentionS
         <MentionSuggestionRow
           key={user.id}
           user={user}
-          onPress={() => onSelect(user.displayName)}
+          onPress={() => onSelect(getMentionName(user, members))}
         />
       ))}
     </ScrollView>

@@ -42,3 +42,13 @@ def test_name_mentions_each_active_member_who_has_it(manager_client):
     mentions = send_message(manager_client, channel_id, "@Ann Lee hello").json["mentions"]
 
     assert {mention["id"] for mention in mentions} == {str(members[0].id), str(members[1].id)}
+
+
+def test_job_title_selects_among_members_with_the_same_name(manager_client):
+    driver = UserFactory(display_name="Ann Lee", job_title="Driver")
+    planner = UserFactory(display_name="Ann Lee", job_title="Planner")
+    channel_id = create_channel(manager_client, members=[driver, planner]).json["id"]
+
+    response = send_message(manager_client, channel_id, "@Ann Lee (Driver) hello")
+
+    assert response.json["mentions"] == [{"id": str(driver.id), "displayName": "Ann Lee (Driver)"}]

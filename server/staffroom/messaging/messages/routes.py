@@ -32,7 +32,8 @@ def list_messages(conversation_id: UUID, query: HistoryQuery) -> MessagePage:
 def send_message(conversation_id: UUID, body: MessageInput) -> MessageResponse:
     """Send a message. Repeating an `idempotencyKey` returns the stored message.
 
-    `@displayName` mentions each active member with that name. `details.reason` of a 422 is
+    `@displayName` mentions each active member with that name, and `@displayName (jobTitle)`
+    selects among them. `details.reason` of a 422 is
     `message_empty`, `thread_root_invalid`, `attachment_unavailable` or `idempotency_key_reused`,
     and of a 403 `channel_archived`, `announcement_channel` or `recipient_deactivated`.
     """
