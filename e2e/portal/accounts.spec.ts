@@ -23,6 +23,7 @@ test('sign-in returns to the requested page', async ({ page }) => {
 test('a user signs out from the menu on a phone', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 780 });
   await signIn(page, 'omar');
+  await page.goto('/portal/');
 
   await page.getByRole('button', { name: 'Open menu' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();

@@ -12,7 +12,7 @@ def list_event_labels(portal, query_string):
     return re.findall(r'<tr>\s+<td>.+?"row-title">(.+?)<', page, re.DOTALL)
 
 
-def test_person_filter_lists_their_events_newest_first(admin_portal, admin, manager):
+def test_user_filter_lists_their_events_newest_first(admin_portal, admin, manager):
     deactivate_user(manager.id, actor=admin)
 
     labels = list_event_labels(admin_portal, f"user_id={manager.id}")
@@ -33,7 +33,7 @@ def test_date_filter_uses_the_company_time_zone(admin_portal):
     assert labels == ["Person added"]
 
 
-def test_changed_fields_are_named_in_plain_words(admin_portal, employee):
+def test_changed_fields_are_shown_by_label(admin_portal, employee):
     values = {"job_title": "Driver", "manager_id": ""}
 
     admin_portal.post(f"/portal/people/{employee.id}", values)

@@ -34,13 +34,15 @@ def test_preview_ignores_a_date_that_is_already_stored(hr_portal, calendar_path)
 def test_event_name_stays_text(hr_portal, calendar_path):
     page = hr_portal.upload(f"{calendar_path}/import", CONTENT).text
 
-    assert ("&lt;b&gt;Fair" in page, "<b>" in page) == (True, False)
+    assert "&lt;b&gt;Fair" in page
+    assert "<b>" not in page
 
 
 def test_other_file_is_refused_beside_the_field(hr_portal, calendar_path):
     response = hr_portal.upload(f"{calendar_path}/import", b"email,name")
 
-    assert (response.status_code, "This file isn’t a calendar." in response.text) == (422, True)
+    assert response.status_code == 422
+    assert "This file isn’t a calendar." in response.text
 
 
 def test_region_preview_proposes_its_holidays_but_not_its_half_days(hr_portal, calendar_path):

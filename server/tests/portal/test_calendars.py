@@ -33,7 +33,8 @@ def test_hr_creates_a_calendar(hr_portal):
 def test_invalid_change_is_refused(hr_portal, part_time_calendar, values, expected_message):
     response = hr_portal.post(f"/portal/calendars/{part_time_calendar.id}", values)
 
-    assert (response.status_code, expected_message in response.text) == (422, True)
+    assert response.status_code == 422
+    assert expected_message in response.text
 
 
 def test_hr_changes_the_name_and_weekdays(hr_portal, part_time_calendar):
@@ -76,7 +77,8 @@ def test_page_lists_the_dates_of_the_selected_year(hr_portal, calendar_path):
 
     page = hr_portal.get(f"{calendar_path}?year=2028").text
 
-    assert ("2027-05-03" in page, "2028-05-01" in page) == (False, True)
+    assert "2027-05-03" not in page
+    assert "2028-05-01" in page
 
 
 def test_hr_adds_a_date(hr_portal, calendar_path):

@@ -17,7 +17,7 @@ def list_conversation_titles(device_client):
     return sorted(item["title"] for item in device_client.get("/conversations").json["items"])
 
 
-def test_everyone_joins_a_new_default_channel(admin_portal, employee_client):
+def test_every_user_joins_a_new_default_channel(admin_portal, employee_client):
     admin_portal.post("/portal/channels/new", {"title": "#news", "is_default": "y"})
 
     assert list_conversation_titles(employee_client) == ["general", "news"]
@@ -47,7 +47,7 @@ def test_admin_adds_a_member(admin_portal, channel, employee, employee_client):
     assert list_conversation_titles(employee_client) == ["general", "treasury"]
 
 
-def test_adding_nobody_is_refused(admin_portal, channel):
+def test_empty_member_list_is_refused(admin_portal, channel):
     assert admin_portal.post(f"/portal/channels/{channel.id}/members").status_code == 422
 
 
@@ -70,7 +70,8 @@ def test_channel_page_shows_members_but_no_message(admin_portal, channel, manage
 
     page = admin_portal.get(f"/portal/channels/{channel.id}").text
 
-    assert ("Maya Chen" in page, body in page) == (True, False)
+    assert "Maya Chen" in page
+    assert body not in page
 
 
 def test_dm_has_no_page(admin_portal, employee, manager_client):

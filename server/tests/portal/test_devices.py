@@ -35,7 +35,7 @@ def test_bulk_approval_changes_only_the_listed_pending_devices(admin_portal, emp
     assert [device.status for device in devices] == ["active", "revoked", "pending"]
 
 
-def test_revoked_phone_is_shown_as_told_after_its_next_call(admin_portal, employee_client):
+def test_revocation_is_shown_as_delivered_after_the_next_call(admin_portal, employee_client):
     admin_portal.post(f"/portal/devices/{employee_client.device_id}/revoke")
     assert "Phone not told yet" in admin_portal.get("/portal/devices").text
 
@@ -47,13 +47,15 @@ def test_revoked_phone_is_shown_as_told_after_its_next_call(admin_portal, employ
 def test_status_filter_omits_other_devices(admin_portal, pending_device, manager_client):
     page = admin_portal.get("/portal/devices?status=pending").text
 
-    assert ("Omar Haddad" in page, "Maya Chen" in page) == (True, False)
+    assert "Omar Haddad" in page
+    assert "Maya Chen" not in page
 
 
 def test_search_finds_a_verification_code(admin_portal, pending_device, manager_client):
     page = admin_portal.get(f"/portal/devices?query={pending_device.verification_code}").text
 
-    assert ("Omar Haddad" in page, "Maya Chen" in page) == (True, False)
+    assert "Omar Haddad" in page
+    assert "Maya Chen" not in page
 
 
 def test_list_uses_a_constant_number_of_statements(admin_portal, pending_device):
@@ -64,13 +66,13 @@ def test_list_uses_a_constant_number_of_statements(admin_portal, pending_device)
     assert count_statements(lambda: admin_portal.get("/portal/devices")) == expected_count
 
 
-def test_user_removes_their_lost_phone(employee_portal, employee_client):
+def test_user_removes_their_own_device(employee_portal, employee_client):
     employee_portal.post(f"/portal/security/devices/{employee_client.device_id}/remove")
 
     assert employee_client.get("/me").json["code"] == "device_revoked"
 
 
-def test_user_cannot_remove_another_users_phone(employee_portal, manager_client):
+def test_user_cannot_remove_another_users_device(employee_portal, manager_client):
     response = employee_portal.post(f"/portal/security/devices/{manager_client.device_id}/remove")
 
     assert (response.status_code, manager_client.device.status) == (404, "active")

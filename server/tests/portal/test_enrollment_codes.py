@@ -31,7 +31,7 @@ def distribute_codes(portal, delivery, users):
     return portal.post("/portal/devices/codes", values)
 
 
-def test_generated_code_enrolls_a_phone_for_its_user(employee_portal, employee):
+def test_generated_code_enrolls_a_device_for_its_user(employee_portal, employee):
     [code] = find_codes(employee_portal.post("/portal/security/devices").text)
 
     assert enroll_device(code).json["userId"] == str(employee.id)
@@ -57,7 +57,7 @@ def test_enrollment_is_reported_to_the_user_by_mail(employee_portal, employee, s
     ]
 
 
-def test_one_action_mails_everyone_without_a_phone(
+def test_one_action_mails_each_user_without_a_device(
     admin_portal, admin, employee, manager_client, sent_mail
 ):
     DeviceClient(admin, DeviceStatus.PENDING)

@@ -114,7 +114,8 @@ def test_password_change_keeps_only_the_current_session(employee_portal, employe
 
     change_password(employee_portal, PASSWORD)
 
-    assert (employee_portal.is_signed_in(), other_portal.is_signed_in()) == (True, False)
+    assert employee_portal.is_signed_in()
+    assert not other_portal.is_signed_in()
 
 
 def test_password_change_requires_the_current_password(employee_portal):

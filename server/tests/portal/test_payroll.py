@@ -44,7 +44,7 @@ def test_export_of_one_month_has_only_its_part_of_a_request(hr_portal, employee)
     assert (start.date(), end.date(), days) == (date(2027, 7, 1), date(2027, 7, 2), 2)
 
 
-def test_namesakes_have_totals_of_their_own(hr_portal):
+def test_users_with_the_same_name_have_separate_totals(hr_portal):
     for user in UserFactory.create_batch(2, display_name="Li Wei"):
         create_approved_request(user)
 

@@ -77,7 +77,7 @@ def test_own_request_cannot_be_recorded(hr_portal, hr_user):
     assert "Send your own requests from the app." in post_recording(hr_portal, hr_user).text
 
 
-def test_recording_form_preselects_the_linked_person(hr_portal, employee):
+def test_recording_form_preselects_the_linked_user(hr_portal, employee):
     assert "Omar Haddad" in hr_portal.get(f"/portal/requests/new?user_id={employee.id}").text
 
 
@@ -113,7 +113,7 @@ def test_timeline_shows_the_cancellation_reason_as_text(hr_portal, employee):
     assert "&lt;b&gt;Ill&lt;/b&gt;" in response.text
 
 
-def test_timeline_says_who_decided_for_whom(hr_portal, hr_user, employee, manager):
+def test_timeline_names_the_delegate_and_the_approver(hr_portal, hr_user, employee, manager):
     change_user(manager, manager_id=hr_user.id)
     create_approved_request(manager, "2027-01-04")
     employee_request = create_pending_request(employee, code="sick")

@@ -46,7 +46,7 @@ def test_type_filter_omits_other_types(hr_portal, mixed_requests):
     assert list_type_labels(hr_portal, f"type={type_id}") == ["Sick leave"]
 
 
-def test_person_filter_omits_other_people(hr_portal, mixed_requests, manager):
+def test_user_filter_omits_other_users(hr_portal, mixed_requests, manager):
     assert list_type_labels(hr_portal, f"user_id={manager.id}") == ["Remote work"]
 
 

@@ -80,3 +80,9 @@ def test_portal_serves_only_the_attachments_of_requests(hr_portal, hr_user, sick
     response = hr_portal.get(f"/portal/requests/{sick_request.id}/attachments/{attachment_id}")
 
     assert response.status_code == 404
+
+
+def test_balances_do_not_reveal_a_redacted_type(admin_portal, employee):
+    request_id = create_approved_request(employee, code="excused").id
+
+    assert "Excused leave" not in admin_portal.get(f"/portal/requests/{request_id}").text

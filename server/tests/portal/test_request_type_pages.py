@@ -37,7 +37,7 @@ def test_route_skips_the_empty_rows(hr_portal, manager):
     ]
 
 
-def test_person_of_a_step_with_another_role_is_ignored(hr_portal, manager):
+def test_named_user_of_a_step_with_another_role_is_ignored(hr_portal, manager):
     values = {"route-0-role": "hr", "route-0-named_user_id": manager.id}
 
     assert create_type(hr_portal, values).route[0].named_user is None

@@ -12,7 +12,7 @@ from staffroom.context import get_settings
 from staffroom.portal.registration import register_portal
 from tests.support.portal import PASSWORD, PortalClient, store_password
 
-REFUSAL = "The email or password is incorrect."
+SIGN_IN_ERROR = "The email or password is incorrect."
 
 
 @pytest.fixture
@@ -28,21 +28,21 @@ def test_email_ignores_case_and_spaces(anonymous_portal, email):
 
 
 def test_wrong_password_is_refused(anonymous_portal, email):
-    assert REFUSAL in anonymous_portal.sign_in(email, "wrong").text
+    assert SIGN_IN_ERROR in anonymous_portal.sign_in(email, "wrong").text
 
 
 def test_unknown_email_gets_the_same_refusal(anonymous_portal):
-    assert REFUSAL in anonymous_portal.sign_in("nobody@acme.example", PASSWORD).text
+    assert SIGN_IN_ERROR in anonymous_portal.sign_in("nobody@acme.example", PASSWORD).text
 
 
 def test_user_without_a_password_is_refused(anonymous_portal, employee):
-    assert REFUSAL in anonymous_portal.sign_in(employee.email, PASSWORD).text
+    assert SIGN_IN_ERROR in anonymous_portal.sign_in(employee.email, PASSWORD).text
 
 
 def test_deactivated_user_is_refused(anonymous_portal, employee, email):
     deactivate_user(employee.id, actor=None)
 
-    assert REFUSAL in anonymous_portal.sign_in(email, PASSWORD).text
+    assert SIGN_IN_ERROR in anonymous_portal.sign_in(email, PASSWORD).text
 
 
 def test_sign_in_is_rate_limited_after_ten_failures(anonymous_portal, email):

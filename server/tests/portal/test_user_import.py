@@ -70,7 +70,8 @@ def test_filled_template_is_accepted(hr_portal):
         IMPORT_PATH, template + b"ada@acme.example,Ada,Analyst,IT,,2024-03-31,25,2"
     ).text
 
-    assert ("31 Mar 2024" in page, "aren’t imported" in page) == (True, False)
+    assert "31 Mar 2024" in page
+    assert "aren’t imported" not in page
 
 
 def test_missing_file_is_asked_for(hr_portal):

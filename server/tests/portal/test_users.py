@@ -10,7 +10,7 @@ from staffroom.accounts.service import deactivate_user
 from tests.support.factories import UserFactory
 from tests.support.statements import count_statements
 
-NEW_PERSON = {"display_name": "Ada Lovelace", "email": "ada@acme.example"}
+NEW_USER_VALUES = {"display_name": "Ada Lovelace", "email": "ada@acme.example"}
 
 
 def edit_user(portal, user, **fields):
@@ -19,7 +19,12 @@ def edit_user(portal, user, **fields):
 
 
 def test_form_creates_a_user(hr_portal, manager):
-    values = {**NEW_PERSON, "manager_id": manager.id, "hire_date": "2020-03-01", "job_title": " "}
+    values = {
+        **NEW_USER_VALUES,
+        "manager_id": manager.id,
+        "hire_date": "2020-03-01",
+        "job_title": " ",
+    }
 
     hr_portal.post("/portal/people/new", values)
 
@@ -38,13 +43,13 @@ def test_form_creates_a_user(hr_portal, manager):
     ],
 )
 def test_invalid_value_is_explained_at_its_field(hr_portal, field_name, value, expected_message):
-    page = hr_portal.post("/portal/people/new", {**NEW_PERSON, field_name: value}).text
+    page = hr_portal.post("/portal/people/new", {**NEW_USER_VALUES, field_name: value}).text
 
     assert re.search(f'id="{field_name}-note".*</svg>(.*)</p>', page)[1] == expected_message
 
 
 def test_refused_form_keeps_the_typed_values(hr_portal, employee):
-    response = hr_portal.post("/portal/people/new", {**NEW_PERSON, "email": employee.email})
+    response = hr_portal.post("/portal/people/new", {**NEW_USER_VALUES, "email": employee.email})
 
     assert "Someone already has this email address." in response.text
     assert 'value="Ada Lovelace"' in response.text
@@ -93,7 +98,8 @@ def test_search_ignores_case_and_accents(hr_portal, manager):
 
     page = hr_portal.get("/portal/people?query=ALVAREZ").text
 
-    assert ("José Álvarez" in page, "Maya Chen" in page) == (True, False)
+    assert "José Álvarez" in page
+    assert "Maya Chen" not in page
 
 
 def test_deactivated_users_are_listed_separately(hr_portal, manager):

@@ -46,7 +46,7 @@ def build_zip(member_name, content):
 
 
 @pytest.mark.parametrize("file_name", EQUIVALENT_FILES)
-def test_file_gives_the_same_row_however_it_was_saved(file_name):
+def test_each_file_format_gives_the_same_row(file_name):
     [row] = parse_file(EQUIVALENT_FILES[file_name]).rows_by_number.values()
 
     assert row.model_dump(by_alias=False, exclude_none=True) == {
@@ -78,7 +78,7 @@ def test_unreadable_file_is_refused_with_its_cause(expected_message):
         parse_file(REFUSED_FILES[expected_message])
 
 
-def test_more_than_10000_people_are_refused():
+def test_more_than_10000_rows_are_refused():
     with pytest.raises(ImportFileError, match="more than 10,000 people"):
         parse_file(build_csv(HEADER, *[ROW] * 10_001))
 
@@ -107,7 +107,7 @@ def test_formula_error_is_not_read_as_text():
     assert list_error_cells(parse_file(content)) == [(3, "Department")]
 
 
-def test_manager_email_column_wins_over_a_manager_name_column():
+def test_manager_email_column_takes_precedence_over_a_manager_name_column():
     content = build_csv("email,name,manager,manager email", "a@acme.example,A,Bo,b@acme.example")
 
     parsed_file = parse_file(content)

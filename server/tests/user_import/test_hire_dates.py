@@ -28,7 +28,7 @@ def parse_hire_dates(*texts):
         "45352",
     ],
 )
-def test_spelling_is_read_as_1_march_2024(text):
+def test_each_format_is_parsed_as_1_march_2024(text):
     assert parse_hire_dates(text).rows_by_number[2].hire_date == date(2024, 3, 1)
 
 
@@ -36,18 +36,18 @@ def test_spelling_is_read_as_1_march_2024(text):
     ("other_text", "expected_date"),
     [("25/03/2024", date(2024, 2, 1)), ("3/25/24", date(2024, 1, 2))],
 )
-def test_another_row_settles_the_order_of_day_and_month(other_text, expected_date):
+def test_another_row_determines_the_order_of_day_and_month(other_text, expected_date):
     assert parse_hire_dates("01/02/2024", other_text).rows_by_number[2].hire_date == expected_date
 
 
-def test_ambiguous_date_is_refused_with_both_meanings():
+def test_ambiguous_date_is_refused_with_both_interpretations():
     assert parse_hire_dates("01/02/2024", "25 March 2024").errors[0].message == (
         "“01/02/2024” is ambiguous: it could be 2 January 2024 or 1 February 2024. "
         "Write it as 2024-01-02 or 2024-02-01."
     )
 
 
-def test_column_with_both_orders_settles_nothing():
+def test_column_with_both_orders_stays_ambiguous():
     parsed_file = parse_hire_dates("01/02/2024", "25/03/2024", "03/25/2024")
 
     assert list_error_cells(parsed_file) == [(2, "Hire date")]

@@ -47,12 +47,14 @@ def record_request() -> ResponseReturnValue:
 def show_request(request_id: UUID) -> ResponseReturnValue:
     viewer = get_portal_user()
     employee_request = load_redacted_response(request_id, viewer=viewer)
-    requester_id = employee_request.requester_id
+    requester_id, year = employee_request.requester_id, employee_request.start.year
+    is_redacted = not can_view_request(request_id, viewer)
     return render_template(
         "requests/detail.html",
         employee_request=employee_request,
-        balances=list_balances([requester_id], [employee_request.start.year]),
-        is_redacted=not can_view_request(request_id, viewer),
+        # The pending days of a balance would reveal the redacted type.
+        balances=[] if is_redacted else list_balances([requester_id], [year]),
+        is_redacted=is_redacted,
         is_editable=can_change_leave([requester_id], actor=viewer),
     )
 

@@ -71,6 +71,6 @@
 }
 
 /* Aligns a wrapped button with the text above it. */
-.action-row .btn {
+:is(.action-row, .timeline) .btn {
   margin-left: 48px;
 }

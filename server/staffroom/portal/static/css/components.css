@@ -58,9 +58,6 @@ a.row-title:hover,
   display: inline-block;
   flex: none;
   width: fit-content;
-  max-width: min(200px, 40vw);
-  overflow: clip;
-  text-overflow: ellipsis;
   padding: 3px 10px;
   border-radius: 12px;
   font-size: 0.75rem;
@@ -68,6 +65,12 @@ a.row-title:hover,
   white-space: nowrap;
 }
 
+/* These can hold the name of a user or a request type. */
+:is(.card-row, .status-line) > .chip {
+  max-width: 160px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
 .status-line {
   display: flex;
   flex-wrap: wrap;

@@ -31,6 +31,7 @@
 .timeline li {
   position: relative;
   display: flex;
+  flex-wrap: wrap;
   align-items: flex-start;
   gap: 12px;
   padding-bottom: 24px;
@@ -46,7 +47,7 @@
   border-radius: 50%;
 }
 .timeline .text-stack {
-  flex: 1;
+  flex: 1 1 160px;
 }
 .timeline-comment {
   width: fit-content;
