@@ -1,6 +1,15 @@
+import { writeFile } from 'node:fs/promises';
+
 import { test } from '@playwright/test';
 
-import { submitForm, clickLink, confirmDialog, openMailedLink, signIn } from './support/actions';
+import {
+  submitForm,
+  clickButton,
+  clickLink,
+  confirmDialog,
+  openMailedLink,
+  signIn,
+} from './support/actions';
 import { expect } from './support/expect';
 import {
   createCalendar,
@@ -36,11 +45,12 @@ test('HR invites the imported users', async ({ page }) => {
   await expect(page.getByLabel('New password')).toBeVisible();
 });
 
-test('a file far over the limit is refused with the limit', async ({ page }) => {
-  const file = { name: 'people.csv', mimeType: 'text/csv', buffer: Buffer.alloc(20 * 1024 ** 2) };
+test('a file far over the limit is refused with the limit', async ({ page }, testInfo) => {
+  const filePath = testInfo.outputPath('people.csv');
+  await writeFile(filePath, Buffer.alloc(20 * 1024 ** 2));
   await page.goto('/portal/people/import');
 
-  await page.getByLabel('Spreadsheet').setInputFiles(file);
+  await page.getByLabel('Spreadsheet').setInputFiles(filePath);
   await submitForm(page, 'Preview');
 
   await expect(page.getByRole('alert')).toContainText('This file is larger than 10 MB.');
