@@ -35,6 +35,7 @@ export default defineConfig({
     defineDemoServer('live', PORTS.live),
     defineDemoServer('test', PORTS.test),
     {
+      // http.server logs each request to stderr.
       command: `expo export --platform web dev && python3 -m http.server --bind 127.0.0.1 --directory dev/dist ${PORTS.preview} 2>/dev/null`,
       env: { EXPO_OFFLINE: '1' },
       url: getOrigin(PORTS.preview),

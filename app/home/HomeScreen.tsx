@@ -1,3 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { AwayTodaySection } from '@/components/absences/AwayTodaySection';
 import { BalanceSummary } from '@/components/balances/BalanceSummary';
 import { HomeHeader } from '@/components/home/HomeHeader';
@@ -9,6 +13,8 @@ import { useScreenRefresh } from '@/hooks/ui/useScreenRefresh';
 import { queryKeys } from '@/services/cache/queryKeys';
 
 export function HomeScreen() {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   const isApprover = useIsApprover();
   const refreshScreen = useScreenRefresh(
     queryKeys.currentUser,
@@ -21,7 +27,7 @@ export function HomeScreen() {
   return (
     <Screen>
       <HomeHeader />
-      <ScrollContent onRefresh={refreshScreen}>
+      <ScrollContent ref={scrollViewRef} onRefresh={refreshScreen}>
         <BalanceSummary />
         {isApprover && <PendingApprovalsSection />}
         <RecentRequestsSection />

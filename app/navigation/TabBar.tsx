@@ -25,7 +25,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           name={route.name as TabName}
           count={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => {
+            // A list listens to this event, and scrolls to its top when its tab is already selected.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(route.name);
+          }}
         />
       ))}
     </View>

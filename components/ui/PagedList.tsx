@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
@@ -34,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
   const contentContainerStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
   const refreshControlProps = usePullToRefresh(query.refetch);
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 

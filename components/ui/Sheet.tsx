@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -59,8 +60,9 @@ export function Sheet({
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      containerComponent={ModalContainer}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       {...(hasOwnScrolling && OWN_SCROLLING_PROPS)}
     >
       {hasOwnScrolling ? (
@@ -81,6 +83,24 @@ export function Sheet({
   );
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
+// The library's background and handle are announced as adjustable controls named "Bottom Sheet".
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -93,13 +113,21 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.background,
-    borderRadius: 0,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
-  handle: { width: 36, backgroundColor: colors.secondary, opacity: 0.4 },
+  handle: {
+    width: 36,
+    height: 4,
+    margin: 10,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.secondary,
+    opacity: 0.4,
+  },
   fixedContent: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

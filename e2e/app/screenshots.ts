@@ -18,6 +18,9 @@ const respondWithServerError = respondWithError(500, 'internal_error');
 // Keeps the unread counts of the shared demo company the same for every screenshot.
 const refuseReadReceipts = interceptCalls(/\/read$/, respondWithServerError);
 
+// A sheet ignores a resize during its animation. The `*.spec.ts` files run with motion.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function openScreen(openApp: OpenApp, screen: Screen, ...setup: Step[]): Promise<Page> {
   const { user = 'Maya Chen', steps } = screen;
   const page = await openApp(user, (newPage) => runSteps(newPage, ...setup, refuseReadReceipts));
@@ -42,7 +45,7 @@ for (const [name, screen] of Object.entries(SCREENS)) {
       const page = await openScreen(openApp, screen, interceptCalls(/./, respondWithStressData));
       await waitUntilLoaded(page);
       await emulateFontScale(page, STRESS_FONT_SCALE);
-      await captureState(page, `${name}-stress`, [PHONES.small, PHONES.large]);
+      await captureState(page, `${name}-stress`, [PHONES.large, PHONES.small]);
     });
   }
 

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { isOutboxEntry, type TimelineRow } from '@/services/messages/timelineRows';
 
@@ -13,6 +14,7 @@ const AUTO_SCROLL_THRESHOLD = 80;
  */
 export function useTimelineScroll(latestRow: TimelineRow | undefined, initialIndex: number) {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const animated = !useReducedMotion();
   const previousOffset = useRef(0);
   const previousLatestRow = useRef(latestRow);
   // Null until the list has its first layout.
@@ -23,8 +25,8 @@ export function useTimelineScroll(latestRow: TimelineRow | undefined, initialInd
     previousLatestRow.current = latestRow;
     if (!latestRow || !previousRow || latestRow.item === previousRow.item) return;
     const isOwnNewMessage = isOutboxEntry(latestRow.item) && latestRow.key !== previousRow.key;
-    if (isAutoScrollOn || isOwnNewMessage) listRef.current?.scrollToEnd({ animated: true });
-  }, [latestRow, isAutoScrollOn]);
+    if (isAutoScrollOn || isOwnNewMessage) listRef.current?.scrollToEnd({ animated });
+  }, [latestRow, isAutoScrollOn, animated]);
 
   function handleLoad() {
     const list = listRef.current;
@@ -50,7 +52,7 @@ export function useTimelineScroll(latestRow: TimelineRow | undefined, initialInd
 
   return {
     isAwayFromEnd: isAutoScrollOn === false,
-    scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
+    scrollToEnd: () => listRef.current?.scrollToEnd({ animated }),
     listProps: { ref: listRef, onLoad: handleLoad, onScroll: handleScroll, onLayout: handleLayout },
   };
 }

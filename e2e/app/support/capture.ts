@@ -11,15 +11,16 @@ export async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
-/** Saves a light and a dark screenshot on each of `phones`, and checks the controls on the last. */
+/** Saves a light and a dark screenshot on each of `phones`, and checks the controls on the first. */
 export async function captureState(
   page: Page,
   name: string,
-  phones: Phone[] = [PHONES.small, PHONES.medium],
+  phones: Phone[] = [PHONES.medium, PHONES.small],
 ): Promise<void> {
   for (const phone of phones) {
     await emulatePhone(page, phone);
     await waitForStableLayout(page);
+    if (phone === phones[0]) expect.soft(await listControlFaults(page), name).toEqual([]);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(
@@ -28,7 +29,6 @@ export async function captureState(
       await page.screenshot({ path: `screenshots/app/${name}-${phone.width}-${colorScheme}.png` });
     }
   }
-  expect.soft(await listControlFaults(page), `controls of ${name}`).toEqual([]);
 }
 
 /** Sheets and lists are animated by script, so Playwright cannot finish their animations. */
