@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useActiveProfile } from '@/hooks/servers/useActiveProfile';
+import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
 import { spacing } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
@@ -12,6 +13,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const profile = useActiveProfile();
   const { data: user } = useCurrentUser();
+  const isNarrowScreen = useIsNarrowScreen();
   const greeting = getGreeting(dayjs().hour());
 
   return (
@@ -27,7 +29,7 @@ export function HomeHeader() {
           </Text>
           <Icon name="chevron-down" size={16} color="secondary" />
         </View>
-        <Text variant="largeTitle" numberOfLines={2}>
+        <Text variant={isNarrowScreen ? 'title' : 'largeTitle'} numberOfLines={2}>
           {user ? `${greeting}, ${getFirstName(user.displayName)}` : greeting}
         </Text>
       </Touchable>
