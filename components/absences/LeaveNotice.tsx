@@ -33,7 +33,7 @@ function NoticeCard({ recipient, status }: { recipient: UserSummary; status: Abs
           {getFirstName(recipient.displayName)} is on leave, {describeReturn(status, today)}
         </Text>
         {delegate && (
-          <Text variant="footnote" color="secondary">
+          <Text variant="footnote" color="secondary" numberOfLines={1} ellipsizeMode="middle">
             {delegate.id === userId ? "You're covering" : `${delegate.displayName} is covering`}
           </Text>
         )}
