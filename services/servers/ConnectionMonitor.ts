@@ -4,7 +4,8 @@ import { hasErrorCode, isConnectionError } from '@/services/api/errors';
 
 export type ConnectionStatus = 'online' | 'offline' | 'deviceUnknown';
 
-const PROBE_INTERVAL_MS = 3000;
+const MIN_PROBE_DELAY_MS = 3000;
+const MAX_PROBE_DELAY_MS = 24_000;
 
 /**
  * Tracks whether the server is reachable. Any call can report it offline, but only a probe reports
@@ -13,6 +14,7 @@ const PROBE_INTERVAL_MS = 3000;
 export class ConnectionMonitor {
   readonly statusStore = createStore<ConnectionStatus>(() => 'online');
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
+  private probeDelayMs = MIN_PROBE_DELAY_MS;
   private isStopped = false;
 
   constructor(private readonly sendProbe: () => Promise<unknown>) {}
@@ -33,8 +35,14 @@ export class ConnectionMonitor {
       this.recordOutage(error);
       return false;
     }
+    this.probeDelayMs = MIN_PROBE_DELAY_MS;
     this.statusStore.setState('online');
     return true;
+  }
+
+  /** Skips the current backoff delay. */
+  probeIfOffline(): void {
+    if (this.statusStore.getState() === 'offline') void this.probeServer();
   }
 
   recordError(error: unknown): void {
@@ -55,8 +63,9 @@ export class ConnectionMonitor {
   }
 
   private scheduleProbe(): void {
-    if (this.isStopped) return;
-    this.probeTimer ??= setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
+    if (this.isStopped || this.probeTimer) return;
+    this.probeTimer = setTimeout(() => void this.probeServer(), this.probeDelayMs);
+    this.probeDelayMs = Math.min(2 * this.probeDelayMs, MAX_PROBE_DELAY_MS);
   }
 
   private cancelScheduledProbe(): void {

@@ -1,3 +1,5 @@
+import type { QueryFilters } from '@tanstack/react-query';
+
 import { EMPTY_BODY_DIGEST } from '@/services/api/RequestSigner';
 import { refetchStaleQueries, refreshQueries } from '@/services/cache/cacheUpdates';
 import { queryKeys } from '@/services/cache/queryKeys';
@@ -9,6 +11,8 @@ import { combineSubscriptions } from '@/utils/combineSubscriptions';
 import type { ServerSession } from './ServerSession';
 
 const SOCKET_HANDSHAKE = { method: 'POST', target: '/socket.io/', bodyDigest: EMPTY_BODY_DIGEST };
+
+const FAILED_QUERIES: QueryFilters = { predicate: ({ state }) => state.status === 'error' };
 
 const MESSAGING_QUERY_KEYS = [
   queryKeys.conversationLists,
@@ -24,8 +28,11 @@ export function connectSessionSocket(
   return network.connectRealtime({
     host,
     createAuth: () => api.createHeaders(SOCKET_HANDSHAKE),
-    // Events are not replayed, so whatever happened while disconnected is fetched.
-    onConnect: () => refreshQueries(queryClient),
+    onConnect() {
+      connection.probeIfOffline();
+      // Events are not replayed, so whatever happened while disconnected is fetched.
+      void refreshQueries(queryClient);
+    },
     async onFailure() {
       // The probe finds the cause: it corrects the clock and the token, or reports a revocation.
       const isReachable = await connection.probeServer();
@@ -39,15 +46,19 @@ export function connectSessionSocket(
 export function subscribeToConnectivity(session: ServerSession, network: Network): () => void {
   const { connection, outbox, queryClient, realtime } = session;
 
-  function resumeSession() {
+  function resumeSession(filters?: QueryFilters) {
     realtime.reconnect();
     outbox.flushEntries();
-    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    void queryClient.invalidateQueries(filters, { cancelRefetch: false });
   }
 
   return combineSubscriptions([
-    connection.onReconnect(resumeSession),
-    onForeground(resumeSession),
+    // Only the failed queries: refetching all of them after each 503 would sustain an overload.
+    connection.onReconnect(() => resumeSession(FAILED_QUERIES)),
+    onForeground(() => {
+      connection.probeIfOffline();
+      resumeSession();
+    }),
     network.onChange(() => void connection.probeServer()),
   ]);
 }

@@ -46,13 +46,21 @@ test('one endpoint that fails with status=500 starts no refetch', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('probes every 3 s while offline, however many calls fail', async () => {
+test('sends one probe after 3 s, however many calls fail', async () => {
   monitor.recordError(new NetworkError());
   monitor.recordError(new NetworkError());
 
-  await jest.advanceTimersByTimeAsync(9000);
+  await jest.advanceTimersByTimeAsync(3000);
 
-  expect(sendProbe).toHaveBeenCalledTimes(3);
+  expect(sendProbe).toHaveBeenCalledTimes(1);
+});
+
+test('doubles the delay between failed probes, up to 24 s', async () => {
+  monitor.recordError(new NetworkError());
+
+  await jest.advanceTimersByTimeAsync(3000 + 6000 + 12_000 + 24_000 + 24_000);
+
+  expect(sendProbe).toHaveBeenCalledTimes(5);
 });
 
 test('a successful probe reports one reconnection', async () => {
