@@ -35,7 +35,10 @@ def app(tmp_path_factory, sent_mail):
 
 
 @pytest.fixture(autouse=True)
-def company(app, sent_mail):
+def company(app, sent_mail, request):
+    # Balances depend on the year in which a user or policy is created, so the clock starts first.
+    if "fixed_clock" in request.fixturenames:
+        request.getfixturevalue("fixed_clock")
     with app.app_context():
         yield initialize_company(CompanyInput(name="Acme", time_zone="Europe/Berlin"))
 

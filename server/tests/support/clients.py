@@ -24,7 +24,12 @@ def isolate_app_context():
 class IsolatedClient(FlaskClient):
     def open(self, *args, **kwargs):
         with isolate_app_context():
-            return super().open(*args, **kwargs)
+            # Buffering closes the response as a WSGI server does, and with it a downloaded file.
+            response = super().open(*args, **{**kwargs, "buffered": True})
+        # Werkzeug leaves the temporary file of a redirected upload open.
+        for redirect in response.history:
+            redirect.request.input_stream.close()
+        return response
 
 
 class DeviceClient:
