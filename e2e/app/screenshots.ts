@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { disconnectNetwork, runSteps, type Step } from './support/actions';
 import { captureState, waitUntilLoaded } from './support/capture';
 import { type OpenApp, test } from './support/fixtures';
-import { emulateFontScale, PHONES } from './support/phones';
+import { emulateFontScale, emulatePhone, PHONES } from './support/phones';
 import {
   interceptCalls,
   respondWithEmptyList,
@@ -42,10 +42,15 @@ for (const [name, screen] of Object.entries(SCREENS)) {
 
   if (paths || screen.hasStressState) {
     test(`${name} stress`, async ({ openApp }) => {
-      const page = await openScreen(openApp, screen, interceptCalls(/./, respondWithStressData));
+      const page = await openScreen(
+        openApp,
+        screen,
+        (newPage) => emulatePhone(newPage, PHONES.small),
+        interceptCalls(/./, respondWithStressData),
+      );
       await waitUntilLoaded(page);
       await emulateFontScale(page, STRESS_FONT_SCALE);
-      await captureState(page, `${name}-stress`, [PHONES.large, PHONES.small]);
+      await captureState(page, `${name}-stress`, [PHONES.small, PHONES.large]);
     });
   }
 

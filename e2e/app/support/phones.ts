@@ -8,13 +8,30 @@ export const PHONES = {
 
 export type Phone = typeof PHONES.medium;
 
+const LAYOUT_POLL_INTERVAL_MS = 350;
 const sessionsByPage = new WeakMap<Page, CDPSession>();
 
 export async function emulatePhone(page: Page, { insets, ...viewport }: Phone): Promise<void> {
   const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionsByPage.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // A sheet reads the safe area only when the window is resized, so the insets must apply first.
+  await waitForStableLayout(page);
   await page.setViewportSize(viewport);
+  await waitForStableLayout(page);
+}
+
+/** Sheets and lists are animated by script, so Playwright cannot finish their animations. */
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async (intervalMs) => {
+    const readLayout = () =>
+      [...document.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect().y).join();
+    let previousLayout;
+    do {
+      previousLayout = readLayout();
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), intervalMs));
+    } while (readLayout() !== previousLayout);
+  }, LAYOUT_POLL_INTERVAL_MS);
 }
 
 /** Enlarges the page's present and future text, because the browser build has no font scale. */

@@ -29,7 +29,7 @@ const DETAILS = [...CHANNEL, 'Conversation details'];
 const MESSAGE_MENU = [/^Messages/, /^team-leads/, longPressText('Will do')];
 const ANNUAL_LEAVE = ['New request', /^Leave/, /^Annual leave/];
 const DATES = ['Next month', /day 9 /, /day 12 /];
-const OWN_REQUEST = ['Requests', /Pending$/];
+const OWN_REQUEST = ['Requests', /Pending/];
 const UNAPPROVED_PHONE = ['Add server', 'Approve automatically'];
 const WAIT_FOR_APPROVAL = waitForText('Waiting for company approval');
 
