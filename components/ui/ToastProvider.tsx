@@ -10,6 +10,7 @@ import { createThemedStyles, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
 // Clears the tab bar, a composer and a footer button.
@@ -36,29 +37,36 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-function Toast({ kind, message }: ToastContent) {
+/** A press dismisses the toast, and never reaches a button that it covers. */
+function Toast({ kind, message, onDismiss }: ToastContent & { onDismiss: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
     <KeyboardStickyView style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View entering={FadeInDown.duration(200)} exiting={FadeOut} style={styles.toast}>
-        <Icon {...TOAST_ICONS[kind]} />
-        <Text variant="preview" weight="semibold" color="heading" style={styles.message}>
-          {message}
-        </Text>
+      <Animated.View entering={FadeInDown.duration(200)} exiting={FadeOut}>
+        <Touchable
+          accessibilityHint="Dismisses this message"
+          onPress={onDismiss}
+          style={styles.toast}
+        >
+          <Icon {...TOAST_ICONS[kind]} />
+          <Text variant="preview" weight="semibold" color="heading" style={styles.message}>
+            {message}
+          </Text>
+        </Touchable>
       </Animated.View>
     </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  position: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+  position: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -109,6 +109,15 @@ test('a 409 explains itself and refreshes the list', async () => {
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
+test('a press dismisses the toast of a failed decision', async () => {
+  server.isReachable = false;
+  await pressButton(APPROVE_LABEL);
+
+  await userEvent.press(await screen.findByText(OFFLINE_MESSAGE));
+
+  await waitFor(() => expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen());
+});
+
 test('an offline decision fails, stays retryable and is not sent on reconnection', async () => {
   const approve = server.stubRoute('post', APPROVE_PATH, () => DECIDED_REQUEST);
   server.isReachable = false;
