@@ -33,5 +33,5 @@ test('approved duty appears in an open direct message', async ({ openApp }) => {
 
   await runSteps(maya, "Approve Lena Fischer's field work");
 
-  await expect(findText(omar, /^Field work/)).toBeVisible();
+  await expect(findText(omar, /^Field$/)).toBeVisible();
 });
