@@ -26,9 +26,9 @@ class IsolatedClient(FlaskClient):
         with isolate_app_context():
             # Buffering closes the response as a WSGI server does, and with it a downloaded file.
             response = super().open(*args, **{**kwargs, "buffered": True})
-        # Werkzeug leaves the temporary file of a redirected upload open.
-        for redirect in response.history:
-            redirect.request.input_stream.close()
+        # Werkzeug leaves open the temporary file in which it encodes a large form.
+        first_response = response.history[0] if response.history else response
+        first_response.request.input_stream.close()
         return response
 
 
