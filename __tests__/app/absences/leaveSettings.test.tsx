@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { stubStatuses } from '../../support/absenceStubs';
 import { buildStatus } from '../../support/fixtures/absences';
@@ -12,7 +12,10 @@ const PAUSED_TEXT = 'Paused now, until your leave ends';
 
 async function openSettingsDuringLeave(savedSettings = LEAVE_SETTINGS) {
   const server = new StubServer();
-  const patchSettings = server.stubRoute('patch', '/me/leave-settings', () => savedSettings);
+  const patchSettings = server.stubRoute('patch', '/me/leave-settings', () => {
+    server.stubRoute('get', '/me/leave-settings', () => savedSettings);
+    return savedSettings;
+  });
   server.stubRoute('get', '/users', () => ({ items: [OMAR], nextCursor: null }));
   stubStatuses(server, [buildStatus({ userId: CURRENT_USER.id, endsAt: '2999-01-01T00:00Z' })]);
   await server.launchApp();
@@ -59,7 +62,8 @@ test('a colleague replaces the manager as the delegate', async () => {
 
   await pressButton(/Omar Haddad/);
 
-  expect(await screen.findByRole('button', { name: /Delegate/ })).toHaveTextContent(/Omar Haddad/);
+  const delegateRow = await screen.findByRole('button', { name: /Delegate/ });
+  await waitFor(() => expect(delegateRow).toHaveTextContent(/Omar Haddad/));
   expect(patchSettings.mock.lastCall?.[0].body).toEqual({ delegateId: OMAR.id });
 });
 

@@ -2,7 +2,7 @@
 
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildFormContext } from '../../support/fixtures/requests';
+import { buildBalance, buildFormContext } from '../../support/fixtures/requests';
 import { openRequestForm, pressDates, selectOption } from '../../support/requestScreens';
 import { StubServer } from '../../support/StubServer';
 import { fillField, pressButton, pressTab } from '../../support/TestPhone';
@@ -70,6 +70,17 @@ test.each(['Pacific/Midway', 'America/Los_Angeles', 'Pacific/Kiritimati'])(
     expect(getForm).toHaveBeenCalledTimes(1);
   },
 );
+
+test.each([
+  [3, 1],
+  [4, 0],
+])('four days against remaining=%d show %d warnings', async (remaining, expectedCount) => {
+  await openAnnualLeaveForm(buildFormContext({ balances: [buildBalance({ remaining })] }));
+
+  await pressDates('2021-03-02', '2021-03-05');
+
+  expect(screen.queryAllByText(/^This exceeds your 2021 balance/)).toHaveLength(expectedCount);
+});
 
 test('a request across New Year shows both balances', async () => {
   const { calendar } = buildFormContext();

@@ -39,6 +39,18 @@ test('a return to the foreground finds the revocation of an inactive server', as
   });
 });
 
+test.each(['device_pending', 'device_rejected', 'signature_invalid', 'token_invalid'] as const)(
+  'a check that gets a 401 with code=%s wipes nothing',
+  async (code) => {
+    stubDeviceError('device-1', code);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await phone.backgroundScheduler.runTask();
+
+    expect(await listDeviceIds()).toEqual(['device-1']);
+  },
+);
+
 test('a renamed company updates the saved name', async () => {
   server.stubRoute('get', '/me', () => ({ ...CURRENT_USER, serverName: 'Acme Freight' }));
 
