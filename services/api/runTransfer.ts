@@ -12,8 +12,12 @@ export async function runTransfer<Result>(
   transfer: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abortTransfer = () => controller.abort();
   let timer = setTimeout(abortTransfer, timeoutMs);
+
+  function abortTransfer() {
+    clearTimeout(timer);
+    controller.abort();
+  }
 
   function restartTimeout() {
     clearTimeout(timer);
