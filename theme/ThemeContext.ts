@@ -18,7 +18,7 @@ export function useTheme(): Theme {
 }
 
 /** Builds a style sheet once per color scheme, and returns a hook that selects the current one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {
   const lightStyles = StyleSheet.create(createStyles(lightColors));

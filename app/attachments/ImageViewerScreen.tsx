@@ -8,7 +8,7 @@ import { ZoomableView } from '@/components/attachments/ZoomableView';
 import { Button, Notice, ScreenFooter } from '@/components/ui';
 import { useAttachmentUri } from '@/hooks/attachments/useAttachmentUri';
 import { describeError } from '@/services/api/describeError';
-import { createThemedStyles, darkTheme, ThemeContext, useTheme } from '@/theme';
+import { createStylesHook, darkTheme, ThemeContext, useTheme } from '@/theme';
 
 export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const { attachment } = route.params;
@@ -45,7 +45,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.black },
   footer: { position: 'absolute', bottom: 0, width: '100%' },
 }));

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, type IconName, Text, Touchable } from '@/components/ui';
-import { createThemedStyles } from '@/theme';
+import { createStylesHook } from '@/theme';
 
 import type { TabParamList } from './types';
 
@@ -66,7 +66,7 @@ function TabButton({ name, count, isSelected, onPress }: TabButtonProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -9,7 +9,7 @@ import { useOpenDirectMessage } from '@/hooks/conversations/useOpenDirectMessage
 import { describeReturn, isLeave } from '@/services/absences/statuses';
 import type { AbsenceStatus } from '@/services/absences/types';
 import type { UserSummary } from '@/services/api/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
 /** Tells the writer of a DM that `recipient` is on leave, and whom to ask instead. */
@@ -54,7 +54,7 @@ function NoticeCard({ recipient, status }: { recipient: UserSummary; status: Abs
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { Card, EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
 import { useApprovals } from '@/hooks/approvals/useApprovals';
 import type { ApprovalFilter } from '@/services/approvals/types';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { ApprovalRow } from './ApprovalRow';
 
@@ -49,7 +49,7 @@ export function ApprovalList({ filter, onClearCategory }: ApprovalListProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   card: {
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,

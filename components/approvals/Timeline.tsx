@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Card, type IconName, IconTile, Text } from '@/components/ui';
 import type { TimelineEntry } from '@/services/approvals/timeline';
-import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
+import { createStylesHook, radii, spacing, type Tone } from '@/theme';
 
 const STATE_ICONS: Record<TimelineEntry['state'], { icon: IconName; tone: Tone }> = {
   sent: { icon: 'send', tone: 'accent' },
@@ -54,7 +54,7 @@ function TimelineRow({ entry, isLast }: { entry: TimelineEntry; isLast: boolean 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   card: { padding: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   marker: { alignItems: 'center' },

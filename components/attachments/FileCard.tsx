@@ -5,7 +5,7 @@ import { type IconName, IconTile, Text } from '@/components/ui';
 import { describeFile } from '@/services/attachments/describeFile';
 import { getExtension } from '@/services/attachments/fileNames';
 import type { LocalFile } from '@/services/attachments/types';
-import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
+import { createStylesHook, radii, spacing, type Tone } from '@/theme';
 
 const FILE_TYPES: { extensions: string[]; icon: IconName; tone: Tone }[] = [
   { extensions: ['pdf'], icon: 'file-text', tone: 'danger' },
@@ -50,7 +50,7 @@ export function FileCard({ file, errorMessage, trailing }: FileCardProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   card: {
     maxWidth: '100%',
     flexDirection: 'row',

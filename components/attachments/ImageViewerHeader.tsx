@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { useShareAttachment } from '@/hooks/attachments/useShareAttachment';
 import type { Attachment } from '@/services/attachments/types';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 export function ImageViewerHeader({ attachment }: { attachment: Attachment }) {
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function ImageViewerHeader({ attachment }: { attachment: Attachment }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   header: {
     position: 'absolute',
     top: 0,

@@ -3,7 +3,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Icon, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import type { LocalFile } from '@/services/attachments/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
 
 import { FileCard } from './FileCard';
 import { LocalImage } from './LocalImage';
@@ -76,7 +76,7 @@ function RemoveButton({ file, onPress }: { file: LocalFile; onPress: () => void 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   // The padding makes room for the remove button, which overlaps the corner.
   item: {

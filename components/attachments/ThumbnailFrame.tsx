@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import type { LocalFile } from '@/services/attachments/types';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 const LONG_EDGE_LENGTH = 220;
 const MIN_EDGE_LENGTH = 108;
@@ -27,7 +27,7 @@ function getScaledSize({ width, height }: LocalFile): { width: number; height: n
   };
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   frame: {
     width: MIN_EDGE_LENGTH,
     minWidth: MIN_EDGE_LENGTH,

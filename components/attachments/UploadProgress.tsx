@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { LocalFile } from '@/services/attachments/types';
-import { createThemedStyles, radii, useTheme } from '@/theme';
+import { createStylesHook, radii, useTheme } from '@/theme';
 
 const SIZE = 28;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 9, strokeWidth: 3, fill: 'none' };
@@ -44,7 +44,7 @@ export function UploadProgress({ file, progressByFileId }: UploadProgressProps) 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   disc: {
     borderRadius: radii.round,
     backgroundColor: colors.card,

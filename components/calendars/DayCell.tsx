@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { type DateRange, includesDate } from '@/services/calendars/localDates';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { type DayMark, MarkDot } from './MarkLegend';
 
@@ -69,7 +69,7 @@ function getTextProps(isEndpoint: boolean, isWorkingDay: boolean) {
   return { color: 'secondary', weight: 'regular' } as const;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   target: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, paddingVertical: 1.5 },
   cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   today: { borderRadius: radii.md, borderWidth: 1, borderColor: colors.accent },

@@ -6,7 +6,7 @@ import { Avatar, Icon, ListRow, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { useAbsenceStatus } from '@/hooks/absences/useAbsenceStatus';
 import type { Colleague } from '@/services/api/types';
-import { createThemedStyles, radii, useTheme } from '@/theme';
+import { createStylesHook, radii, useTheme } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 interface ColleagueRowProps {
@@ -58,7 +58,7 @@ function Checkbox({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   checkbox: {
     width: 24,
     height: 24,

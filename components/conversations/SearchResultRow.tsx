@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Text, Touchable } from '@/components/ui';
 import { createSearchExcerpt } from '@/services/conversations/searchExcerpt';
 import type { MessageSearchResult } from '@/services/conversations/types';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -67,7 +67,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.md,

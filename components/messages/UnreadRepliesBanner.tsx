@@ -15,7 +15,7 @@ import { useUnreadThreads } from '@/hooks/messages/useUnreadThreads';
 import type { Conversation } from '@/services/conversations/types';
 import { summarizeMessage } from '@/services/messages/messageTexts';
 import type { UnreadThread } from '@/services/messages/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 
 /** Leads to the threads with unread replies, whose roots may be far back in the history. */
@@ -65,7 +65,7 @@ export function UnreadRepliesBanner({ conversation }: { conversation: Conversati
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   banner: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

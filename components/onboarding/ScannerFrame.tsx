@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
-import { createThemedStyles, spacing, useTheme } from '@/theme';
+import { createStylesHook, spacing, useTheme } from '@/theme';
 
 const CORNER_PATHS = [
   'M2 50V22A20 20 0 0 1 22 2H50',
@@ -35,7 +35,7 @@ export function ScannerFrame() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   overlay: {
     flex: 1,
     alignItems: 'center',

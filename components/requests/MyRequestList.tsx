@@ -4,7 +4,7 @@ import { RefreshControl, View } from 'react-native';
 import { Divider, EmptyState, PagedList, ScrollContent, SectionFallback } from '@/components/ui';
 import { useMyRequests } from '@/hooks/requests/useMyRequests';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { RequestRow } from './RequestRow';
 
@@ -60,7 +60,7 @@ export function MyRequestList({ header, onRefresh }: MyRequestListProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   content: { gap: 0 },
   header: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   row: { marginHorizontal: spacing.lg, backgroundColor: colors.card },

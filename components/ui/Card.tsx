@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createThemedStyles, radii } from '@/theme';
+import { createStylesHook, radii } from '@/theme';
 
 export function Card({ style, ...props }: ViewProps) {
   const styles = useStyles();
@@ -28,7 +28,7 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   card: { backgroundColor: colors.card, borderRadius: radii.lg, overflow: 'hidden' },
   divider: { height: 1, backgroundColor: colors.border },
 }));

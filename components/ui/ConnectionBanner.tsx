@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useConnectionStatus } from '@/hooks/servers/useConnectionStatus';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ export function ConnectionBanner() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

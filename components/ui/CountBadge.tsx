@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii } from '@/theme';
+import { createStylesHook, radii } from '@/theme';
 
 import { Text } from './Text';
 
@@ -16,7 +16,7 @@ export function CountBadge({ count, isMuted = false }: { count: number; isMuted?
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   badge: {
     minWidth: 20,
     minHeight: 20,

@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -85,7 +85,7 @@ export function Dialog({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   overlay: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   container: {
     flex: 1,

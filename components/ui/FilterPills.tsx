@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,7 +43,7 @@ export function FilterPills<Value>({ options, selectedValue, onSelect }: ChoiceP
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   pill: {

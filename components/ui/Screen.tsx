@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOptionalSession } from '@/context/SessionContext';
-import { createThemedStyles } from '@/theme';
+import { createStylesHook } from '@/theme';
 
 import { ConnectionBanner } from './ConnectionBanner';
 
@@ -38,6 +38,6 @@ export function Screen({ avoidsKeyboard = false, children }: ScreenProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -44,7 +44,7 @@ export function SearchField({ placeholder = 'Search', ...inputProps }: SearchFie
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',

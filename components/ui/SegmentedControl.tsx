@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import type { ChoiceProps } from './FilterPills';
 import { Text } from './Text';
@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({ options, selectedValue, onSelect }: Ch
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   control: { flexDirection: 'row', borderRadius: radii.md, backgroundColor: colors.fill },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   label: {

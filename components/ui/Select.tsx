@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { type PropsWithChildren, useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { createThemedStyles, fontFamilies } from '@/theme';
+import { createStylesHook, fontFamilies } from '@/theme';
 
 import type { ChoiceProps } from './FilterPills';
 import { Touchable } from './Touchable';
@@ -81,7 +81,7 @@ function DropdownSelect<Value extends string>(props: SelectProps<Value>) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   wheelItem: { color: colors.heading, fontFamily: fontFamilies.regular },
   // The closed picker cannot be styled, so it covers `children` unseen. TalkBack skips opacity 0.
   dropdown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.005 },

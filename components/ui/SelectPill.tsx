@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Select, type SelectProps } from './Select';
@@ -21,7 +21,7 @@ export function SelectPill<Value extends string>({ children, ...props }: SelectP
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

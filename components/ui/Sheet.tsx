@@ -10,7 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Text } from './Text';
 
@@ -112,7 +112,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.background,

@@ -1,7 +1,7 @@
 import { type DimensionValue, View, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { createThemedStyles, radii, rowPadding, spacing } from '@/theme';
+import { createStylesHook, radii, rowPadding, spacing } from '@/theme';
 
 const PULSE_ANIMATION = {
   animationName: { to: { opacity: 0.45 } },
@@ -64,7 +64,7 @@ export function RowsSkeleton({ rowCount, leadingSize = 40, leadingShape }: RowsS
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   block: { height: 12, borderRadius: radii.sm, backgroundColor: colors.border },
   row: { ...rowPadding, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -61,7 +61,7 @@ export function StackHeader({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

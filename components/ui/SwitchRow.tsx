@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createThemedStyles, radii } from '@/theme';
+import { createStylesHook, radii } from '@/theme';
 import { logError } from '@/utils/logError';
 
 import type { IconName } from './Icon';
@@ -56,7 +56,7 @@ export function SwitchRow({ isOn, disabled, onChange, ...rowProps }: SwitchRowPr
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   track: { width: 48, padding: 2, borderRadius: radii.round, backgroundColor: colors.border },
   trackOn: { backgroundColor: colors.accent },
   thumb: { width: 24, height: 24, borderRadius: radii.round, backgroundColor: colors.white },

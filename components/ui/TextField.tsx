@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, rowPadding } from '@/theme';
+import { createStylesHook, radii, rowPadding } from '@/theme';
 
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -46,7 +46,7 @@ export function FieldError({ message }: { message?: string }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
   input: {
     ...rowPadding,

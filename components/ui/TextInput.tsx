@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
-import { createThemedStyles, typography, useTheme } from '@/theme';
+import { createStylesHook, typography, useTheme } from '@/theme';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
 
@@ -20,7 +20,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   input: {
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,

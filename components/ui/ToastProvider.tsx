@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ToastContent, ToastContext } from '@/context/ToastContext';
 import { useIsUnlocked } from '@/hooks/lock/useIsUnlocked';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -65,7 +65,7 @@ function Toast({ kind, message, onDismiss }: ToastContent & { onDismiss: () => v
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   position: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Card, Text } from '@/components/ui';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 import type { FakeBiometrics } from '../FakeBiometrics';
 
@@ -33,7 +33,7 @@ export function BiometricPrompt({ biometrics }: { biometrics: FakeBiometrics }) 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   backdrop: {
     position: 'absolute',
     inset: 0,

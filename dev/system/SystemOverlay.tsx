@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, Touchable } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import type { FakePushService } from '../FakePushService';
 import { BiometricPrompt } from './BiometricPrompt';
@@ -55,7 +55,7 @@ function NotificationBanner({ pushService }: { pushService: FakePushService }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   handle: {
     position: 'absolute',
     top: '40%',

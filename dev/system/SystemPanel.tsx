@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, ListRow, RowGroup, Section, SwitchRow } from '@/components/ui';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 import { logError } from '@/utils/logError';
 
 import type { FakeBackgroundScheduler } from '../FakeBackgroundScheduler';
@@ -88,7 +88,7 @@ export function SystemPanel({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   panel: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   content: { paddingVertical: 56, paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

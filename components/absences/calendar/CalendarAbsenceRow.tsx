@@ -6,7 +6,7 @@ import { useSession } from '@/context/SessionContext';
 import { describeAbsence } from '@/services/absences/describeAbsences';
 import type { Absence } from '@/services/absences/types';
 import { type DateRange, intersectRanges } from '@/services/calendars/localDates';
-import { createThemedStyles, radii } from '@/theme';
+import { createStylesHook, radii } from '@/theme';
 
 import { ProfileAvatar } from '../ProfileAvatar';
 
@@ -53,7 +53,7 @@ export function CalendarAbsenceRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   row: { backgroundColor: colors.card },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },

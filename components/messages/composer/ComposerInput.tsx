@@ -3,7 +3,7 @@ import { type TextInput as NativeTextInput, View } from 'react-native';
 
 import { Notice, Text, TextInput } from '@/components/ui';
 import { completeMention, findMentionQuery, getBodyError } from '@/services/messages/messageInput';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { MentionSuggestions } from './MentionSuggestions';
 import { type SubmitAction, SubmitButton } from './SubmitButton';
@@ -88,7 +88,7 @@ export function ComposerInput({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   container: { gap: spacing.sm },
   pill: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useSession } from '@/context/SessionContext';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import { getMentionName, selectSuggestions } from '@/services/messages/messageInput';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { MentionSuggestionRow } from './MentionSuggestionRow';
 
@@ -33,7 +33,7 @@ export function MentionSuggestions({ conversationId, query, onSelect }: MentionS
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   list: {
     maxHeight: MIN_TOUCH_SIZE * 3.5,
     borderRadius: radii.lg,

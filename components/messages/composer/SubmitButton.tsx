@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName, Touchable } from '@/components/ui';
-import { createThemedStyles, radii, useTheme } from '@/theme';
+import { createStylesHook, radii, useTheme } from '@/theme';
 
 export interface SubmitAction {
   icon: IconName;
@@ -35,7 +35,7 @@ export function SubmitButton({ icon, label, isLoading, isEnabled, onPress }: Sub
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   circle: {
     width: 40,
     height: 40,

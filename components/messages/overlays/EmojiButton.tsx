@@ -1,5 +1,5 @@
 import { Text, Touchable } from '@/components/ui';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 interface EmojiButtonProps {
   emoji: string;
@@ -25,7 +25,7 @@ export function EmojiButton({ emoji, label, isSelected, onPress }: EmojiButtonPr
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   circle: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -10,7 +10,7 @@ import {
   searchEmojis,
   SKIN_TONES,
 } from '@/services/messages/emojis';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 import { EmojiButton } from './EmojiButton';
 import { EmojiGrid } from './EmojiGrid';
@@ -81,7 +81,7 @@ function EmojiPicker({ onSelect }: Pick<EmojiPickerSheetProps, 'onSelect'>) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   results: { flex: 1, marginTop: spacing.xs },
   skinTones: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 interface LabeledDividerProps {
   label?: string;
@@ -29,7 +29,7 @@ export function LabeledDivider({ label, precedesUnread = false }: LabeledDivider
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   divider: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { useSession } from '@/context/SessionContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { UserSummary } from '@/services/api/types';
 import { type BodySegment, parseBody } from '@/services/messages/bodySegments';
-import { createThemedStyles, typography } from '@/theme';
+import { createStylesHook, typography } from '@/theme';
 
 interface MessageBodyProps extends AccessibilityProps {
   body: string;
@@ -69,7 +69,7 @@ export function MessageBody({ body, mentions, isEdited = false, ...textProps }: 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   link: { textDecorationLine: 'underline' },
   ownMention: { backgroundColor: colors.accentTint },
   // On a phone, a nested text's smaller line height would apply to its whole line.

@@ -6,7 +6,7 @@ import { ProfileAvatar } from '@/components/absences/ProfileAvatar';
 import { Text } from '@/components/ui';
 import { formatDayLabel, formatReplyCount } from '@/services/messages/messageTexts';
 import { isOutboxEntry, type TimelineRow } from '@/services/messages/timelineRows';
-import { createThemedStyles, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { logError } from '@/utils/logError';
 
@@ -98,7 +98,7 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 3, paddingHorizontal: spacing.lg },
   groupStart: { marginTop: spacing.xs, paddingTop: 6 },
   highlighted: { backgroundColor: colors.warningTint },

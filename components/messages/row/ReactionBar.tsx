@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { formatReactorNames } from '@/services/messages/messageTexts';
 import type { Message } from '@/services/messages/types';
-import { createThemedStyles, extendTouchHeight, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createStylesHook, extendTouchHeight, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import type { MessageActions } from '../MessageActions';
 
@@ -76,7 +76,7 @@ function ReactionChip({ isSelected, children, ...pressableProps }: ReactionChipP
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 3 },
   target: extendTouchHeight(CHIP_HEIGHT),
   chip: {

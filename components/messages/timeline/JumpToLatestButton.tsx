@@ -1,7 +1,7 @@
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 export function JumpToLatestButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
@@ -12,7 +12,7 @@ export function JumpToLatestButton({ onPress }: { onPress: () => void }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   button: {
     position: 'absolute',
     right: 14,

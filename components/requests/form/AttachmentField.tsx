@@ -6,7 +6,7 @@ import { PickedFileList } from '@/components/attachments/PickedFileList';
 import type { ProgressByFileId } from '@/components/attachments/UploadProgress';
 import { Button } from '@/components/ui';
 import type { PickedFiles } from '@/hooks/attachments/usePickedFiles';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 interface AttachmentFieldProps {
   pickedFiles: PickedFiles;
@@ -53,7 +53,7 @@ export function AttachmentField({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   files: {
     margin: spacing.sm,
     marginBottom: 0,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { StackHeader, Text } from '@/components/ui';
 import type { FlowStep } from '@/hooks/requests/useRequestFlow';
 import { CATEGORY_LABELS } from '@/services/requests/describeRequest';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 const STEP_NUMBERS = [1, 2, 3];
 
@@ -34,7 +34,7 @@ function getStepTitle(step: FlowStep): string {
   return step.number === 2 ? CATEGORY_LABELS[step.category] : step.type.label;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   counter: { marginHorizontal: spacing.md },
   progress: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.lg, marginBottom: 10 },
   segment: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.border },

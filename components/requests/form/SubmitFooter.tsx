@@ -6,7 +6,7 @@ import { describeMissingDays, labelBalancesAfter } from '@/services/balances/des
 import { getDayUnit } from '@/services/requests/describeRequest';
 import type { DraftPreview } from '@/services/requests/draftPreview';
 import type { RequestType } from '@/services/requests/types';
-import { createThemedStyles, spacing, typography } from '@/theme';
+import { createStylesHook, spacing, typography } from '@/theme';
 
 interface SubmitFooterProps {
   type: RequestType;
@@ -69,7 +69,7 @@ function PreviewFigures({ type, preview }: Pick<SubmitFooterProps, 'type' | 'pre
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createStylesHook((colors) => ({
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   figures: {
     flexDirection: 'row',
