@@ -21,13 +21,22 @@ async function openChannel(openApp: OpenApp, displayName: string) {
   return page;
 }
 
-test('a colleague sees who is typing, then the message with its mention', async ({ openApp }) => {
+test('a colleague sees who is typing', async ({ openApp }) => {
+  const maya = await openChannel(openApp, 'Maya Chen');
+  const omar = await openChannel(openApp, 'Omar Haddad');
+
+  await runSteps(omar, typeMessage('Gate'));
+
+  await expect(findText(maya, 'Omar is typing')).toBeVisible();
+  await captureState(maya, 'typing');
+});
+
+test('a message with a mention replaces the typing indicator', async ({ openApp }) => {
   const maya = await openChannel(openApp, 'Maya Chen');
   const omar = await openChannel(openApp, 'Omar Haddad');
 
   await runSteps(omar, typeMessage('@may'), /^Mention Maya/, typeMessage('gate 2 is clear'));
   await expect(findText(maya, 'Omar is typing')).toBeVisible();
-  await captureState(maya, 'typing');
   await runSteps(omar, 'Send');
 
   await expect(findText(maya, '@Maya Chen gate 2 is clear')).toBeInViewport();
