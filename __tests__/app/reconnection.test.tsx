@@ -6,7 +6,7 @@ const EMPTY_PAGE = { items: [], nextCursor: null };
 
 test('after a 503 only the failed query is fetched again', async () => {
   const server = new StubServer();
-  const listBalances = server.stubRoute('get', '/balance', () => EMPTY_PAGE);
+  const listAbsences = server.stubRoute('get', '/absences', () => EMPTY_PAGE);
   const listRequests = server
     .stubRoute('get', '/requests', () => EMPTY_PAGE)
     .mockReturnValueOnce(createErrorResponse(503, 'service_unavailable'));
@@ -14,5 +14,5 @@ test('after a 503 only the failed query is fetched again', async () => {
   await server.launchApp();
 
   await waitFor(() => expect(listRequests).toHaveBeenCalledTimes(2));
-  expect(listBalances).toHaveBeenCalledTimes(1);
+  expect(listAbsences).toHaveBeenCalledTimes(1);
 });
