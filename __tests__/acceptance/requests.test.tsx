@@ -13,7 +13,7 @@ import {
   loadFormType,
   submitRequest,
 } from '../support/realRequests';
-import { createUser, enrollUser, type TestUser } from '../support/realServer';
+import { createUser, enrollUser, TEST_HOST, type TestUser } from '../support/realServer';
 import { openRequestForm, pressDates } from '../support/requestScreens';
 import { OFFLINE_MESSAGE } from '../support/requestStubs';
 import { pressButton } from '../support/TestPhone';
@@ -27,10 +27,10 @@ async function enterFourDaysOfAnnualLeave(user: TestUser) {
   return { api, phone };
 }
 
-async function approveFromHome(approver: TestUser) {
+async function approveFromHome(approver: TestUser, requesterName: string) {
   screen.unmount();
   await launchAppAs(approver);
-  await pressButton("Approve Grace Hopper's annual leave");
+  await pressButton(`Approve ${requesterName}'s annual leave`);
   await screen.findByText("Approved Grace's annual leave");
 }
 
@@ -63,15 +63,18 @@ test('the server refuses a request above the balance and stores nothing', async 
 });
 
 test('annual leave that the manager and HR approve from Home is taken from the balance', async () => {
-  const manager = await createUser();
-  const hrUser = await createUser({ role: 'hr' });
-  const employee = await createUser({ displayName: 'Grace Hopper', managerId: manager.id });
+  // All HR users share one queue, which other tests fill beyond Home's five rows on the live server.
+  const host = TEST_HOST;
+  const displayName = `Grace ${crypto.randomUUID()}`;
+  const manager = await createUser({ host });
+  const hrUser = await createUser({ host, role: 'hr' });
+  const employee = await createUser({ host, displayName, managerId: manager.id });
   const { phone } = await enterFourDaysOfAnnualLeave(employee);
   await pressButton('Submit request');
   await screen.findByText('Waiting for Ada Lovelace');
 
-  await approveFromHome(manager);
-  await approveFromHome(hrUser);
+  await approveFromHome(manager, displayName);
+  await approveFromHome(hrUser, displayName);
   await phone.restartApp();
 
   expect(await screen.findByText('0 pending · 4 used')).toBeOnTheScreen();
