@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  value: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   valueText: { flexShrink: 1 },
 });

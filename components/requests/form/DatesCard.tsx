@@ -34,13 +34,20 @@ export function DatesCard({ preview, ...props }: FormPartProps & { preview: Draf
         <FieldError message={errors.times} />
       </View>
       <View style={styles.calendar}>
-        <RangeCalendar {...props} />
-        <FieldError message={errors.dates} />
-        {overlappingRequest && !errors.dates && (
-          <Text role="alert" aria-live="polite" variant="footnote" weight="medium" color="warning">
-            {describeOverlap(overlappingRequest)}
-          </Text>
-        )}
+        <RangeCalendar {...props}>
+          <FieldError message={errors.dates} />
+          {overlappingRequest && !errors.dates && (
+            <Text
+              role="alert"
+              aria-live="polite"
+              variant="footnote"
+              weight="medium"
+              color="warning"
+            >
+              {describeOverlap(overlappingRequest)}
+            </Text>
+          )}
+        </RangeCalendar>
         <AbsentTeammates draft={draft} context={props.context} />
       </View>
       {(type.allowsHalfDay || draft.halfDayPart !== null) && <HalfDayField {...props} />}

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
 import { DayCell } from '@/components/calendars/DayCell';
 import { addMarkColor } from '@/components/calendars/markColors';
@@ -13,7 +13,14 @@ import { logError } from '@/utils/logError';
 
 import type { FormPartProps } from './formProps';
 
-export function RangeCalendar({ draft, type, context, onChange }: FormPartProps) {
+/** `children` are shown between the dates and the legend. */
+export function RangeCalendar({
+  draft,
+  type,
+  context,
+  onChange,
+  children,
+}: PropsWithChildren<FormPartProps>) {
   const { calendar, earliestDate, latestDate } = context;
   const [month, setMonth] = useState(getMonth(draft.range?.startDate ?? calendar.today));
 
@@ -41,6 +48,7 @@ export function RangeCalendar({ draft, type, context, onChange }: FormPartProps)
           />
         )}
       />
+      {children}
       <MarkLegend marks={listMonthMarks(month, type, context).map(addMarkColor)} />
     </>
   );

@@ -44,6 +44,7 @@ export const SCREENS: Record<string, Screen> = {
 
   'home': { steps: [], paths: /^\/(balance|approvals|requests|absences)$/, hasEmptyState: true },
   'home-employee': { user: 'Omar Haddad', steps: [] },
+  'unknown-device': { steps: [waitUntilLoaded, interceptCalls(/./, respondWithError(401, 'device_unknown')), 'New request', waitForText('Tap to enroll again')] },
   'team-calendar': { steps: ['Requests', 'Team calendar'], paths: /^\/(calendar|absences)$/, hasEmptyState: true },
   'profile-sheet': { steps: [/^Profile of/], paths: /^\/users\// },
 
@@ -61,6 +62,7 @@ export const SCREENS: Record<string, Screen> = {
 
   'channel': { steps: CHANNEL, paths: /\/messages$/, hasEmptyState: true },
   'channel-read-only': { steps: [/^Messages/, /^announcements/] },
+  'channel-unavailable': { steps: [waitUntilLoaded, interceptCalls(/^\/conversations\//, respondWithError(404, 'not_found')), ...CHANNEL, waitForText('Not available')] },
   'direct-message': { steps: [/^Messages/, /^Priya/], hasStressState: true },
   'thread': { steps: [...CHANNEL, /replies.*Last/], paths: /\/replies$/ },
   'photo': { steps: [...CHANNEL, /^Photo Dock/], paths: /^\/attachments\/[^/]+$/ },
