@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Index,
     MetaData,
     Numeric,
     SQLColumnExpression,
@@ -20,6 +21,7 @@ from sqlalchemy import (
     func,
     literal,
     literal_column,
+    text,
 )
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
@@ -53,6 +55,16 @@ class Model(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def build_unique_index(column_name: str) -> Index:
+    """Like `unique=True`, for a column that can change in a table that foreign keys refer to.
+
+    PostgreSQL treats a column with a full unique index as a key. Its update blocks the foreign key
+    checks on the row, which can deadlock. A partial index makes no key.
+    """
+    condition = text(f"{column_name} IS NOT NULL")
+    return Index(None, column_name, unique=True, postgresql_where=condition)
 
 
 def equals_any(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:

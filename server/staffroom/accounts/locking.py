@@ -1,7 +1,7 @@
 """Locks that last until the commit. The lock on a user's row also guards all of their requests.
 
 To prevent deadlocks, a transaction locks in the order: accounts, users, conversations. Only the
-holder of the accounts lock locks more than one user.
+holder of the accounts lock locks or updates more than one user.
 """
 
 from collections.abc import Collection

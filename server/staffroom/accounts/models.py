@@ -6,7 +6,13 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from staffroom.calendars.models import Calendar
-from staffroom.database import UNICODE_COLLATION, CreatedAt, Model, UuidPrimaryKey
+from staffroom.database import (
+    UNICODE_COLLATION,
+    CreatedAt,
+    Model,
+    UuidPrimaryKey,
+    build_unique_index,
+)
 
 
 class Role(StrEnum):
@@ -20,11 +26,12 @@ class User(Model):
     __table_args__ = (
         CheckConstraint("manager_id <> id", name="not_own_manager"),
         Index(None, "display_name", "id"),
+        build_unique_index("email"),
     )
 
     id: Mapped[UuidPrimaryKey]
     # Stored in lowercase.
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str]
     display_name: Mapped[str] = mapped_column(Text(collation=UNICODE_COLLATION))
     role: Mapped[Role] = mapped_column(default=Role.EMPLOYEE, index=True)
     job_title: Mapped[str | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ForeignKey, SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from staffroom.database import Model, UuidPrimaryKey
+from staffroom.database import Model, UuidPrimaryKey, build_unique_index
 
 
 class CalendarExceptionKind(StrEnum):
@@ -30,9 +30,10 @@ class CalendarException(Model):
 
 class Calendar(Model):
     __tablename__ = "calendars"
+    __table_args__ = (build_unique_index("name"),)
 
     id: Mapped[UuidPrimaryKey]
-    name: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
     # ISO weekday numbers: Monday is 1.
     working_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
 

@@ -15,7 +15,13 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("working_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_calendars")),
-        sa.UniqueConstraint("name", name=op.f("uq_calendars_name")),
+    )
+    op.create_index(
+        op.f("ix_calendars_name"),
+        "calendars",
+        ["name"],
+        unique=True,
+        postgresql_where=sa.text("name IS NOT NULL"),
     )
     op.create_table(
         "pending_mails",
@@ -158,11 +164,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["delegate_id"], ["users.id"], name=op.f("fk_users_delegate_id")),
         sa.ForeignKeyConstraint(["manager_id"], ["users.id"], name=op.f("fk_users_manager_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_delegate_id"), "users", ["delegate_id"], unique=False)
     op.create_index(op.f("ix_users_department"), "users", ["department"], unique=False)
     op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_email"),
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
     op.create_index(op.f("ix_users_manager_id"), "users", ["manager_id"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
@@ -904,6 +916,9 @@ def downgrade() -> None:
     op.drop_table("audit_events")
     op.drop_index(op.f("ix_users_role"), table_name="users")
     op.drop_index(op.f("ix_users_manager_id"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_email"), table_name="users", postgresql_where=sa.text("email IS NOT NULL")
+    )
     op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_department"), table_name="users")
     op.drop_index(op.f("ix_users_delegate_id"), table_name="users")
@@ -914,4 +929,9 @@ def downgrade() -> None:
     op.drop_table("used_nonces")
     op.drop_table("request_types")
     op.drop_table("pending_mails")
+    op.drop_index(
+        op.f("ix_calendars_name"),
+        table_name="calendars",
+        postgresql_where=sa.text("name IS NOT NULL"),
+    )
     op.drop_table("calendars")
