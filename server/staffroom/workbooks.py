@@ -1,17 +1,15 @@
 """Writes XLSX files in which no text becomes a formula."""
 
 import re
-import time
 from collections.abc import Sequence
+from datetime import date
 from io import BytesIO
 from operator import attrgetter
 from typing import NamedTuple
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
+from xlsxwriter import Workbook
+
+from staffroom.threads import run_in_thread
 
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "#")
@@ -31,43 +29,40 @@ class Table(NamedTuple):
     rows: Sequence[object]
 
 
+@run_in_thread
 def build_workbook(*tables: Table) -> BytesIO:
-    workbook = Workbook(write_only=True)
-    for table in tables:
-        write_table(workbook.create_sheet(table.sheet_name), table)
     content = BytesIO()
-    workbook.save(content)
+    with Workbook(content, {"constant_memory": True}) as workbook:
+        for table in tables:
+            write_table(workbook, table)
     content.seek(0)
     return content
 
 
-def write_table(sheet: Worksheet, table: Table) -> None:
-    sheet.freeze_panes = "A2"
-    sheet.auto_filter.ref = f"A1:{get_column_letter(len(table.columns))}{len(table.rows) + 1}"
-    heading_cells = []
-    for column_number, column in enumerate(table.columns, start=1):
-        sheet.column_dimensions[get_column_letter(column_number)].width = column.width
-        cell = WriteOnlyCell(sheet, column.heading)
-        cell.font = Font(name="Calibri", size=11, bold=True)
-        heading_cells.append(cell)
-    sheet.append(heading_cells)
+def write_table(workbook: Workbook, table: Table) -> None:
+    heading_format = workbook.add_format({"bold": True})
+    date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
+    # Keeps the cell text after someone edits it, as a typed apostrophe does.
+    quoted_format = workbook.add_format({"quote_prefix": True})
+
+    sheet = workbook.add_worksheet(table.sheet_name)
+    sheet.freeze_panes(1, 0)
+    sheet.autofilter(0, 0, len(table.rows), len(table.columns) - 1)
+    for column_index, column in enumerate(table.columns):
+        sheet.set_column(column_index, column_index, column.width)
+        sheet.write_string(0, column_index, column.heading, heading_format)
 
     getters = [attrgetter(column.attribute_path) for column in table.columns]
-    for row in table.rows:
-        sheet.append([build_cell(sheet, get_value(row)) for get_value in getters])
-        # Yields to the gevent worker's other calls and sockets, since a large export takes seconds.
-        time.sleep(0)
-
-
-def build_cell(sheet: Worksheet, value: object) -> object:
-    if not isinstance(value, str):
-        return value
-    text = INVALID_XML_CHARACTERS.sub(" ", value)
-    if not text.startswith(FORMULA_PREFIXES):
-        return text or None
-
-    cell = WriteOnlyCell(sheet, text)
-    cell.data_type = "s"
-    # Keeps the cell text after someone edits it, as a typed apostrophe does.
-    cell.quotePrefix = True
-    return cell
+    for row_index, row in enumerate(table.rows, start=1):
+        for column_index, get_value in enumerate(getters):
+            value = get_value(row)
+            if value is None or value == "":
+                continue
+            if isinstance(value, str):
+                text = INVALID_XML_CHARACTERS.sub(" ", value)
+                text_format = quoted_format if text.startswith(FORMULA_PREFIXES) else None
+                sheet.write_string(row_index, column_index, text, text_format)
+            elif isinstance(value, date):
+                sheet.write_datetime(row_index, column_index, value, date_format)
+            else:
+                sheet.write_number(row_index, column_index, float(value))

@@ -22,6 +22,7 @@ from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
 from staffroom.mail_queue.service import dispatch_mails, queue_mails
 from staffroom.mailing import is_mail_configured
+from staffroom.threads import run_in_thread
 
 
 def mail_password_links(users: Sequence[User], *, actor: User) -> None:
@@ -37,6 +38,11 @@ def issue_password_links(users: Sequence[User], *, actor: User | None) -> list[P
         raise ForbiddenError("Only an administrator sees a password link")
     record_password_links(users, actor)
     db.session.commit()
+    return create_password_links(users)
+
+
+@run_in_thread
+def create_password_links(users: Sequence[User]) -> list[PasswordLink]:
     return [create_password_link(user) for user in users]
 
 

@@ -1,5 +1,7 @@
 """Portal passwords, stored as Argon2id hashes."""
 
+from threading import BoundedSemaphore
+
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
@@ -9,13 +11,19 @@ from staffroom.accounts.schemas import NewPasswordInput, PasswordChangeInput, Si
 from staffroom.audit.service import record_audit_event
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
+from staffroom.prepared_statements import end_read_transaction
+from staffroom.threads import run_in_thread
 
 hasher = PasswordHasher()
+# Hashing takes 64 MiB and up to four cores, so each worker hashes one password at a time.
+hasher_semaphore = BoundedSemaphore(1)
 
 
 def authenticate_user(credentials: SignInInput) -> User:
     user = find_user_by_email(credentials.email)
     password_hash = user.password_hash if user and user.is_active else None
+    # Otherwise a burst of sign-ins would hold every pooled connection while it waits to hash.
+    end_read_transaction()
     is_match = verify_password(password_hash, credentials.password)
     if not (user and password_hash and is_match):
         raise ValidationFailedError(
@@ -23,14 +31,14 @@ def authenticate_user(credentials: SignInInput) -> User:
         )
 
     if hasher.check_needs_rehash(password_hash):
-        user.password_hash = hasher.hash(credentials.password)
+        user.password_hash = hash_password(credentials.password)
         db.session.commit()
     return user
 
 
 def set_password(user: User, password_input: NewPasswordInput) -> None:
     """Store the password, which ends the user's portal sessions and invalidates their links."""
-    user.password_hash = hasher.hash(password_input.new_password)
+    user.password_hash = hash_password(password_input.new_password)
     user.credential_version += 1
     record_audit_event("user.password_set", actor=user, subject=user)
     db.session.commit()
@@ -44,12 +52,18 @@ def change_password(user: User, password_input: PasswordChangeInput) -> None:
     set_password(user, password_input)
 
 
+def hash_password(password: str) -> str:
+    with hasher_semaphore:
+        return run_in_thread(hasher.hash)(password)
+
+
 def verify_password(password_hash: str | None, password: str) -> bool:
     if password_hash is None:
         # Takes as long as a verification, so that the response time does not reveal accounts.
-        hasher.hash(password)
+        hash_password(password)
         return False
     try:
-        return hasher.verify(password_hash, password)
+        with hasher_semaphore:
+            return run_in_thread(hasher.verify)(password_hash, password)
     except VerifyMismatchError:
         return False

@@ -2,13 +2,12 @@
 
 from pathlib import Path
 from threading import BoundedSemaphore
-from typing import NamedTuple, cast
+from typing import NamedTuple
 
-import gevent
-from gevent.util import wrap_errors
 from PIL import Image, ImageOps
 
 from staffroom.errors import ValidationFailedError
+from staffroom.threads import run_in_thread
 
 MIMES_BY_FORMAT = {
     "AVIF": "image/avif",
@@ -35,18 +34,13 @@ class ImageProperties(NamedTuple):
     height: int
 
 
-def normalize_image_in_thread(path: Path, thumbnail_path: Path) -> ImageProperties:
-    """Call `normalize_image` in a native thread, so that the gevent loop serves other requests."""
-    # The thread pool prints a traceback for a raised error; `wrap_errors` returns it instead.
-    function = wrap_errors((ValidationFailedError,), normalize_image)
-    with decoder_semaphore:
-        result = gevent.get_hub().threadpool.spawn(function, path, thumbnail_path).get()
-    if isinstance(result, ValidationFailedError):
-        raise result
-    return cast(ImageProperties, result)
-
-
 def normalize_image(path: Path, thumbnail_path: Path) -> ImageProperties:
+    with decoder_semaphore:
+        return write_image_files(path, thumbnail_path)
+
+
+@run_in_thread
+def write_image_files(path: Path, thumbnail_path: Path) -> ImageProperties:
     image, image_format = decode_image(path)
     icc_profile = image.info.get("icc_profile")
     image.info.clear()

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 
 from staffroom.accounts.models import User
 from staffroom.attachments import storage
-from staffroom.attachments.images import IMAGE_MIMES, normalize_image_in_thread
+from staffroom.attachments.images import IMAGE_MIMES, normalize_image
 from staffroom.attachments.models import Attachment, AttachmentKind
 from staffroom.clock import get_utc_now
 from staffroom.errors import ValidationFailedError
@@ -88,7 +88,7 @@ def store_content(attachment: Attachment, chunks: Iterable[bytes]) -> None:
         if path.stat().st_size == 0:
             raise ValidationFailedError("The body has 0 bytes", field="body", reason="file_empty")
         if attachment.kind is AttachmentKind.IMAGE:
-            attachment.mime, attachment.width, attachment.height = normalize_image_in_thread(
+            attachment.mime, attachment.width, attachment.height = normalize_image(
                 path, storage.get_thumbnail_path(attachment.storage_key)
             )
         attachment.size_bytes = path.stat().st_size

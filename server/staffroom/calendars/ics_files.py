@@ -13,6 +13,7 @@ from staffroom.calendars.recurrence_limits import check_recurrences
 from staffroom.calendars.schemas import MAX_EXCEPTION_NAME_LENGTH, CalendarExceptionInput
 from staffroom.errors import ImportFileError
 from staffroom.import_files import decode_text
+from staffroom.threads import run_in_thread
 
 MAX_LINE_COUNT = 30_000
 MAX_DATE_COUNT = 366
@@ -20,6 +21,7 @@ DEFAULT_NAME = "Holiday"
 EXPORT_HINT = "Export or download the calendar again as an .ics file."
 
 
+@run_in_thread
 def read_ics_dates(content: bytes, years: range, time_zone: str) -> list[CalendarExceptionInput]:
     """Return a holiday for each date in `years` that an event covers, in date order."""
     text = decode_text(content, hint=EXPORT_HINT).strip()

@@ -17,12 +17,14 @@ from staffroom.devices.enrollment import DISTRIBUTED_CODE_LIFETIME, add_enrollme
 from staffroom.extensions import db
 from staffroom.mail_queue.service import create_mail_task, dispatch_mails, queue_mails
 from staffroom.mailing import send_mail
+from staffroom.threads import run_in_thread
 
 
 def build_qr_payload(code: str) -> str:
     return json.dumps({"host": get_settings().base_url, "code": code})
 
 
+@run_in_thread
 def create_qr_code(code: str) -> segno.QRCode:
     # A fixed mask skips the comparison of all eight, which dominates a sheet of many codes.
     return segno.make_qr(build_qr_payload(code), error="M", mask=2)

@@ -13,7 +13,7 @@ from staffroom.devices.queries import list_users_without_device
 from staffroom.devices.schemas import CodeDistributionInput
 from staffroom.errors import ValidationFailedError
 
-# Rendering QR codes blocks the worker's other requests.
+# A sheet of this size takes seconds to render.
 MAX_PRINTED_CODE_COUNT = 1000
 
 

@@ -44,6 +44,8 @@ def list_payroll_lines(period: PayrollPeriod, *, viewer: User) -> list[PayrollLi
         .join(EmployeeRequest.type)
         .where(IS_APPROVED)
         .order_by(parts.c.month_start, User.display_name, User.id, parts.c.start_date)
+        # The worker serves other calls between two batches.
+        .execution_options(yield_per=1000)
     )
     return [PayrollLine._make(row) for row in rows]
 

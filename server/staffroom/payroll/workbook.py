@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from io import BytesIO
 
 from staffroom.payroll.schemas import PayrollLine
+from staffroom.threads import run_in_thread
 from staffroom.workbooks import Column, Table, build_workbook
 
 TOTAL_COLUMNS = [
@@ -33,6 +34,7 @@ def build_payroll_workbook(lines: Sequence[PayrollLine]) -> BytesIO:
     )
 
 
+@run_in_thread
 def sum_lines(lines: Iterable[PayrollLine]) -> list[PayrollLine]:
     """Sum the days of each month, user and type."""
     totals: dict[tuple[str, str, str], PayrollLine] = {}

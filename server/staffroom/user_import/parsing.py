@@ -7,6 +7,7 @@ from openpyxl.cell.cell import ERROR_CODES
 from pydantic import ValidationError
 
 from staffroom.errors import ImportFileError
+from staffroom.threads import run_in_thread
 from staffroom.user_import.columns import COLUMNS, find_column_indexes
 from staffroom.user_import.dates import find_date_candidates
 from staffroom.user_import.schemas import CellError, ImportRow
@@ -37,6 +38,7 @@ class ParsedFile:
     ignored_sheet_names: list[str]
 
 
+@run_in_thread
 def parse_file(content: bytes) -> ParsedFile:
     sheet = read_sheet(content)
     header = find_header(sheet)

@@ -80,6 +80,15 @@ def test_text_like_a_formula_stays_text(hr_portal, text):
         assert (cell.value, cell.data_type, cell.quotePrefix) == (text, "s", True)
 
 
+@pytest.mark.parametrize("text", ["{=1+1}", "007", "https://acme.example", "<r><t>a</t></r>"])
+def test_text_like_another_cell_type_stays_text(hr_portal, employee, text):
+    create_approved_request(employee, reason=text)
+
+    cell = export_cells(hr_portal)[0]["Reason"]
+
+    assert (cell.value, cell.data_type, cell.hyperlink) == (text, "s", None)
+
+
 def test_control_characters_become_spaces(hr_portal, employee):
     create_approved_request(employee, reason="a\x07b\x1bc\uffffd\nЁ 🙂 <&>")
 
