@@ -11,7 +11,7 @@ from pydantic.json_schema import models_json_schema
 from staffroom.absences.schemas import AbsenceUpdatedEvent, StatusesUpdatedEvent
 from staffroom.api.schemas import ErrorResponse
 from staffroom.devices.schemas import DeviceRevokedEvent
-from staffroom.employee_requests.schemas import RequestUpdatedEvent
+from staffroom.employee_requests.schemas import RequestsInvalidatedEvent, RequestUpdatedEvent
 from staffroom.messaging.conversations.schemas import ConversationUpdatedEvent
 from staffroom.messaging.messages.schemas import MessageResponse
 from staffroom.messaging.typing_indicators.schemas import TypingEvent
@@ -42,6 +42,7 @@ class ServerEvents(BaseModel):
     device_revoked: DeviceRevokedEvent = Field(alias="device.revoked")
     notification_created: NotificationEnvelope = Field(alias="notification.created")
     request_updated: RequestUpdatedEvent = Field(alias="request.updated")
+    requests_invalidated: RequestsInvalidatedEvent = Field(alias="requests.invalidated")
     absence_updated: AbsenceUpdatedEvent = Field(alias="absence.updated")
     statuses_updated: StatusesUpdatedEvent = Field(alias="statuses.updated")
 

@@ -52,6 +52,7 @@ export const queryKeys = {
   yearBalances: (year: number | null) => ['balances', 'totals', year],
   annualLedger: (year: number) => ['balances', 'ledger', year],
   myRequests: ['myRequests'],
+  allRequests: ['request'],
   request: (requestId: string) => ['request', requestId],
   requestForm: ['requestForm'],
 

@@ -2,8 +2,8 @@ import type { NotificationPreview } from '@/services/native/PushService';
 
 /** The conversation, thread or request that a notification opens, or that a screen shows. */
 export type NotificationTarget = Pick<
-  NotificationPreview,
-  'conversationId' | 'threadRootId' | 'requestId'
+  Partial<NotificationPreview>,
+  'type' | 'conversationId' | 'threadRootId' | 'requestId'
 >;
 
 interface Route {
@@ -24,7 +24,9 @@ export function getTargetRoute(target: NotificationTarget): Route | null {
   const { conversationId, threadRootId, requestId } = target;
   if (threadRootId) return { name: 'Thread', params: { conversationId, threadRootId } };
   if (conversationId) return { name: 'Conversation', params: { conversationId } };
-  return requestId ? { name: 'RequestDetail', params: { requestId } } : null;
+  if (requestId) return { name: 'RequestDetail', params: { requestId } };
+  // A summary of many approvals has no `requestId`.
+  return target.type === 'approval' ? { name: 'Approvals' } : null;
 }
 
 /** Returns null for a screen that no notification opens, even if it has the same parameters. */

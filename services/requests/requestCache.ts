@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Page, ServerEvents } from '@/services/api/types';
 import { isDecisionInFlight } from '@/services/approvals/approvalCache';
@@ -16,16 +16,15 @@ export function handleRequestUpdated(
   userId: string,
   event: ServerEvents['request.updated'],
 ): void {
-  const detailKey = queryKeys.request(event.requestId);
-  // A closed detail screen then reopens with the refreshed list's copy, not with its outdated one.
-  queryClient.removeQueries({ queryKey: detailKey, type: 'inactive' });
-  void refreshQueries(queryClient, detailKey);
-  if (event.requesterId === userId) {
-    refreshOwnRequests(queryClient);
-  } else if (!isDecisionInFlight(queryClient)) {
-    // A decision refreshes the lists itself, once its row has finished its exit animation.
-    void refreshQueries(queryClient, queryKeys.approvals);
-  }
+  refreshDetails(queryClient, queryKeys.request(event.requestId));
+  if (event.requesterId === userId) refreshOwnRequests(queryClient);
+  else refreshApprovals(queryClient);
+}
+
+export function handleRequestsInvalidated(queryClient: QueryClient): void {
+  refreshDetails(queryClient, queryKeys.allRequests);
+  refreshOwnRequests(queryClient);
+  refreshApprovals(queryClient);
 }
 
 /** Refetches everything that is computed from the user's own requests. */
@@ -52,6 +51,17 @@ export function findListedRequest(
     .flatMap((queryKey) => queryClient.getQueriesData<RequestPages>({ queryKey, type: 'active' }))
     .flatMap(([, data]) => (data ? flattenPages(data) : []))
     .find(({ id }) => id === requestId);
+}
+
+function refreshDetails(queryClient: QueryClient, queryKey: QueryKey): void {
+  // A closed detail screen then reopens with the refreshed list's copy, not with its outdated one.
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  void refreshQueries(queryClient, queryKey);
+}
+
+function refreshApprovals(queryClient: QueryClient): void {
+  // A decision refreshes the lists itself, once its row has finished its exit animation.
+  if (!isDecisionInFlight(queryClient)) void refreshQueries(queryClient, queryKeys.approvals);
 }
 
 function insertRequest(data: RequestPages, request: EmployeeRequest): RequestPages {

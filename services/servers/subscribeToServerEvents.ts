@@ -1,6 +1,6 @@
 import { handleAbsenceUpdated, handleStatusesUpdated } from '@/services/absences/absenceCache';
 import { subscribeToMessageEvents } from '@/services/messages/messageCache';
-import { handleRequestUpdated } from '@/services/requests/requestCache';
+import { handleRequestsInvalidated, handleRequestUpdated } from '@/services/requests/requestCache';
 import { combineSubscriptions } from '@/utils/combineSubscriptions';
 
 import type { ServerSession } from './ServerSession';
@@ -14,6 +14,7 @@ export function subscribeToServerEvents(session: ServerSession): () => void {
     subscribeToMessageEvents(realtime, queryClient),
     realtime.on('message.created', ({ idempotencyKey }) => outbox.removeEntry(idempotencyKey)),
     realtime.on('request.updated', (event) => handleRequestUpdated(queryClient, userId, event)),
+    realtime.on('requests.invalidated', () => handleRequestsInvalidated(queryClient)),
     realtime.on('absence.updated', (event) => handleAbsenceUpdated(queryClient, event)),
     realtime.on('statuses.updated', (event) => handleStatusesUpdated(queryClient, event)),
   ]);

@@ -68,6 +68,18 @@ test("request.updated refreshes the user's requests and balance", async () => {
   expect(await screen.findByText('22 of 25 days left')).toBeOnTheScreen();
 });
 
+test("requests.invalidated refreshes the approvals and the user's requests", async () => {
+  await server.launchApp();
+  await screen.findByText('No requests yet');
+  stubApprovals(server, [buildApproval('Omar')]);
+  stubMyRequests(server, [buildRequest({ status: 'rejected' })]);
+
+  await act(async () => server.realtime.emitServerEvent('requests.invalidated', {}));
+
+  expect(await screen.findByLabelText('Waiting for you, 1')).toBeOnTheScreen();
+  expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+});
+
 test('a pull refreshes the balance', async () => {
   await server.launchApp();
   await screen.findByText('17 of 25 days left');

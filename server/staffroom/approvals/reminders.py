@@ -15,9 +15,13 @@ from staffroom.calendars.day_counting import WorkSchedule
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.employee_requests.locking import load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.employee_requests.notifications import (
+    Notification,
+    dispatch_notifications,
+    queue_notifications,
+)
 from staffroom.employee_requests.previews import build_reminder_preview
 from staffroom.extensions import db
-from staffroom.notifications.service import dispatch_notification, queue_notification
 
 REMINDER_DELAY_DAYS = 2
 
@@ -35,16 +39,16 @@ def send_due_reminders(company_now: datetime) -> None:
 
     # The first pass only selects whom to lock; another run can remind until the lock is held.
     lock_users(requester_ids)
-    notification_ids = []
+    notifications = []
     for employee_request, step, recipient_ids in list_due_reminders(company_now):
         if employee_request.requester_id in requester_ids:
             step.reminded_on = company_now.date()
             step.notified_ids = sorted({*step.notified_ids, *recipient_ids})
             preview = build_reminder_preview(employee_request)
-            notification_ids.append(queue_notification(preview, recipient_ids))
+            notifications.append(Notification(preview, set(recipient_ids)))
+    id_sets = queue_notifications(notifications)
     db.session.commit()
-    for notification_id in notification_ids:
-        dispatch_notification(notification_id)
+    dispatch_notifications(id_sets)
 
 
 def list_due_reminders(company_now: datetime) -> list[Reminder]:

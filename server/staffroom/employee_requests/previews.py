@@ -18,6 +18,14 @@ def build_reminder_preview(employee_request: EmployeeRequest) -> NotificationPre
     return build_approval_preview(employee_request).model_copy(update={"title": title})
 
 
+def build_approval_summary_preview(request_count: int) -> NotificationPreview:
+    return NotificationPreview(
+        type="approval",
+        title=f"{request_count:,} requests need your approval",
+        body="Open Approvals to review them.",
+    )
+
+
 def build_outcome_preview(employee_request: EmployeeRequest) -> NotificationPreview:
     return NotificationPreview(
         type="request",

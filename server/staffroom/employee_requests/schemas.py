@@ -139,6 +139,10 @@ class RequestUpdatedEvent(ApiModel):
     status: RequestStatus
 
 
+class RequestsInvalidatedEvent(ApiModel):
+    """Many requests changed at once. The client fetches all that it shows."""
+
+
 class RequestFormType(RequestTypeResponse):
     route: list[RouteStepResponse] = Field(description="Empty when no approval is needed.")
 

@@ -1,7 +1,7 @@
 """Reports a change of a request as an event and as a notification."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -18,13 +18,21 @@ from staffroom.approvals.models import ApprovalStep
 from staffroom.approvals.permissions import has_candidate, list_participant_ids
 from staffroom.employee_requests.locking import load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
+from staffroom.employee_requests.notifications import (
+    Notification,
+    NotificationIds,
+    dispatch_notifications,
+    queue_notifications,
+)
 from staffroom.employee_requests.previews import build_approval_preview, build_outcome_preview
 from staffroom.employee_requests.return_dates import update_return_dates
-from staffroom.employee_requests.schemas import RequestUpdatedEvent
+from staffroom.employee_requests.schemas import RequestsInvalidatedEvent, RequestUpdatedEvent
 from staffroom.extensions import db
-from staffroom.notifications.service import dispatch_notification, queue_notification
-from staffroom.realtime.publisher import publish_batch_to_users
+from staffroom.realtime.publisher import publish_batch_to_users, publish_to_users
 from staffroom.request_types.models import RequestCategory
+
+# A phone fetches its lists again for each event.
+MAX_SEPARATE_EVENT_COUNT = 5
 
 
 @dataclass
@@ -34,7 +42,7 @@ class RequestUpdate:
     event: RequestUpdatedEvent
     recipient_ids: set[UUID]
     changes_absence: bool
-    notification_id: UUID | None = None
+    notification_ids: NotificationIds = field(default_factory=set)
 
 
 def build_update(employee_request: EmployeeRequest) -> RequestUpdate:
@@ -58,15 +66,21 @@ def queue_updates(
     absent_user_ids = {item.requester_id for item in employee_requests if item.was_approved}
     adjoining_requests = set(update_return_dates(absent_user_ids)).difference(employee_requests)
     absent_candidates = load_absent_candidates(employee_requests)
-    updates = [queue_update(item, absent_candidates, actor) for item in employee_requests]
+    # Built before `notified_ids` changes, so that whoever loses a step gets a last event.
+    updates = [build_update(item) for item in employee_requests]
+    id_sets = queue_notifications(
+        [prepare_notification(item, absent_candidates, actor) for item in employee_requests]
+    )
+    for item, update, notification_ids in zip(employee_requests, updates, id_sets, strict=True):
+        update.recipient_ids |= list_participant_ids(item)
+        update.notification_ids = notification_ids
     return updates + [build_update(item) for item in adjoining_requests]
 
 
-def queue_update(
+def prepare_notification(
     employee_request: EmployeeRequest, absent_candidates: AbsentCandidates, actor: User | None
-) -> RequestUpdate:
-    # Built before `notified_ids` changes, so that whoever loses the step gets a last event.
-    update = build_update(employee_request)
+) -> Notification:
+    """Build the notification of a changed request, and set the `notified_ids` of its steps."""
     decider_ids = list_notifiable_ids(employee_request, absent_candidates)
     if pending_step := employee_request.pending_step:
         preview = build_approval_preview(employee_request)
@@ -79,9 +93,7 @@ def queue_update(
 
     for step in employee_request.steps:
         step.notified_ids = decider_ids if step is pending_step else []
-    update.recipient_ids.update(decider_ids)
-    update.notification_id = queue_notification(preview, notified_ids)
-    return update
+    return Notification(preview, notified_ids)
 
 
 def commit_request_change(employee_request: EmployeeRequest, *, actor: User | None) -> None:
@@ -120,10 +132,13 @@ def publish_updates(updates: Collection[RequestUpdate]) -> None:
     if not updates:
         return
     hr_ids = db.session.scalars(select(User.id).where(User.role == Role.HR)).all()
-    publish_batch_to_users(
-        "request.updated", [(item.event, item.recipient_ids.union(hr_ids)) for item in updates]
-    )
+    if len(updates) > MAX_SEPARATE_EVENT_COUNT:
+        recipient_ids = set(hr_ids).union(*(item.recipient_ids for item in updates))
+        publish_to_users("requests.invalidated", RequestsInvalidatedEvent(), recipient_ids)
+    else:
+        publish_batch_to_users(
+            "request.updated", [(item.event, item.recipient_ids.union(hr_ids)) for item in updates]
+        )
     absence_events = [item.event for item in updates if item.changes_absence]
     publish_absence_changes({event.request_id: event.requester_id for event in absence_events})
-    for update in updates:
-        dispatch_notification(update.notification_id)
+    dispatch_notifications(item.notification_ids for item in updates)
