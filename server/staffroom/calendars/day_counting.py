@@ -30,6 +30,10 @@ class WorkSchedule:
         return self.exceptions.get(day, weekly_parts)
 
 
+def get_covered_parts(half_day_part: DayPart | None) -> DayParts:
+    return frozenset([half_day_part]) if half_day_part else FULL_DAY
+
+
 def list_covered_parts(
     start_date: date, end_date: date, half_day_part: DayPart | None
 ) -> dict[date, DayParts]:

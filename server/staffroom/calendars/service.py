@@ -39,12 +39,13 @@ def update_calendar(
     if calendar_input.name != calendar.name:
         check_name_available(calendar_input.name)
 
+    has_new_weekdays = calendar_input.working_weekdays != set(calendar.working_weekdays)
     calendar.name = calendar_input.name
     calendar.working_weekdays = sorted(calendar_input.working_weekdays)
     record_audit_event(
         "calendar.updated", actor=actor, name=calendar.name, weekdays=calendar.working_weekdays
     )
-    commit_calendar_change(calendar)
+    commit_calendar_change(calendar, changed_dates=None if has_new_weekdays else [])
     return calendar
 
 

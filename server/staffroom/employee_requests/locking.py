@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import joinedload, selectinload
-from sqlalchemy.orm.interfaces import ORMOption
 
 from staffroom.accounts.locking import lock_user
 from staffroom.approvals.models import ApprovalStep, StepState
@@ -30,7 +29,7 @@ def load_pending_steps(*conditions: ColumnElement[bool]) -> dict[EmployeeRequest
     return {item: item.pending_step for item in employee_requests if item.pending_step}
 
 
-def load_requests(condition: ColumnElement[bool], *options: ORMOption) -> Sequence[EmployeeRequest]:
+def load_requests(condition: ColumnElement[bool]) -> Sequence[EmployeeRequest]:
     """Load requests with their steps, replacing what the session read before it held the lock."""
     return db.session.scalars(
         select(EmployeeRequest)
@@ -39,7 +38,6 @@ def load_requests(condition: ColumnElement[bool], *options: ORMOption) -> Sequen
             joinedload(EmployeeRequest.requester),
             joinedload(EmployeeRequest.type),
             selectinload(EmployeeRequest.steps),
-            *options,
         )
         .execution_options(populate_existing=True)
     ).all()

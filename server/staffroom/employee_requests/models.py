@@ -17,7 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from staffroom.accounts.models import User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
 from staffroom.attachments.models import Attachment
-from staffroom.calendars.day_counting import FULL_DAY, DayPart, DayParts
+from staffroom.calendars.day_counting import DayPart, DayParts, get_covered_parts
 from staffroom.database import CreatedAt, Model, UuidPrimaryKey
 from staffroom.request_types.models import RequestCategory, RequestType
 
@@ -53,7 +53,7 @@ class RequestDay(Model):
 
     @property
     def covered_parts(self) -> DayParts:
-        return frozenset([self.half_day_part]) if self.half_day_part else FULL_DAY
+        return get_covered_parts(self.half_day_part)
 
 
 class EmployeeRequest(Model):

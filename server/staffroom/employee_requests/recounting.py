@@ -1,20 +1,51 @@
 """Keeps the day counts and return dates of requests in line with the calendars."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, cast, func, literal, select
+from sqlalchemy import ARRAY, Date, cast, func, literal, select, update
 
 from staffroom.accounts.locking import UserIds, lock_users
-from staffroom.calendars.day_counting import WorkSchedule, count_days
+from staffroom.bulk_writes import update_rows
+from staffroom.calendars.day_counting import WorkSchedule, count_days, get_covered_parts
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
-from staffroom.employee_requests.return_dates import load_current_requests, set_return_dates
+from staffroom.database import equals_any
+from staffroom.employee_requests.locking import load_requests
+from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
+from staffroom.employee_requests.return_dates import find_return_dates, is_current_request
 from staffroom.employee_requests.updates import RequestUpdate, build_update
 from staffroom.extensions import db
+from staffroom.request_types.models import RequestType
+
+# By user ID.
+Schedules = Mapping[UUID, WorkSchedule]
+
+DAY_ROWS = (
+    select(
+        RequestDay.request_id,
+        RequestDay.date,
+        RequestDay.half_day_part,
+        RequestDay.days,
+        EmployeeRequest.requester_id,
+        RequestType.counts_calendar_days,
+    )
+    .join_from(RequestDay, EmployeeRequest)
+    .join(EmployeeRequest.type)
+)
+PERIODS = select(
+    EmployeeRequest.id,
+    EmployeeRequest.requester_id,
+    EmployeeRequest.category,
+    EmployeeRequest.status,
+    EmployeeRequest.start,
+    EmployeeRequest.end,
+    EmployeeRequest.half_day_part,
+    EmployeeRequest.return_date,
+)
+TOTAL_DAYS = select(func.sum(RequestDay.days)).where(RequestDay.request_id == EmployeeRequest.id)
 
 
 def recount_requests(
@@ -26,42 +57,70 @@ def recount_requests(
     the result to `publish_updates`.
     """
     lock_users(user_ids)
-    if changed_dates is not None:
-        user_ids = list_affected_user_ids(user_ids, changed_dates)
-    employee_requests = load_current_requests(user_ids)
-    previous_values = {item: (item.days, item.return_date) for item in employee_requests}
-
-    today = get_company_today()
-    schedules = get_work_schedules({item.requester_id for item in employee_requests})
-    for item in employee_requests:
-        start_date = date.min if item.status is RequestStatus.PENDING else today
-        update_request_days(item, schedules[item.requester_id], start_date)
-    set_return_dates(employee_requests, schedules)
-    return [
-        build_update(item)
-        for item in employee_requests
-        if (item.days, item.return_date) != previous_values[item]
-    ]
+    schedules = get_work_schedules(list_affected_user_ids(user_ids, changed_dates))
+    request_ids = recount_days(schedules, changed_dates) | recount_return_dates(schedules)
+    employee_requests = load_requests(equals_any(EmployeeRequest.id, request_ids))
+    return [build_update(item) for item in employee_requests]
 
 
-def list_affected_user_ids(user_ids: UserIds, changed_dates: Collection[date]) -> Sequence[UUID]:
+def list_affected_user_ids(
+    user_ids: UserIds, changed_dates: Collection[date] | None
+) -> Sequence[UUID]:
     """List the users with a request that has a changed date from its start to its return date."""
-    changed_date = func.unnest(literal(list(changed_dates), ARRAY(Date))).column_valued()
     statement = select(EmployeeRequest.requester_id).where(
-        EmployeeRequest.requester_id.in_(user_ids),
-        changed_date.between(cast(EmployeeRequest.start, Date), EmployeeRequest.return_date),
+        EmployeeRequest.requester_id.in_(user_ids), is_current_request()
     )
+    if changed_dates is not None:
+        changed_date = func.unnest(literal(list(changed_dates), ARRAY(Date))).column_valued()
+        statement = statement.where(
+            changed_date.between(cast(EmployeeRequest.start, Date), EmployeeRequest.return_date)
+        )
     return db.session.scalars(statement.distinct()).all()
 
 
-def update_request_days(
-    employee_request: EmployeeRequest, schedule: WorkSchedule, start_date: date = date.min
-) -> None:
-    """Count the day rows from `start_date` on, and set the request's total."""
+def recount_days(schedules: Schedules, changed_dates: Collection[date] | None) -> set[UUID]:
+    """Store the changed day rows and totals, and return the IDs of their requests."""
+    is_pending = EmployeeRequest.status == RequestStatus.PENDING
+    statement = DAY_ROWS.where(
+        equals_any(EmployeeRequest.requester_id, schedules),
+        is_current_request(),
+        is_pending | (RequestDay.date >= get_company_today()),
+    )
+    if changed_dates is not None:
+        statement = statement.where(RequestDay.date.in_(changed_dates))
+
+    changed_rows, request_ids = [], set()
+    for row in db.session.execute(statement):
+        parts, schedule = get_covered_parts(row.half_day_part), schedules[row.requester_id]
+        days = count_days(row.date, parts, schedule, counts_calendar_days=row.counts_calendar_days)
+        if days != row.days:
+            changed_rows.append({"request_id": row.request_id, "date": row.date, "days": days})
+            request_ids.add(row.request_id)
+    update_rows(RequestDay, changed_rows)
+    db.session.execute(
+        update(EmployeeRequest)
+        .where(equals_any(EmployeeRequest.id, request_ids))
+        .values(days=TOTAL_DAYS.scalar_subquery())
+    )
+    return request_ids
+
+
+def recount_return_dates(schedules: Schedules) -> set[UUID]:
+    """Store the changed return dates, and return the IDs of their requests."""
+    rows = db.session.execute(
+        PERIODS.where(equals_any(EmployeeRequest.requester_id, schedules), is_current_request())
+    ).all()
+    dates = find_return_dates(rows, schedules)
+    request_ids = {row.id for row in rows if dates[row.id] != row.return_date}
+    update_rows(EmployeeRequest, [{"id": key, "return_date": dates[key]} for key in request_ids])
+    return request_ids
+
+
+def update_request_days(employee_request: EmployeeRequest, schedule: WorkSchedule) -> None:
+    """Count the day rows of a new request, and set its total."""
     counts_calendar_days = employee_request.type.counts_calendar_days
     for row in employee_request.day_rows:
-        if row.date >= start_date:
-            row.days = count_days(
-                row.date, row.covered_parts, schedule, counts_calendar_days=counts_calendar_days
-            )
+        row.days = count_days(
+            row.date, row.covered_parts, schedule, counts_calendar_days=counts_calendar_days
+        )
     employee_request.days = sum((row.days for row in employee_request.day_rows), Decimal(0))

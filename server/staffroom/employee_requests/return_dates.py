@@ -1,17 +1,23 @@
 """A return date skips weekends, holidays and the requester's adjoining approved leave."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, Row
 
-from staffroom.accounts.locking import UserIds
-from staffroom.calendars.day_counting import NO_PARTS, DayParts, WorkSchedule, find_return_date
+from staffroom.calendars.day_counting import (
+    NO_PARTS,
+    DayParts,
+    WorkSchedule,
+    find_return_date,
+    list_covered_parts,
+)
 from staffroom.calendars.queries import get_work_schedules
 from staffroom.employee_requests.locking import load_requests
-from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
+from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.validation import get_earliest_date
 from staffroom.request_types.models import RequestCategory
 
@@ -20,39 +26,49 @@ def update_return_dates(user_ids: Collection[UUID]) -> list[EmployeeRequest]:
     """Update all current requests of the users, and return those whose date changed."""
     if not user_ids:
         return []
-    previous_dates = {item: item.return_date for item in load_current_requests(user_ids)}
-    set_return_dates(previous_dates.keys(), get_work_schedules(user_ids))
-    return [item for item, day in previous_dates.items() if item.return_date != day]
+    employee_requests = load_requests(
+        EmployeeRequest.requester_id.in_(user_ids) & is_current_request()
+    )
+    dates = find_return_dates(employee_requests, get_work_schedules(user_ids))
+    changed_requests = [item for item in employee_requests if item.return_date != dates[item.id]]
+    for item in changed_requests:
+        item.return_date = dates[item.id]
+    return changed_requests
 
 
-def load_current_requests(user_ids: UserIds) -> Sequence[EmployeeRequest]:
-    """Load pending requests, and the approved ones that a new request can still adjoin."""
+def is_current_request() -> ColumnElement[bool]:
+    """Select pending requests, and the approved ones that a new request can still adjoin."""
     is_pending = EmployeeRequest.status == RequestStatus.PENDING
     is_approved = EmployeeRequest.status == RequestStatus.APPROVED
-    is_recent = EmployeeRequest.return_date >= get_earliest_date()
-    return load_requests(
-        EmployeeRequest.requester_id.in_(user_ids) & (is_pending | (is_approved & is_recent)),
-        selectinload(EmployeeRequest.day_rows),
-    )
+    return is_pending | (is_approved & (EmployeeRequest.return_date >= get_earliest_date()))
 
 
-def set_return_dates(
-    employee_requests: Collection[EmployeeRequest], schedules: Mapping[UUID, WorkSchedule]
-) -> None:
-    leave_rows: dict[UUID, list[RequestDay]] = defaultdict(list)
+def find_return_dates(
+    employee_requests: Collection[EmployeeRequest | Row[*tuple[Any, ...]]],
+    schedules: Mapping[UUID, WorkSchedule],
+) -> dict[UUID, date]:
+    """Return the dates by request ID. `employee_requests` are all current ones of their users."""
+    parts_by_id = {
+        item.id: list_covered_parts(item.start.date(), item.end.date(), item.half_day_part)
+        for item in employee_requests
+    }
+    leave_parts: dict[UUID, list[dict[date, DayParts]]] = defaultdict(list)
     for item in employee_requests:
         if item.category is RequestCategory.LEAVE and item.status is RequestStatus.APPROVED:
-            leave_rows[item.requester_id] += item.day_rows
+            leave_parts[item.requester_id].append(parts_by_id[item.id])
 
+    dates = {}
     for item in employee_requests:
-        absent_parts = merge_covered_parts([*item.day_rows, *leave_rows[item.requester_id]])
-        item.return_date = find_return_date(
+        absent_parts = merge_covered_parts([parts_by_id[item.id], *leave_parts[item.requester_id]])
+        dates[item.id] = find_return_date(
             item.end.date(), absent_parts, schedules[item.requester_id]
         )
+    return dates
 
 
-def merge_covered_parts(rows: Iterable[RequestDay]) -> dict[date, DayParts]:
+def merge_covered_parts(mappings: Iterable[Mapping[date, DayParts]]) -> dict[date, DayParts]:
     parts_by_date: dict[date, DayParts] = {}
-    for row in rows:
-        parts_by_date[row.date] = parts_by_date.get(row.date, NO_PARTS) | row.covered_parts
+    for mapping in mappings:
+        for day, parts in mapping.items():
+            parts_by_date[day] = parts_by_date.get(day, NO_PARTS) | parts
     return parts_by_date
