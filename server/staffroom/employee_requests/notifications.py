@@ -36,10 +36,14 @@ def queue_summaries(notifications: Iterable[Notification]) -> dict[UUID, UUID | 
     """Return the ID of each summary, by the user ID of its recipient."""
     counts = Counter(user_id for item in notifications for user_id in item.recipient_ids)
     return {
-        user_id: queue_notification(build_approval_summary_preview(request_count), [user_id])
+        user_id: queue_summary(user_id, request_count)
         for user_id, request_count in counts.items()
         if request_count > MAX_SEPARATE_NOTIFICATION_COUNT
     }
+
+
+def queue_summary(user_id: UUID, request_count: int) -> UUID | None:
+    return queue_notification(build_approval_summary_preview(request_count), [user_id])
 
 
 def dispatch_notifications(id_sets: Iterable[NotificationIds]) -> None:

@@ -19,10 +19,9 @@ def build_reminder_preview(employee_request: EmployeeRequest) -> NotificationPre
 
 
 def build_approval_summary_preview(request_count: int) -> NotificationPreview:
+    subject = "1 request needs" if request_count == 1 else f"{request_count:,} requests need"
     return NotificationPreview(
-        type="approval",
-        title=f"{request_count:,} requests need your approval",
-        body="Open Approvals to review them.",
+        type="approval", title=f"{subject} your approval", body="Open Approvals to decide."
     )
 
 

@@ -2,10 +2,18 @@
 
 import pytest
 
+from staffroom.accounts.models import Role
 from staffroom.approvals.tasks import notify_deciders
+from staffroom.extensions import db
 from tests.support.absences import parse_company_time
+from tests.support.audit import list_audit_events
 from tests.support.factories import UserFactory
-from tests.support.leave import change_user, create_pending_request
+from tests.support.leave import (
+    approve_pending_step,
+    change_user,
+    create_approved_request,
+    create_pending_request,
+)
 from tests.support.push import list_titles, register_phone
 
 pytestmark = pytest.mark.usefixtures("fixed_clock", "hr_user")
@@ -56,3 +64,66 @@ def test_change_of_more_than_five_requests_gives_one_event(employee, manager_cli
 
     assert socket.get_payloads("requests.invalidated") == [{}]
     assert socket.get_payloads("request.updated") == []
+
+
+@pytest.mark.parametrize(
+    ("pending_count", "expected_titles"),
+    [(0, []), (1, ["1 request needs your approval"]), (2, ["2 requests need your approval"])],
+)
+def test_new_hr_user_is_notified_once(six_requests, pending_count, expected_titles):
+    for employee_request in six_requests[:pending_count]:
+        approve_pending_step(employee_request)
+    user = UserFactory()
+    phone = register_phone(user)
+
+    change_user(user, role=Role.HR)
+    notify_deciders()
+
+    assert list_titles(phone) == expected_titles
+
+
+def test_new_hr_user_on_leave_is_not_notified(employee):
+    approve_pending_step(create_pending_request(employee))
+    user = UserFactory()
+    create_approved_request(user, "2027-01-04")
+    phone = register_phone(user)
+
+    change_user(user, role=Role.HR)
+
+    assert list_titles(phone) == []
+
+
+def test_new_hr_user_does_not_join_after_approving_an_earlier_step(employee, manager, hr_user):
+    employee_request = approve_pending_step(create_pending_request(employee))
+
+    change_user(manager, role=Role.HR)
+    other_hr_user = UserFactory(role=Role.HR)
+
+    db.session.expire_all()
+    assert set(employee_request.pending_step.candidate_ids) == {hr_user.id, other_hr_user.id}
+
+
+def test_former_hr_user_leaves_the_step(employee, hr_user):
+    other_hr_user = UserFactory(role=Role.HR)
+    step = approve_pending_step(create_pending_request(employee)).pending_step
+
+    change_user(other_hr_user, role=Role.EMPLOYEE)
+
+    db.session.expire_all()
+    assert step.candidate_ids == step.notified_ids == [hr_user.id]
+
+
+@pytest.mark.usefixtures("six_requests")
+def test_new_hr_user_adds_no_audit_event_for_a_step():
+    UserFactory(role=Role.HR)
+
+    assert list_audit_events("request.reassigned") == []
+
+
+@pytest.mark.usefixtures("six_requests")
+def test_new_hr_user_causes_no_event_for_a_requester(employee_client):
+    socket = employee_client.connect_socket()
+
+    UserFactory(role=Role.HR)
+
+    assert socket.get_payloads("requests.invalidated") == []
