@@ -2,7 +2,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import joinedload
 
 from staffroom.accounts.directory import list_users_by_id
@@ -35,7 +35,13 @@ def list_audit_events(query: AuditQuery) -> RowPage:
 
 
 def list_recorded_actions() -> Sequence[str]:
-    return db.session.scalars(select(AuditEvent.action).distinct()).all()
+    # Steps from each action to the next in the index, whereas DISTINCT would read the whole log.
+    first_action = select(func.min(AuditEvent.action).label("action"))
+    actions = first_action.cte(recursive=True)
+    next_action = first_action.where(AuditEvent.action > actions.c.action).scalar_subquery()
+    has_action = actions.c.action.is_not(None)
+    all_actions = actions.union_all(select(next_action).where(has_action))
+    return [action for action in db.session.scalars(select(all_actions.c.action)) if action]
 
 
 def get_member_names(events: Iterable[AuditEvent]) -> dict[str, str]:

@@ -36,7 +36,11 @@ class Device(Model):
     """A phone's signing key. Rows are never deleted, so a revoked phone is always told to wipe."""
 
     __tablename__ = "devices"
-    __table_args__ = (Index(None, "user_id", "status"), Index(None, "status", "created_at", "id"))
+    __table_args__ = (
+        Index(None, "user_id", "status"),
+        Index(None, "status", "created_at", "id"),
+        Index(None, "created_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

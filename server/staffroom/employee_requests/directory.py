@@ -7,7 +7,8 @@ from sqlalchemy import Select, func, select
 
 from staffroom.accounts.models import User
 from staffroom.api.pagination import PAGE_SIZE, fetch_page
-from staffroom.approvals.models import OPEN_STATES, ApprovalStep
+from staffroom.approvals.models import ApprovalStep
+from staffroom.approvals.permissions import IS_OPEN
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.redaction import is_type_visible_to, load_redacted_responses
 from staffroom.employee_requests.schemas import (
@@ -20,7 +21,7 @@ from staffroom.request_types.models import RequestCategory
 
 RECENT_REQUEST_COUNT = 3
 NEEDS_APPROVER = (EmployeeRequest.status == RequestStatus.PENDING) & EmployeeRequest.steps.any(
-    ApprovalStep.state.in_(OPEN_STATES) & (func.cardinality(ApprovalStep.candidate_ids) == 0)
+    IS_OPEN & (func.cardinality(ApprovalStep.candidate_ids) == 0)
 )
 
 

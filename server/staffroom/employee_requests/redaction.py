@@ -1,14 +1,15 @@
 """An administrator manages every request, and reads only those that `is_visible_to` allows."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
 
-from staffroom.accounts.models import User
-from staffroom.approvals.permissions import is_visible_to
+from staffroom.accounts.models import Role, User
+from staffroom.approvals.permissions import USER_ID, build_visibility_condition, is_visible_to
 from staffroom.employee_requests.models import EmployeeRequest
-from staffroom.employee_requests.responses import load_responses
+from staffroom.employee_requests.responses import load_basic_responses
 from staffroom.employee_requests.schemas import EmployeeRequestResponse
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
@@ -35,14 +36,21 @@ def is_type_visible_to(user: User) -> ColumnElement[bool]:
 def load_redacted_responses(
     request_ids: Sequence[UUID], *, viewer: User
 ) -> list[EmployeeRequestResponse]:
-    visible_ids = db.session.scalars(
-        select(EmployeeRequest.id).where(EmployeeRequest.id.in_(request_ids), is_visible_to(viewer))
-    ).all()
-    responses = load_responses(request_ids, viewer=viewer)
+    parameters = {"request_ids": request_ids, "user_id": viewer.id}
+    visible_ids = set(db.session.scalars(select_visible_ids(viewer.role), parameters))
+    responses = load_basic_responses(request_ids, viewer=viewer)
     for response in responses:
         if response.id not in visible_ids:
             redact_response(response)
     return responses
+
+
+@cache
+def select_visible_ids(role: Role) -> Select[UUID]:
+    return select(EmployeeRequest.id).where(
+        EmployeeRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))),
+        build_visibility_condition(USER_ID, role),
+    )
 
 
 def load_redacted_response(request_id: UUID, *, viewer: User) -> EmployeeRequestResponse:
@@ -58,6 +66,5 @@ def redact_response(response: EmployeeRequestResponse) -> None:
     response.reason = ""
     response.destination = None
     response.attachments = []
-    response.balances_after = []
     for step in response.steps:
         step.comment = None

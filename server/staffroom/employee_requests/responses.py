@@ -87,15 +87,21 @@ RESPONSES_ADAPTER = TypeAdapter(list[EmployeeRequestResponse])
 
 def load_responses(request_ids: Sequence[UUID], *, viewer: User) -> list[EmployeeRequestResponse]:
     """Load requests in the order of `request_ids`. The caller has authorized `viewer`."""
-    if not request_ids:
-        return []
-    parameters = {"request_ids": request_ids, "viewer_id": viewer.id}
-    document = db.session.execute(RESPONSES, parameters).scalar_one()
-    responses = RESPONSES_ADAPTER.validate_json(document)
+    responses = load_basic_responses(request_ids, viewer=viewer)
     pending_responses = [item for item in responses if item.status is RequestStatus.PENDING]
     add_balances_after([item for item in pending_responses if item.type.uses_balance])
     add_team_overlaps([item for item in pending_responses if item.requester_id != viewer.id])
     return responses
+
+
+def load_basic_responses(
+    request_ids: Sequence[UUID], *, viewer: User
+) -> list[EmployeeRequestResponse]:
+    """Like `load_responses`, but without `balances_after` and `team_overlap`."""
+    if not request_ids:
+        return []
+    parameters = {"request_ids": request_ids, "viewer_id": viewer.id}
+    return RESPONSES_ADAPTER.validate_json(db.session.execute(RESPONSES, parameters).scalar_one())
 
 
 def load_response(request_id: UUID, *, viewer: User) -> EmployeeRequestResponse:

@@ -1,22 +1,22 @@
-from sqlalchemy import Date, DateTime, case, cast, func, select
+from datetime import timedelta
 
+from sqlalchemy import ColumnElement, Date, DateTime, and_, case, cast, func, select
+
+from staffroom.absences.expressions import IS_APPROVED
 from staffroom.accounts.models import User
 from staffroom.approvals.permissions import is_visible_to
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.models import (
-    ACTIVE_STATUSES,
-    EmployeeRequest,
-    RequestDay,
-    RequestStatus,
-)
+from staffroom.database import inline_constant
+from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
 from staffroom.employee_requests.redaction import REDACTED_LEAVE_TYPE, is_type_visible_to
 from staffroom.extensions import db
 from staffroom.json_queries import AnySelect
 from staffroom.payroll.schemas import MonthSummary, PayrollLine, PayrollPeriod
+from staffroom.prepared_statements import disable_generic_plans
 from staffroom.request_types.models import RequestCategory, RequestType
 
 MONTH_START = cast(func.date_trunc("month", cast(RequestDay.date, DateTime)), Date)
-IS_APPROVED = EmployeeRequest.status == RequestStatus.APPROVED
+IS_PENDING = EmployeeRequest.status == inline_constant(RequestStatus.PENDING)
 IS_DUTY = EmployeeRequest.category == RequestCategory.DUTY
 
 
@@ -42,7 +42,6 @@ def list_payroll_lines(period: PayrollPeriod, *, viewer: User) -> list[PayrollLi
         .join_from(parts, EmployeeRequest)
         .join(EmployeeRequest.requester)
         .join(EmployeeRequest.type)
-        .where(IS_APPROVED)
         .order_by(parts.c.month_start, User.display_name, User.id, parts.c.start_date)
         # The worker serves other calls between two batches.
         .execution_options(yield_per=1000)
@@ -51,19 +50,19 @@ def list_payroll_lines(period: PayrollPeriod, *, viewer: User) -> list[PayrollLi
 
 
 def list_month_summaries(year: int) -> list[MonthSummary]:
-    parts = select_monthly_parts(PayrollPeriod(year=year)).subquery()
+    disable_generic_plans()
     rows = db.session.execute(
         select(
-            parts.c.month_start,
+            MONTH_START.label("month_start"),
             func.count(EmployeeRequest.requester_id.distinct()).filter(IS_APPROVED),
-            func.coalesce(func.sum(parts.c.days).filter(IS_APPROVED, ~IS_DUTY), 0),
-            func.coalesce(func.sum(parts.c.days).filter(IS_APPROVED, IS_DUTY), 0),
-            func.count().filter(EmployeeRequest.status == RequestStatus.PENDING),
+            func.coalesce(func.sum(RequestDay.days).filter(IS_APPROVED, ~IS_DUTY), 0),
+            func.coalesce(func.sum(RequestDay.days).filter(IS_APPROVED, IS_DUTY), 0),
+            func.count(EmployeeRequest.id.distinct()).filter(IS_PENDING),
         )
-        .join_from(parts, EmployeeRequest)
-        .where(EmployeeRequest.status.in_(ACTIVE_STATUSES))
-        .group_by(parts.c.month_start)
-        .order_by(parts.c.month_start)
+        .join_from(RequestDay, EmployeeRequest)
+        .where(IS_APPROVED | IS_PENDING, is_payroll_day(PayrollPeriod(year=year)))
+        .group_by("month_start")
+        .order_by("month_start")
     )
     return [
         MonthSummary(PayrollPeriod(year=year, month=row.month_start.month), *row[1:])
@@ -84,7 +83,7 @@ def list_payroll_years() -> range:
 
 
 def select_monthly_parts(period: PayrollPeriod) -> AnySelect:
-    """Select one row for each request and month. Duty on free days is kept, with 0 days."""
+    """Select one row for each approved request and month."""
     return (
         select(
             RequestDay.request_id,
@@ -94,9 +93,17 @@ def select_monthly_parts(period: PayrollPeriod) -> AnySelect:
             func.sum(RequestDay.days).label("days"),
         )
         .join(EmployeeRequest)
-        .where(
-            RequestDay.date.between(period.start_date, period.end_date),
-            (RequestDay.days > 0) | IS_DUTY,
-        )
+        .where(IS_APPROVED, is_payroll_day(period))
         .group_by(RequestDay.request_id, "month_start")
+    )
+
+
+def is_payroll_day(period: PayrollPeriod) -> ColumnElement[bool]:
+    """Build the condition that a `RequestDay` counts in `period`. Duty does on free days too."""
+    return and_(
+        RequestDay.date.between(period.start_date, period.end_date),
+        (RequestDay.days > 0) | IS_DUTY,
+        # These follow from the first condition, and let PostgreSQL skip the other requests.
+        EmployeeRequest.period_end > period.start_date,
+        EmployeeRequest.period_start < period.end_date + timedelta(days=1),
     )

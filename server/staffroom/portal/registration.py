@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from apiflask import APIBlueprint, APIFlask
-from flask import Response
+from flask import Response, request
 from flask_bootstrap import Bootstrap5
 
 from staffroom.config import Settings
@@ -31,6 +31,7 @@ from staffroom.portal.views import (
     user_import,
     users,
 )
+from staffroom.prepared_statements import end_read_transaction
 
 BLUEPRINTS = [
     audit.blueprint,
@@ -84,10 +85,18 @@ def register_portal(app: APIFlask, settings: Settings) -> None:
         "portal", __name__, url_prefix="/portal", template_folder="templates", enable_openapi=False
     )
     portal.after_request(add_security_headers)
+    portal.after_request(end_page_view)
     register_error_pages(portal)
     for blueprint in BLUEPRINTS:
         portal.register_blueprint(blueprint)
     app.register_blueprint(portal)
+
+
+def end_page_view(response: Response) -> Response:
+    # A refused POST can have a status below 400, and still needs the rollback.
+    if request.method == "GET" and response.status_code < 400:
+        end_read_transaction()
+    return response
 
 
 def add_security_headers(response: Response) -> Response:

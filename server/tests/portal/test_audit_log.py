@@ -3,6 +3,7 @@ import re
 import time_machine
 
 from staffroom.accounts.service import deactivate_user
+from staffroom.audit.queries import list_recorded_actions
 from tests.support.factories import UserFactory
 from tests.support.statements import count_statements
 
@@ -22,6 +23,12 @@ def test_user_filter_lists_their_events_newest_first(admin_portal, admin, manage
 
 def test_action_filter_omits_other_events(admin_portal):
     assert list_event_labels(admin_portal, "action=company.created") == ["Company created"]
+
+
+def test_each_recorded_action_is_listed_once(employee):
+    deactivate_user(employee.id, actor=None)
+
+    assert list_recorded_actions() == ["company.created", "user.created", "user.deactivated"]
 
 
 def test_date_filter_uses_the_company_time_zone(admin_portal):

@@ -119,6 +119,19 @@ def test_month_summary_separates_leave_and_duty(hr_user, employee):
     assert (june.user_count, june.leave_days, june.duty_days) == (1, 2, 1)
 
 
+@pytest.mark.parametrize(("day", "part"), [("2027-01-01", "morning"), ("2027-12-31", "afternoon")])
+def test_summary_includes_the_first_and_last_half_of_the_year(hr_user, employee, day, part):
+    create_approved_request(employee, day, halfDay=True, halfDayPart=part)
+
+    assert [summary.leave_days for summary in list_month_summaries(2027)] == [0.5]
+
+
+def test_summary_counts_a_pending_request_once_in_each_month(hr_user, employee):
+    create_pending_request(employee, "2027-06-28", "2027-07-02")
+
+    assert [summary.pending_request_count for summary in list_month_summaries(2027)] == [1, 1]
+
+
 def test_page_warns_of_pending_requests(hr_portal, employee):
     create_pending_request(employee)
 

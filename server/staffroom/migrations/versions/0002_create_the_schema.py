@@ -321,6 +321,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
+    op.create_index(op.f("ix_devices_created_at_id"), "devices", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_devices_status_created_at_id"),
         "devices",
@@ -900,6 +901,7 @@ def downgrade() -> None:
     op.drop_table("employee_requests")
     op.drop_index(op.f("ix_devices_user_id_status"), table_name="devices")
     op.drop_index(op.f("ix_devices_status_created_at_id"), table_name="devices")
+    op.drop_index(op.f("ix_devices_created_at_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index("uq_conversations_title", table_name="conversations")
     op.drop_index(

@@ -1,7 +1,9 @@
 {# `name` is a Feather icon. A `tone` is neutral, accent, duty, success, warning or danger. #}
 
+{% set sprite_url = url_for("static", filename="vendor/feather/feather-sprite.svg") %}
+
 {% macro render_icon(name) -%}
-  <svg class="icon" aria-hidden="true"><use href="{{ url_for('static', filename='vendor/feather/feather-sprite.svg') }}#{{ name }}"/></svg>
+  <svg class="icon" aria-hidden="true"><use href="{{ sprite_url }}#{{ name }}"/></svg>
 {%- endmacro %}
 
 {% macro render_icon_tile(name, tone="accent") -%}
@@ -31,10 +33,13 @@
   </span>
 {% endmacro %}
 
+{% macro render_user_link(user) -%}
+  <a href="{{ url_for('portal.users.edit_user', user_id=user.id) }}">{{ user.display_name }}</a>
+{%- endmacro %}
+
 {# The name links to the user's page. With `url`, the enclosing `linked-row` links there instead. #}
 {% macro render_user(user, detail=none, is_linked=true, url=none) %}
-  {% set profile_link %}<a href="{{ url_for('portal.users.edit_user', user_id=user.id) }}">{{ user.display_name }}</a>{% endset %}
-  {{ render_list_item(render_avatar(user), profile_link if is_linked and not url else user.display_name, detail, url) }}
+  {{ render_list_item(render_avatar(user), render_user_link(user) if is_linked and not url else user.display_name, detail, url) }}
 {% endmacro %}
 
 {# The body of a `call` block is the row's button or status. #}
