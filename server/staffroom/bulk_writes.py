@@ -3,13 +3,19 @@
 from collections.abc import Mapping, Sequence
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, TableValuedAlias, cast, column, func, inspect, literal, update
+from sqlalchemy import JSON, TableValuedAlias, cast, column, func, inspect, literal, select, update
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from staffroom.database import Model
 from staffroom.extensions import db
 
 # Values by column name. Every row has the same names.
 Rows = Sequence[Mapping[str, object]]
+
+
+def build_insert(model: type[Model], rows: Rows) -> Insert:
+    """`rows` must not be empty."""
+    return insert(model).from_select(list(rows[0]), select(build_row_source(model, rows)))
 
 
 def update_rows(model: type[Model], rows: Rows) -> None:

@@ -1,17 +1,17 @@
 """Stores validated accounts and their effects, for any number of users. The caller commits."""
 
 from collections.abc import Mapping
-from graphlib import TopologicalSorter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from staffroom.accounts.models import User
 from staffroom.accounts.schemas import UserInput
 from staffroom.approvals.reassignment import reassign_open_steps
 from staffroom.audit.service import record_audit_event, record_audit_events
 from staffroom.balances.service import store_annual_allowances
+from staffroom.bulk_writes import build_insert
 from staffroom.employee_requests.recounting import recount_requests
 from staffroom.employee_requests.updates import RequestUpdate
 from staffroom.extensions import db
@@ -25,14 +25,11 @@ def store_new_users(inputs_by_id: Mapping[UUID, UserInput], *, actor: User | Non
     if not inputs_by_id:
         return
 
-    # The foreign key needs each manager's row before the rows of their reports.
-    sorter = TopologicalSorter({key: [item.manager_id] for key, item in inputs_by_id.items()})
     rows = [
-        {"id": user_id, **inputs_by_id[user_id].model_dump(by_alias=False, exclude={"annual_days"})}
-        for user_id in sorter.static_order()
-        if user_id and user_id in inputs_by_id
+        {"id": user_id, **user_input.model_dump(by_alias=False, exclude={"annual_days"})}
+        for user_id, user_input in inputs_by_id.items()
     ]
-    db.session.execute(insert(User).execution_options(render_nulls=True), rows)
+    db.session.execute(build_insert(User, rows))
     join_default_channels(inputs_by_id.keys())
     record_audit_events(
         "user.created", {row["id"]: {"role": row["role"]} for row in rows}, actor=actor

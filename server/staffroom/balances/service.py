@@ -2,14 +2,13 @@ from collections.abc import Mapping
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-
 from staffroom.accounts.models import User
 from staffroom.accounts.permissions import check_not_own_leave
 from staffroom.accounts.queries import get_user
 from staffroom.audit.service import record_audit_event, record_audit_events
 from staffroom.balances.models import BalanceAdjustment, OpeningCarryOver, UserAllowance
 from staffroom.balances.schemas import AdjustmentInput, AllowanceInput
+from staffroom.bulk_writes import build_insert
 from staffroom.company.queries import get_company_today
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
@@ -61,15 +60,15 @@ def store_opening_carry_overs(
     check_not_own_leave(days_by_user_id, actor=actor)
 
     type_id, year = get_request_type_by_code(ANNUAL_TYPE_CODE).id, get_company_today().year
-    statement = insert(OpeningCarryOver)
+    rows = [
+        {"user_id": user_id, "type_id": type_id, "year": year, "days": days}
+        for user_id, days in days_by_user_id.items()
+    ]
+    statement = build_insert(OpeningCarryOver, rows)
     db.session.execute(
         statement.on_conflict_do_update(
             index_elements=["user_id", "type_id", "year"], set_={"days": statement.excluded.days}
-        ),
-        [
-            {"user_id": user_id, "type_id": type_id, "year": year, "days": days}
-            for user_id, days in days_by_user_id.items()
-        ],
+        )
     )
     record_audit_events(
         "balance.carry_over_set",
@@ -84,16 +83,16 @@ def store_allowances(
     check_not_own_leave(days_by_user_id, actor=actor)
 
     type_id, year, label = request_type.id, get_company_today().year, request_type.label
-    statement = insert(UserAllowance).execution_options(render_nulls=True)
+    rows = [
+        {"user_id": user_id, "type_id": type_id, "first_year": year, "annual_days": days}
+        for user_id, days in days_by_user_id.items()
+    ]
+    statement = build_insert(UserAllowance, rows)
     db.session.execute(
         statement.on_conflict_do_update(
             index_elements=["user_id", "type_id", "first_year"],
             set_={"annual_days": statement.excluded.annual_days},
-        ),
-        [
-            {"user_id": user_id, "type_id": type_id, "first_year": year, "annual_days": days}
-            for user_id, days in days_by_user_id.items()
-        ],
+        )
     )
     record_audit_events(
         "balance.allowance_set",
