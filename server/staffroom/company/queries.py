@@ -15,8 +15,12 @@ def get_company() -> Company:
     company: Company | None = db.session.info.get("company") or db.session.scalar(COMPANY)
     if company is None:
         raise NotFoundError("No company exists: run `company init` first")
-    db.session.info["company"] = company
+    cache_company(company)
     return company
+
+
+def cache_company(company: Company) -> None:
+    db.session.info["company"] = company
 
 
 def get_company_now() -> datetime:

@@ -1,6 +1,7 @@
 """Short-lived JWTs, each valid for one device."""
 
 from datetime import timedelta
+from functools import cache
 
 import jwt
 
@@ -33,4 +34,9 @@ def verify_access_token(access_token: str, device: Device) -> None:
 
 
 def load_token_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key, ALGORITHM)
+    return parse_secret_key(get_settings().secret_key)
+
+
+@cache
+def parse_secret_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, ALGORITHM)

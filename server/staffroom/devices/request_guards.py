@@ -8,17 +8,18 @@ from apiflask import APIBlueprint
 from flask import Response, g, request
 
 from staffroom.accounts.models import User
+from staffroom.api.blueprints import PydanticBlueprint
 from staffroom.devices.authentication import authenticate_device, authenticate_session
 from staffroom.devices.models import Device, DeviceStatus
 from staffroom.devices.replay_protection import reject_replay
 from staffroom.devices.signatures import SignedRequest, parse_signed_request, verify_signature
 from staffroom.errors import AuthenticationError, ErrorCode
-from staffroom.prepared_statements import end_read_transaction
+from staffroom.transactions import end_read_transaction
 
 
 def create_signed_blueprint(name: str, import_name: str) -> APIBlueprint:
     """Create a blueprint whose routes all require an active device with an access token."""
-    blueprint = APIBlueprint(name, import_name)
+    blueprint = PydanticBlueprint(name, import_name)
     blueprint.before_request(require_session)
     blueprint.before_request(require_signed_body)
     blueprint.after_request(end_successful_call)

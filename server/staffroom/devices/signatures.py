@@ -2,6 +2,7 @@
 
 import hashlib
 from collections.abc import Mapping
+from functools import lru_cache
 from uuid import UUID
 
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
@@ -46,6 +47,8 @@ def verify_signature(signed: SignedRequest, public_key_pem: str) -> None:
         ) from error
 
 
+# Parsing a key takes as long as verifying a signature, and a phone's calls come in bursts.
+@lru_cache(maxsize=256)
 def load_public_key(public_key_pem: str) -> ec.EllipticCurvePublicKey:
     try:
         public_key = serialization.load_pem_public_key(public_key_pem.encode())

@@ -11,7 +11,7 @@ from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.queries import lock_notification
 from staffroom.notifications.routing import send_to_devices
 from staffroom.notifications.serialization import serialize_preview
-from staffroom.prepared_statements import end_read_transaction
+from staffroom.transactions import end_read_transaction
 
 # The gateway's default limit for one request.
 BATCH_SIZE = 100

@@ -31,7 +31,7 @@ from staffroom.portal.views import (
     user_import,
     users,
 )
-from staffroom.prepared_statements import end_read_transaction
+from staffroom.transactions import end_read_transaction
 
 BLUEPRINTS = [
     audit.blueprint,

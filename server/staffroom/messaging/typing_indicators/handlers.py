@@ -7,7 +7,7 @@ from staffroom.api.schemas import ErrorResponse
 from staffroom.errors import ErrorCode
 from staffroom.messaging.typing_indicators.schemas import TypingInput
 from staffroom.messaging.typing_indicators.service import publish_typing
-from staffroom.prepared_statements import end_read_transaction
+from staffroom.transactions import start_autocommit
 
 
 def relay_typing(payload: object = None) -> dict[str, Any] | None:
@@ -20,6 +20,6 @@ def relay_typing(payload: object = None) -> dict[str, Any] | None:
             message="typing takes {conversationId, threadRootId?} with UUID values",
             details={},
         ).model_dump(mode="json")
+    start_autocommit()
     publish_typing(typing_input, device_id=session["device_id"])
-    end_read_transaction()
     return None
