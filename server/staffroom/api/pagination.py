@@ -18,11 +18,17 @@ from staffroom.json_queries import AnySelect
 PAGE_SIZE = 50
 CURSOR_ADAPTER = TypeAdapter(list[object])
 
+Rows = Sequence[Row[*tuple[Any, ...]]]
 SortColumns = Sequence[QueryableAttribute[Any] | ColumnElement[Any]]
 
 
 class RowPage(NamedTuple):
-    rows: Sequence[Row[*tuple[Any, ...]]]
+    rows: Rows
+    next_cursor: str | None
+
+
+class DictPage(NamedTuple):
+    items: list[dict[str, Any]]
     next_cursor: str | None
 
 
@@ -49,6 +55,7 @@ class Pager:
         self.first_page_statement = (
             statement.add_columns(*key_columns)
             .order_by(*ordering)
+            # The extra row shows whether there is a next page.
             .limit(inline_constant(page_size + 1))
         )
 
@@ -70,13 +77,25 @@ class Pager:
         return [TypeAdapter(column.type.python_type) for column in self.order_by]
 
     def fetch_page(self, cursor: str | None, **parameters: object) -> RowPage:
-        statement = self.first_page_statement
-        if cursor:
-            statement = self.later_page_statement
-            for index, value in enumerate(decode_cursor(cursor, self.key_adapters)):
-                parameters[f"last_key_{index}"] = value
-        rows = db.session.execute(statement, parameters).all()
+        return self.build_page(db.session.execute(*self.apply_cursor(cursor, parameters)).all())
 
+    def fetch_dicts(self, cursor: str | None, **parameters: object) -> DictPage:
+        """Fetch a page of plain columns, without the ORM's autoflush and row processing."""
+        result = db.session.connection().execute(*self.apply_cursor(cursor, parameters))
+        names = tuple(result.keys())
+        rows, next_cursor = self.build_page(result.all())
+        return DictPage([dict(zip(names, row, strict=True)) for row in rows], next_cursor)
+
+    def apply_cursor(
+        self, cursor: str | None, parameters: dict[str, object]
+    ) -> tuple[AnySelect, dict[str, object]]:
+        if not cursor:
+            return self.first_page_statement, parameters
+        last_key = decode_cursor(cursor, self.key_adapters)
+        key_parameters = {f"last_key_{index}": value for index, value in enumerate(last_key)}
+        return self.later_page_statement, parameters | key_parameters
+
+    def build_page(self, rows: Rows) -> RowPage:
         if len(rows) <= self.page_size:
             return RowPage(rows, next_cursor=None)
         last_key = rows[self.page_size - 1][-len(self.order_by) :]

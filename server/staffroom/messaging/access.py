@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, exists, select
 
 from staffroom.accounts.models import Role, User
 from staffroom.errors import ForbiddenError, NotFoundError
@@ -13,6 +13,9 @@ from staffroom.messaging.parameters import CONVERSATION_ID, MESSAGE_ID, USER_ID
 
 CONVERSATION_ID_OF_MESSAGE = (
     select(Message.conversation_id).where(Message.id == MESSAGE_ID).scalar_subquery()
+)
+IS_MEMBER = exists().where(
+    Membership.conversation_id == CONVERSATION_ID, Membership.user_id == USER_ID
 )
 
 

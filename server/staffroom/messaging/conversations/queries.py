@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, or_, select, true
+from sqlalchemy import func, or_, select, true
 
 from staffroom.accounts.models import User
 from staffroom.api.pagination import Pager
@@ -47,8 +47,8 @@ TOTAL_UNREAD_COUNT = (
 
 def list_conversations(query: ConversationQuery, *, user: User) -> ConversationPage:
     pager = build_pager(query.filter, is_search=bool(query.query))
-    page = pager.fetch_page(query.cursor, user_id=user.id, text=query.query.lstrip("#"))
-    items = [build_conversation_response(row, user) for row in page.rows]
+    page = pager.fetch_dicts(query.cursor, user_id=user.id, text=query.query.lstrip("#"))
+    items = [add_permissions(fields, user) for fields in page.items]
     return ConversationPage(items=items, next_cursor=page.next_cursor)
 
 
@@ -72,19 +72,20 @@ def get_conversation(conversation_id: UUID, *, user: User) -> ConversationRespon
     row = db.session.execute(CONVERSATION_BY_ID, parameters).one_or_none()
     if row is None:
         raise NotFoundError(f"No conversation has conversation_id={conversation_id}")
-    return build_conversation_response(row, user)
+    return ConversationResponse.model_validate(add_permissions(row._asdict(), user))
 
 
 def count_unread_messages(user: User) -> int:
     return db.session.execute(TOTAL_UNREAD_COUNT, {"user_id": user.id}).scalar_one()
 
 
-def build_conversation_response(row: Row[*tuple[Any, ...]], user: User) -> ConversationResponse:
-    is_read_only = row.is_archived or has_deactivated_recipient(row.kind, row.member_count)
-    return ConversationResponse(
-        **row._asdict(),
-        can_post=not is_read_only and can_post(user.role, is_announcement=row.is_announcement),
-        can_leave=can_leave(
-            row.kind, is_announcement=row.is_announcement, is_default=row.is_default
+def add_permissions(fields: dict[str, Any], user: User) -> dict[str, Any]:
+    kind, is_announcement = fields["kind"], fields["is_announcement"]
+    is_read_only = fields["is_archived"] or has_deactivated_recipient(kind, fields["member_count"])
+    return {
+        **fields,
+        "can_post": not is_read_only and can_post(user.role, is_announcement=is_announcement),
+        "can_leave": can_leave(
+            kind, is_announcement=is_announcement, is_default=fields["is_default"]
         ),
-    )
+    }

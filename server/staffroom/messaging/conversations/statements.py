@@ -45,7 +45,11 @@ UNREAD_MESSAGES = (
     .correlate(Membership)
     .subquery()
 )
-UNREAD_MESSAGE_COUNT = select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery()
+# Most conversations are fully read, and need no index lookup.
+UNREAD_MESSAGE_COUNT = case(
+    (Membership.last_read_sequence_number == Conversation.last_sequence_number, inline_constant(0)),
+    else_=select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery(),
+)
 UNREAD_REPLY_COUNT = (
     select(func.coalesce(func.sum(ThreadSubscription.unread_count), 0))
     .where(

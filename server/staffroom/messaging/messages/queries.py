@@ -9,8 +9,11 @@ from staffroom.messaging.messages.statements import MESSAGE_BY_ID
 
 
 def list_messages(conversation_id: UUID, query: HistoryQuery, *, user: User) -> MessagePage:
-    conversation = get_joined_conversation(conversation_id, user)
-    return fetch_history_page(conversation, query, thread_root_id=None)
+    page = fetch_history_page(conversation_id, query, user=user, thread_root_id=None)
+    if not page.items:
+        # Raises unless the user is a member.
+        get_joined_conversation(conversation_id, user)
+    return page
 
 
 def get_message(message_id: UUID, *, user: User) -> MessageResponse:

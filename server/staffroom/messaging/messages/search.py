@@ -47,13 +47,13 @@ RESULT_PAGER = Pager(MATCHING_MESSAGES, order_by=[Message.sent_at, Message.id], 
 def search_messages(query: MessageSearchQuery, *, user: User) -> MessageSearchPage:
     conversations = get_searched_conversations(query.conversation_id, user)
     disable_generic_plans()
-    page = RESULT_PAGER.fetch_page(
+    page = RESULT_PAGER.fetch_dicts(
         query.cursor,
         conversation_ids=list(conversations),
         text=separate_unspaced_characters(query.query),
         unspaced_word_patterns=[f"%{word}%" for word in list_unspaced_words(query.query)],
     )
-    items = [{**row._asdict(), **conversations[row.conversation_id]} for row in page.rows]
+    items = [{**item, **conversations[item["conversation_id"]]} for item in page.items]
     return MessageSearchPage(items=items, next_cursor=page.next_cursor)
 
 

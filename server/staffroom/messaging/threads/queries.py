@@ -31,7 +31,7 @@ UNREAD_THREAD_PAGER = Pager(
 
 def list_replies(thread_root_id: UUID, query: HistoryQuery, *, user: User) -> MessagePage:
     conversation = get_conversation_of_message(thread_root_id, user)
-    return fetch_history_page(conversation, query, thread_root_id=thread_root_id)
+    return fetch_history_page(conversation.id, query, user=user, thread_root_id=thread_root_id)
 
 
 def list_unread_threads(conversation_id: UUID, query: PageQuery, *, user: User) -> UnreadThreadPage:
