@@ -11,8 +11,8 @@ from staffroom.accounts.schemas import NewPasswordInput, PasswordChangeInput, Si
 from staffroom.audit.service import record_audit_event
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
-from staffroom.prepared_statements import end_read_transaction
 from staffroom.threads import run_in_thread
+from staffroom.transactions import end_read_transaction
 
 hasher = PasswordHasher()
 # Hashing takes 64 MiB and up to four cores, so each worker hashes one password at a time.

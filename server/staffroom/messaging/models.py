@@ -69,10 +69,6 @@ class Conversation(Model):
         self.revision += 1
         return self.revision
 
-    def allocate_sequence_number(self) -> int:
-        self.last_sequence_number += 1
-        return self.last_sequence_number
-
 
 class Membership(Model):
     __tablename__ = "memberships"

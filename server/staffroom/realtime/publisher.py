@@ -1,14 +1,16 @@
 """Sends events to explicit recipients. Services call it after their commit."""
 
 from collections.abc import Collection
+from typing import Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Select, func
+from sqlalchemy import func
 
+from staffroom.accounts.locking import UserIds
 from staffroom.context import get_infrastructure
 from staffroom.devices.models import Device
-from staffroom.devices.recipients import ACTIVE_DEVICE_IDS, select_active_device_ids
+from staffroom.devices.recipients import ACTIVE_DEVICE_IDS, list_active_device_ids
 from staffroom.extensions import db
 from staffroom.redis_calls import call_redis
 
@@ -17,15 +19,24 @@ DEVICE_IDS_BY_USER = ACTIVE_DEVICE_IDS.with_only_columns(
 ).group_by(Device.user_id)
 
 
-def publish_to_users(
-    event_name: str, payload: BaseModel, user_ids: Collection[UUID] | Select[UUID]
-) -> None:
-    """Send an event to the active devices of `user_ids`, which can be a subquery."""
-    if isinstance(user_ids, Select):
-        device_ids = db.session.scalars(select_active_device_ids(user_ids))
-    else:
-        device_ids = db.session.scalars(ACTIVE_DEVICE_IDS, {"user_ids": list(user_ids)})
-    publish_to_devices(event_name, payload, device_ids.all())
+PayloadT = TypeVar("PayloadT", bound=BaseModel, covariant=True)
+
+
+class Event(NamedTuple, Generic[PayloadT]):
+    """A frequent write builds its events before its commit, which spares a second transaction."""
+
+    name: str
+    payload: PayloadT
+    device_ids: Collection[UUID]
+
+
+def publish_events(*events: Event[BaseModel]) -> None:
+    for event in events:
+        publish_to_devices(event.name, event.payload, event.device_ids)
+
+
+def publish_to_users(event_name: str, payload: BaseModel, user_ids: UserIds) -> None:
+    publish_to_devices(event_name, payload, list_active_device_ids(user_ids))
 
 
 def publish_batch_to_users(

@@ -11,9 +11,10 @@ from staffroom.attachments.service import create_upload
 from staffroom.clock import get_utc_now
 from staffroom.company.queries import get_company_now
 from staffroom.extensions import db
+from staffroom.messaging.messages.insertion import allocate_message
 from staffroom.messaging.messages.mentions import find_mentions
 from staffroom.messaging.models import Conversation, Message, Reaction
-from staffroom.messaging.threads.queries import select_subscriber_ids
+from staffroom.messaging.threads.queries import SUBSCRIBER_IDS
 from staffroom.messaging.threads.service import mark_thread_read, record_reply
 
 FRIDAY = 5
@@ -26,17 +27,19 @@ def add_message(
     thread_root: Message | None = None,
 ) -> Message:
     mentions = find_mentions(conversation.id, demo.body)
+    sent_at = resolve_time(demo.at)
+    allocate_message(conversation.id, users[demo.author], None if thread_root else sent_at)
     message = Message(
         id=uuid4(),
         conversation_id=conversation.id,
         thread_root_id=thread_root.id if thread_root else None,
         author_id=users[demo.author].id,
         idempotency_key=uuid4(),
-        sequence_number=conversation.allocate_sequence_number(),
-        revision=conversation.allocate_revision(),
+        sequence_number=conversation.last_sequence_number,
+        revision=conversation.revision,
         body=demo.body,
         mentions=mentions,
-        sent_at=resolve_time(demo.at),
+        sent_at=sent_at,
     )
     db.session.add(message)
     if demo.file:
@@ -71,7 +74,7 @@ def add_replies(
     for demo_reply in demo.replies:
         record_reply(conversation, root, add_message(conversation, demo_reply, users, root))
 
-    subscriber_ids = db.session.scalars(select_subscriber_ids(root.id)).all()
+    subscriber_ids = db.session.scalars(SUBSCRIBER_IDS, {"thread_root_id": root.id}).all()
     for username, user in users.items():
         if user.id in subscriber_ids and username not in demo.replies_unread_by:
             mark_thread_read(root.id, conversation.last_sequence_number, user=user)

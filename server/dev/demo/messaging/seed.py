@@ -19,7 +19,6 @@ def seed_messaging(users: dict[str, User], *, is_live: bool) -> None:
             conversation = get_or_create_conversation(demo, users)
             history = generate_dispatch_history() if demo.has_dispatch_history else []
             messages = [add_message(conversation, item, users) for item in history + demo.messages]
-            conversation.last_message_at = messages[-1].sent_at
             set_member_states(demo, messages, users)
             db.session.commit()
 

@@ -1,29 +1,41 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select
-
+from staffroom.accounts.locking import UserIds
 from staffroom.accounts.models import User
+from staffroom.devices.recipients import list_active_device_ids
+from staffroom.extensions import db
 from staffroom.messaging.conversations.queries import get_conversation
 from staffroom.messaging.conversations.schemas import ConversationResponse, ConversationUpdatedEvent
-from staffroom.realtime.publisher import publish_to_users
+from staffroom.realtime.publisher import Event, publish_events
+
+EVENT_NAME = "conversation.updated"
 
 
-def publish_conversation(conversation_id: UUID, user: User) -> ConversationResponse:
-    """Send the conversation as `user` sees it to that user's devices, and return it."""
+def commit_membership_change(conversation_id: UUID, user: User) -> ConversationResponse:
+    """Commit, send the conversation as `user` sees it to that user's devices, and return it."""
     conversation = get_conversation(conversation_id, user=user)
-    event = ConversationUpdatedEvent(
+    payload = ConversationUpdatedEvent(
         conversation_id=conversation_id, is_member=True, conversation=conversation
     )
-    publish_to_users("conversation.updated", event, [user.id])
+    event = Event(EVENT_NAME, payload, list_active_device_ids([user.id]))
+    db.session.commit()
+    publish_events(event)
     return conversation
 
 
 def publish_invalidation(
-    conversation_id: UUID, user_ids: Collection[UUID] | Select[UUID], *, is_member: bool = True
+    conversation_id: UUID, user_ids: UserIds, *, is_member: bool = True
 ) -> None:
-    """Tell the devices of `user_ids` to fetch the conversation again, or to remove it."""
-    event = ConversationUpdatedEvent(
+    device_ids = list_active_device_ids(user_ids)
+    publish_events(build_invalidation_event(conversation_id, device_ids, is_member=is_member))
+
+
+def build_invalidation_event(
+    conversation_id: UUID, device_ids: Collection[UUID], *, is_member: bool = True
+) -> Event[ConversationUpdatedEvent]:
+    """Build the event that makes devices fetch the conversation again, or remove it."""
+    payload = ConversationUpdatedEvent(
         conversation_id=conversation_id, is_member=is_member, conversation=None
     )
-    publish_to_users("conversation.updated", event, user_ids)
+    return Event(EVENT_NAME, payload, device_ids)

@@ -9,8 +9,8 @@ from staffroom.devices.recipients import select_active_device_ids
 from staffroom.messaging.access import select_member_ids
 from staffroom.messaging.messages.mentions import get_mentioned_user_ids
 from staffroom.messaging.models import Membership, Message, NotificationLevel
-from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID
-from staffroom.messaging.threads.queries import select_subscriber_ids
+from staffroom.messaging.parameters import CONVERSATION_ID
+from staffroom.messaging.threads.queries import SUBSCRIBER_IDS
 from staffroom.notifications.models import PendingNotification
 from staffroom.notifications.service import Audience
 
@@ -23,9 +23,7 @@ MESSAGE_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(
     (Membership.notification_level == NotificationLevel.ALL)
     | (Membership.user_id == any_(bindparam("mentioned_user_ids", type_=ARRAY(Uuid))))
 )
-REPLY_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(
-    Membership.user_id.in_(select_subscriber_ids(THREAD_ROOT_ID))
-)
+REPLY_RECIPIENT_IDS = UNMUTED_MEMBER_IDS.where(Membership.user_id.in_(SUBSCRIBER_IDS))
 
 MESSAGE_AUDIENCE = Audience(
     select_active_device_ids(MESSAGE_RECIPIENT_IDS), content_column=PendingNotification.message_id

@@ -11,14 +11,15 @@ from staffroom.clock import get_utc_now
 from staffroom.errors import ForbiddenError
 from staffroom.extensions import db
 from staffroom.messaging.access import check_not_deleted, get_message_for_update
-from staffroom.messaging.messages.events import publish_message
+from staffroom.messaging.messages.events import build_message_event
 from staffroom.messaging.messages.mentions import find_mentions
 from staffroom.messaging.messages.queries import load_message_response
 from staffroom.messaging.messages.schemas import MessageResponse
 from staffroom.messaging.messages.sending import check_not_empty
 from staffroom.messaging.models import Message, Reaction
-from staffroom.messaging.threads.events import publish_thread_change
+from staffroom.messaging.threads.events import build_thread_events
 from staffroom.messaging.threads.service import get_thread_root, update_thread_summary
+from staffroom.realtime.publisher import publish_events
 
 
 def edit_message(message_id: UUID, body: str, *, author: User) -> MessageResponse:
@@ -34,8 +35,10 @@ def edit_message(message_id: UUID, body: str, *, author: User) -> MessageRespons
     message.body = body
     message.edited_at = get_utc_now()
     message.revision = conversation.allocate_revision()
+    event = build_message_event("message.updated", message)
     db.session.commit()
-    return publish_message("message.updated", message)
+    publish_events(event)
+    return event.payload
 
 
 def delete_message(message_id: UUID, *, author: User) -> MessageResponse:
@@ -57,13 +60,13 @@ def delete_message(message_id: UUID, *, author: User) -> MessageResponse:
     thread_root = get_thread_root(conversation, root_id) if root_id else None
     if thread_root:
         update_thread_summary(conversation, thread_root)
+    event = build_message_event("message.updated", message)
+    thread_events = build_thread_events(thread_root) if thread_root else []
     db.session.commit()
 
     delete_files(storage_keys)
-    response = publish_message("message.updated", message)
-    if thread_root:
-        publish_thread_change(thread_root)
-    return response
+    publish_events(event, *thread_events)
+    return event.payload
 
 
 def check_author(message: Message, user: User) -> None:

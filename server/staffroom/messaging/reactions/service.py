@@ -3,10 +3,11 @@ from uuid import UUID
 from staffroom.accounts.models import User
 from staffroom.extensions import db
 from staffroom.messaging.access import check_not_deleted, get_message_for_update
-from staffroom.messaging.messages.events import publish_message
+from staffroom.messaging.messages.events import build_message_event
 from staffroom.messaging.messages.queries import load_message_response
 from staffroom.messaging.messages.schemas import MessageResponse
 from staffroom.messaging.models import Conversation, Message, Reaction
+from staffroom.realtime.publisher import publish_events
 
 
 def add_reaction(message_id: UUID, emoji: str, *, user: User) -> MessageResponse:
@@ -31,5 +32,7 @@ def remove_reaction(message_id: UUID, emoji: str, *, user: User) -> MessageRespo
 
 def commit_reaction_change(conversation: Conversation, message: Message) -> MessageResponse:
     message.revision = conversation.allocate_revision()
+    event = build_message_event("reaction.changed", message)
     db.session.commit()
-    return publish_message("reaction.changed", message)
+    publish_events(event)
+    return event.payload

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import select
 
 from staffroom.accounts.models import User
 from staffroom.api.pagination import Pager
@@ -10,8 +10,10 @@ from staffroom.messaging.messages.history import fetch_history_page
 from staffroom.messaging.messages.schemas import HistoryQuery, MessagePage
 from staffroom.messaging.messages.statements import SELECT_MESSAGES
 from staffroom.messaging.models import Message, ThreadSubscription
-from staffroom.messaging.parameters import CONVERSATION_ID, USER_ID
+from staffroom.messaging.parameters import CONVERSATION_ID, THREAD_ROOT_ID, USER_ID
 from staffroom.messaging.threads.schemas import UnreadThreadPage, UnreadThreadResponse
+
+SUBSCRIBER_IDS = select(ThreadSubscription.user_id).filter_by(thread_root_id=THREAD_ROOT_ID)
 
 UNREAD_THREADS = (
     SELECT_MESSAGES.add_columns(
@@ -48,7 +50,3 @@ def list_unread_threads(conversation_id: UUID, query: PageQuery, *, user: User) 
         for row in page.rows
     ]
     return UnreadThreadPage(items=items, next_cursor=page.next_cursor)
-
-
-def select_subscriber_ids(thread_root_id: UUID | ColumnElement[UUID]) -> Select[UUID]:
-    return select(ThreadSubscription.user_id).filter_by(thread_root_id=thread_root_id)
