@@ -83,6 +83,11 @@ def normalize_text(value: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
     return func.lower(func.unaccent(value, type_=Text).collate(UNICODE_COLLATION))
 
 
+def equals_constant(column: QueryableAttribute[Any], *values: StrEnum) -> ColumnElement[bool]:
+    """Like `in_`, but with `values` inlined, so that no call has to expand them as parameters."""
+    return column.in_([inline_constant(value) for value in values])
+
+
 def inline_constant(value: int | StrEnum) -> ColumnElement[Any]:
     """Write `value` into the SQL, so that a generic plan can use it for a limit or an index."""
     return literal_column(f"'{value}'" if isinstance(value, StrEnum) else f"{value:d}")

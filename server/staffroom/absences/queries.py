@@ -4,7 +4,7 @@ from functools import lru_cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement
+from sqlalchemy import any_, bindparam
 
 from staffroom.absences import statements
 from staffroom.absences.expressions import IS_TEAM_MEMBER, TeamOwner
@@ -18,34 +18,43 @@ from staffroom.absences.schemas import (
     TeamOverlapResponse,
 )
 from staffroom.accounts.models import User
-from staffroom.api.pagination import fetch_page
+from staffroom.api.pagination import Pager
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.errors import NotFoundError, ValidationFailedError
 from staffroom.extensions import db
 from staffroom.json_queries import select_json_text
+from staffroom.prepared_statements import bind_id_array
 
 # The app shows a range only once it has all of its pages.
 ABSENCE_PAGE_SIZE = 500
 MAX_RANGE_DAYS = 366
 
+TEAM_ABSENCE_PAGER = Pager(
+    statements.ABSENCES.join(TeamOwner, IS_TEAM_MEMBER).where(
+        TeamOwner.id == bindparam("user_id"),
+        EmployeeRequest.period_end > bindparam("range_start"),
+        EmployeeRequest.period_start < bindparam("range_end"),
+    ),
+    order_by=statements.ABSENCE_ORDER,
+    page_size=ABSENCE_PAGE_SIZE,
+)
+
 ALL_STATUSES = select_json_text(statements.STATUSES)
+USER_STATUSES = select_json_text(
+    statements.STATUSES.where(EmployeeRequest.requester_id == any_(bind_id_array("user_ids")))
+)
 STATUSES_ADAPTER = TypeAdapter(list[StatusResponse])
 
 
 def list_team_absences(query: AbsenceQuery, *, user: User) -> AbsencePage:
     check_date_range(query)
-    statement = statements.ABSENCES.join(TeamOwner, IS_TEAM_MEMBER).where(
-        TeamOwner.id == user.id,
-        EmployeeRequest.period_end > datetime.combine(query.start_date, time.min),
-        EmployeeRequest.period_start < datetime.combine(query.end_date, time.max),
+    page = TEAM_ABSENCE_PAGER.fetch_dicts(
+        query.cursor,
+        user_id=user.id,
+        range_start=datetime.combine(query.start_date, time.min),
+        range_end=datetime.combine(query.end_date, time.max),
     )
-    page = fetch_page(
-        statement,
-        order_by=statements.ABSENCE_ORDER,
-        cursor=query.cursor,
-        page_size=ABSENCE_PAGE_SIZE,
-    )
-    return AbsencePage(items=[row._asdict() for row in page.rows], next_cursor=page.next_cursor)
+    return AbsencePage(items=page.items, next_cursor=page.next_cursor)
 
 
 def check_date_range(query: AbsenceQuery) -> None:
@@ -63,9 +72,9 @@ def check_date_range(query: AbsenceQuery) -> None:
         )
 
 
-def list_statuses(*conditions: ColumnElement[bool]) -> list[StatusResponse]:
-    statement = select_json_text(statements.STATUSES.where(*conditions))
-    return STATUSES_ADAPTER.validate_json(db.session.execute(statement).scalar_one())
+def list_statuses(user_ids: Collection[UUID]) -> list[StatusResponse]:
+    document = db.session.execute(USER_STATUSES, {"user_ids": list(user_ids)}).scalar_one()
+    return STATUSES_ADAPTER.validate_json(document)
 
 
 def get_status_page_json() -> str:

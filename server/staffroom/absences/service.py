@@ -4,6 +4,7 @@ from staffroom.absences.schemas import LeaveSettingsInput
 from staffroom.accounts.models import User
 from staffroom.approvals.permissions import has_candidate
 from staffroom.audit.service import record_audit_event
+from staffroom.employee_requests.locking import list_pending_request_ids
 from staffroom.employee_requests.updates import notify_changed_deciders
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
@@ -20,7 +21,7 @@ def update_leave_settings(settings_input: LeaveSettingsInput, *, user: User) -> 
         user.delegate_id = delegate_id
         record_audit_event("user.updated", actor=user, subject=user, fields=["delegate_id"])
     db.session.commit()
-    notify_changed_deciders(has_candidate(user.id))
+    notify_changed_deciders(list_pending_request_ids(has_candidate(user.id)))
 
 
 def check_delegate(delegate_id: UUID, user: User) -> None:

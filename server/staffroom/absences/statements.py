@@ -4,13 +4,10 @@ from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     Date,
     ScalarSelect,
     SQLColumnExpression,
-    Uuid,
     any_,
-    bindparam,
     case,
     cast,
     func,
@@ -33,6 +30,7 @@ from staffroom.absences.expressions import (
 from staffroom.accounts.models import User
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.json_queries import EMPTY_JSON_ARRAY, build_json_object, build_object_subquery
+from staffroom.prepared_statements import bind_id_array
 from staffroom.request_types.models import RequestCategory, RequestType
 
 STATUS_LOOKAHEAD = timedelta(days=7)
@@ -61,13 +59,23 @@ ABSENCES = (
     .where(IS_APPROVED, User.is_active)
 )
 
-STATUSES = ABSENCES.with_only_columns(
-    EmployeeRequest.requester_id.label("user_id"),
-    DUTY_LABEL,
-    func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_start).label("starts_at"),
-    func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_end).label("ends_at"),
-    EmployeeRequest.return_date,
-).where(HAS_NOT_ENDED, EmployeeRequest.period_start < COMPANY_NOW + STATUS_LOOKAHEAD)
+STATUSES = (
+    select(
+        EmployeeRequest.requester_id.label("user_id"),
+        DUTY_LABEL,
+        func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_start).label("starts_at"),
+        func.timezone(COMPANY_TIME_ZONE, EmployeeRequest.period_end).label("ends_at"),
+        EmployeeRequest.return_date,
+    )
+    .join(EmployeeRequest.type)
+    .where(
+        IS_APPROVED,
+        # The deactivated users are few, so this is faster than a join with the active ones.
+        ~EmployeeRequest.requester.has(~User.is_active),
+        HAS_NOT_ENDED,
+        EmployeeRequest.period_start < COMPANY_NOW + STATUS_LOOKAHEAD,
+    )
+)
 
 NEXT_ABSENCES = (
     ABSENCES.where(HAS_NOT_ENDED).order_by(*ABSENCE_ORDER).limit(MAX_PROFILE_ABSENCE_COUNT)
@@ -105,7 +113,7 @@ TEAM_OVERLAPS = (
     select(PendingRequest.id, TEAMMATE_COUNT.label("teammate_count"), OVERLAP_SUMMARY)
     .join_from(PendingRequest, TeamOwner, TeamOwner.id == PendingRequest.requester_id)
     .join(OVERLAP_SUMMARY, true())
-    .where(PendingRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))))
+    .where(PendingRequest.id == any_(bind_id_array("request_ids")))
 )
 
 

@@ -7,7 +7,7 @@ holder of the accounts lock locks or updates more than one user.
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from staffroom.accounts.models import User
 from staffroom.extensions import db
@@ -17,6 +17,7 @@ UserIds = Collection[UUID] | Select[UUID]
 ALL_USER_IDS = select(User.id)
 # FOR NO KEY UPDATE does not block the foreign key checks of other tables.
 LOCKED_USER_IDS = ALL_USER_IDS.with_for_update(key_share=True)
+LOCK_USER = LOCKED_USER_IDS.where(User.id == bindparam("user_id"))
 
 
 def lock_accounts() -> None:
@@ -24,8 +25,8 @@ def lock_accounts() -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("accounts"))))
 
 
-def lock_user(user_id: UUID | ScalarSelect[UUID]) -> None:
-    db.session.execute(LOCKED_USER_IDS.where(User.id == user_id))
+def lock_user(user_id: UUID) -> None:
+    db.session.execute(LOCK_USER, {"user_id": user_id})
 
 
 def lock_users(user_ids: UserIds) -> None:

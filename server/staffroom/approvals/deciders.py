@@ -4,14 +4,17 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, select
 
 from staffroom.absences.expressions import DELEGATE_ID, IS_ON_LEAVE
 from staffroom.accounts.models import User
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.extensions import db
+from staffroom.prepared_statements import bind_id_array
 
-USERS_ON_LEAVE = select(User.id, DELEGATE_ID, User.pauses_notifications).where(IS_ON_LEAVE)
+USERS_ON_LEAVE = select(User.id, DELEGATE_ID, User.pauses_notifications).where(
+    User.id == any_(bind_id_array("user_ids")), IS_ON_LEAVE
+)
 
 
 class AbsentCandidate(NamedTuple):
@@ -28,7 +31,7 @@ def load_absent_candidates(employee_requests: Iterable[EmployeeRequest]) -> Abse
     candidate_ids = {user_id for step in steps for user_id in step.candidate_ids}
     if not candidate_ids:
         return {}
-    rows = db.session.execute(USERS_ON_LEAVE.where(User.id.in_(candidate_ids)))
+    rows = db.session.execute(USERS_ON_LEAVE, {"user_ids": list(candidate_ids)})
     return {user_id: AbsentCandidate(delegate_id, pauses) for user_id, delegate_id, pauses in rows}
 
 

@@ -11,7 +11,7 @@ from staffroom.absences.expressions import UserId, select_delegator_ids
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
 from staffroom.approvals.routing import ApproverRole
-from staffroom.database import inline_constant
+from staffroom.database import equals_constant, inline_constant
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestType, RouteStep
@@ -20,7 +20,7 @@ OtherStep = aliased(ApprovalStep, name="other_step")
 
 USER_ID = bindparam("user_id", type_=Uuid)
 IS_PENDING = ApprovalStep.state == inline_constant(StepState.PENDING)
-IS_OPEN = ApprovalStep.state.in_([inline_constant(state) for state in OPEN_STATES])
+IS_OPEN = equals_constant(ApprovalStep.state, *OPEN_STATES)
 
 
 def is_decidable_by(user_id: UserId) -> ColumnElement[bool]:
@@ -34,7 +34,10 @@ def has_delegate(user_id: UserId) -> ColumnElement[bool]:
         EmployeeRequest.id == ApprovalStep.request_id, EmployeeRequest.requester_id == user_id
     )
     has_decided = exists().where(
-        OtherStep.request_id == ApprovalStep.request_id, OtherStep.approver_id == user_id
+        OtherStep.request_id == ApprovalStep.request_id,
+        OtherStep.approver_id == user_id,
+        # Selects the partial index. An automatic step always follows a decision of the same user.
+        ~OtherStep.is_automatic,
     )
     delegator_ids = func.array(select_delegator_ids(user_id).scalar_subquery())
     return and_(
@@ -62,7 +65,7 @@ def build_visibility_condition(user_id: UserId, role: Role) -> ColumnElement[boo
         return true()
     # A closed step keeps its candidates, also those who have since lost the role that it asked for.
     other_roles = [ApproverRole.HR] if role is Role.ADMIN else [ApproverRole.HR, ApproverRole.ADMIN]
-    is_candidate = has_candidate(user_id) & ApprovalStep.role.not_in(other_roles)
+    is_candidate = has_candidate(user_id) & ~equals_constant(ApprovalStep.role, *other_roles)
     is_approver_step = is_candidate | is_decided_by(user_id) | is_decidable_by(user_id)
     return (EmployeeRequest.requester_id == user_id) | EmployeeRequest.steps.any(is_approver_step)
 

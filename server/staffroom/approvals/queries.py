@@ -10,7 +10,7 @@ from staffroom.approvals.permissions import is_decidable_by, is_decided_by
 from staffroom.approvals.schemas import ApprovalQuery
 from staffroom.database import inline_constant
 from staffroom.employee_requests.models import EmployeeRequest
-from staffroom.employee_requests.responses import load_responses
+from staffroom.employee_requests.responses import REQUEST_PAGE_SIZE, load_responses
 from staffroom.employee_requests.schemas import ApprovalPage
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestCategory
@@ -55,6 +55,11 @@ def build_statements(state: StepState, category: RequestCategory | None) -> Appr
     order_by = [sort_column, ApprovalStep.request_id]
     counted_steps = statement.limit(inline_constant(MAX_TOTAL_COUNT)).subquery()
     return ApprovalStatements(
-        pager=Pager(statement, order_by=order_by, descending=state is not StepState.PENDING),
+        pager=Pager(
+            statement,
+            order_by=order_by,
+            descending=state is not StepState.PENDING,
+            page_size=REQUEST_PAGE_SIZE,
+        ),
         total_count=select(func.count()).select_from(counted_steps),
     )

@@ -12,7 +12,6 @@ from staffroom.approvals.group_changes import is_group_change, store_group_chang
 from staffroom.approvals.outdated_steps import OutdatedStep, list_outdated_steps
 from staffroom.approvals.routing import ApproverRole, Assignment
 from staffroom.approvals.transitions import advance_request
-from staffroom.database import equals_any
 from staffroom.employee_requests.auditing import record_request_event
 from staffroom.employee_requests.locking import get_request_for_update, load_requests
 from staffroom.employee_requests.models import EmployeeRequest
@@ -64,7 +63,7 @@ def move_steps(outdated_steps: Collection[OutdatedStep], actor: User | None) -> 
     assignments_by_request_id: dict[UUID, Assignments] = defaultdict(dict)
     for step, assignment in outdated_steps:
         assignments_by_request_id[step.request_id][step.order] = assignment
-    employee_requests = load_requests(equals_any(EmployeeRequest.id, assignments_by_request_id))
+    employee_requests = load_requests(assignments_by_request_id.keys())
     for item in employee_requests:
         apply_assignments(item, assignments_by_request_id[item.id], actor)
     return queue_updates(employee_requests, actor=actor)

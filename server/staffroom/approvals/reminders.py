@@ -13,7 +13,7 @@ from staffroom.approvals.deciders import find_deciders, load_absent_candidates
 from staffroom.approvals.models import ApprovalStep
 from staffroom.calendars.day_counting import WorkSchedule
 from staffroom.calendars.queries import get_work_schedules
-from staffroom.employee_requests.locking import load_pending_steps
+from staffroom.employee_requests.locking import list_pending_request_ids, load_pending_steps
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.notifications import (
     Notification,
@@ -52,10 +52,11 @@ def send_due_reminders(company_now: datetime) -> None:
 
 
 def list_due_reminders(company_now: datetime) -> list[Reminder]:
-    steps = load_pending_steps(
+    request_ids = list_pending_request_ids(
         ApprovalStep.pending_since <= company_now - timedelta(days=REMINDER_DELAY_DAYS),
         ApprovalStep.reminded_on.is_distinct_from(company_now.date()),
     )
+    steps = load_pending_steps(request_ids)
     absent_candidates = load_absent_candidates(steps)
     absent_ids = set(db.session.scalars(select(User.id).where(IS_ON_LEAVE)))
     present_ids = {item: set(find_deciders(item, absent_candidates)) - absent_ids for item in steps}

@@ -3,6 +3,7 @@ from celery import shared_task
 from staffroom.approvals.reassignment import reassign_open_steps
 from staffroom.approvals.reminders import send_due_reminders
 from staffroom.company.queries import get_company_now
+from staffroom.employee_requests.locking import list_pending_request_ids
 from staffroom.employee_requests.updates import notify_changed_deciders, publish_updates
 from staffroom.extensions import db
 
@@ -16,7 +17,7 @@ def notify_deciders() -> None:
     company_now = get_company_now()
     if company_now.hour in NOTIFICATION_HOURS:
         send_due_reminders(company_now)
-        notify_changed_deciders()
+        notify_changed_deciders(list_pending_request_ids())
 
 
 @shared_task

@@ -5,20 +5,21 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Date, DateTime, Uuid, bindparam, cast, func, select
+from sqlalchemy import Date, DateTime, bindparam, cast, func, select
 
 from staffroom.accounts.models import User
 from staffroom.balances.history import BalanceHistory
 from staffroom.balances.models import BalanceAdjustment, OpeningCarryOver, UserAllowance
 from staffroom.company.queries import get_company
 from staffroom.employee_requests.models import (
-    ACTIVE_STATUSES,
+    IS_ACTIVE_REQUEST,
     EmployeeRequest,
     RequestDay,
     RequestStatus,
 )
 from staffroom.extensions import db
 from staffroom.json_queries import build_array_subquery, select_json_text
+from staffroom.prepared_statements import bind_id_array
 from staffroom.request_types.models import AccrualPolicy
 
 
@@ -28,7 +29,7 @@ class BalanceKey(NamedTuple):
 
 
 KEYS = (
-    func.unnest(bindparam("user_ids", type_=ARRAY(Uuid)), bindparam("type_ids", type_=ARRAY(Uuid)))
+    func.unnest(bind_id_array("user_ids"), bind_id_array("type_ids"))
     .table_valued("user_id", "type_id")
     .render_derived()
 )
@@ -69,7 +70,7 @@ CHARGES = (
     .where(
         EmployeeRequest.requester_id == KEYS.c.user_id,
         EmployeeRequest.type_id == KEYS.c.type_id,
-        EmployeeRequest.status.in_(ACTIVE_STATUSES),
+        IS_ACTIVE_REQUEST,
     )
     .group_by("month_start", EmployeeRequest.status)
     .correlate(KEYS)

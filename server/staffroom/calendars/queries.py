@@ -1,23 +1,40 @@
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Row, any_, bindparam, func, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from staffroom.accounts.models import User
 from staffroom.calendars.day_counting import FULL_DAY, NO_PARTS, DayPart, WorkSchedule
 from staffroom.calendars.models import Calendar, CalendarException, CalendarExceptionKind
 from staffroom.calendars.schemas import CalendarResponse
+from staffroom.company.models import Company
 from staffroom.company.queries import get_company, get_company_today
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
+from staffroom.prepared_statements import bind_id_array
 
 WORKING_PARTS_BY_KIND = {
     CalendarExceptionKind.HOLIDAY: NO_PARTS,
     CalendarExceptionKind.HALF_DAY: frozenset([DayPart.MORNING]),
     CalendarExceptionKind.WORKING_DAY: FULL_DAY,
 }
+
+DEFAULT_CALENDAR_ID = select(Company.default_calendar_id).scalar_subquery()
+
+CALENDAR_WITH_EXCEPTIONS = (
+    select(Calendar).filter_by(id=bindparam("calendar_id")).options(joinedload(Calendar.exceptions))
+)
+
+USER_CALENDARS = (
+    select(Calendar, func.array_agg(User.id))
+    .join_from(User, Calendar, Calendar.id == func.coalesce(User.calendar_id, DEFAULT_CALENDAR_ID))
+    .where(User.id == any_(bind_id_array("user_ids")))
+    .group_by(Calendar.id)
+    .options(selectinload(Calendar.exceptions))
+    .execution_options(populate_existing=True)
+)
 
 
 def list_calendars() -> list[Calendar]:
@@ -67,7 +84,8 @@ def get_import_years() -> range:
 
 def get_user_calendar(user: User) -> CalendarResponse:
     company = get_company()
-    calendar = user.calendar or company.default_calendar
+    parameters = {"calendar_id": user.calendar_id or company.default_calendar_id}
+    calendar = db.session.scalars(CALENDAR_WITH_EXCEPTIONS, parameters).unique().one()
     return CalendarResponse(
         name=calendar.name,
         working_weekdays=calendar.working_weekdays,
@@ -79,17 +97,17 @@ def get_user_calendar(user: User) -> CalendarResponse:
 
 def get_work_schedules(user_ids: Collection[UUID]) -> dict[UUID, WorkSchedule]:
     """Return the schedule of each user, by user ID."""
-    calendar_id = func.coalesce(User.calendar_id, get_company().default_calendar_id)
-    rows = db.session.execute(
-        select(User.id, Calendar)
-        .join(Calendar, Calendar.id == calendar_id)
-        .where(User.id.in_(user_ids))
-        .options(selectinload(Calendar.exceptions))
-        .execution_options(populate_existing=True)
-    ).all()
-    calendars = {calendar for _, calendar in rows}
-    schedules = {calendar: build_work_schedule(calendar) for calendar in calendars}
-    return {user_id: schedules[calendar] for user_id, calendar in rows}
+    schedules: dict[UUID, WorkSchedule] = {}
+    for calendar, calendar_user_ids in load_user_calendars(user_ids):
+        schedules |= dict.fromkeys(calendar_user_ids, build_work_schedule(calendar))
+    return schedules
+
+
+def load_user_calendars(user_ids: Collection[UUID]) -> Sequence[Row[Calendar, Sequence[UUID]]]:
+    """Load the calendars of `user_ids`, each with the IDs of those users who have it."""
+    if not user_ids:
+        return []
+    return db.session.execute(USER_CALENDARS, {"user_ids": list(user_ids)}).all()
 
 
 def build_work_schedule(calendar: Calendar) -> WorkSchedule:

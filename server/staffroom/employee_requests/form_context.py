@@ -1,7 +1,7 @@
 """Collects what the app's request form computes its figures from."""
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import any_, bindparam, select
+from sqlalchemy.orm import joinedload
 
 from staffroom.accounts.models import User
 from staffroom.approvals.directory import load_directory
@@ -9,13 +9,41 @@ from staffroom.approvals.routing import resolve_step
 from staffroom.approvals.schemas import RouteStepResponse
 from staffroom.balances.queries import list_balances
 from staffroom.calendars.queries import get_user_calendar
-from staffroom.employee_requests.models import ACTIVE_STATUSES, EmployeeRequest
+from staffroom.employee_requests.models import IS_ACTIVE_REQUEST, EmployeeRequest
 from staffroom.employee_requests.schemas import BookedRequest, RequestFormResponse, RequestFormType
 from staffroom.employee_requests.validation import MAX_SPAN_DAYS, get_earliest_date, get_latest_date
 from staffroom.extensions import db
+from staffroom.prepared_statements import bind_id_array
 from staffroom.request_types.models import RequestType, RouteStep
 from staffroom.request_types.queries import ACTIVE_TYPES
 from staffroom.request_types.schemas import RequestTypeResponse
+
+TYPES_WITH_ROUTES = ACTIVE_TYPES.options(joinedload(RequestType.route))
+
+CANDIDATES = (
+    select(User.id, User.display_name)
+    .where(User.id == any_(bind_id_array("user_ids")))
+    .order_by(User.display_name)
+)
+
+BOOKED_REQUESTS = (
+    select(
+        EmployeeRequest.id,
+        RequestType.label,
+        EmployeeRequest.category,
+        EmployeeRequest.status,
+        EmployeeRequest.start,
+        EmployeeRequest.end,
+        EmployeeRequest.half_day_part,
+    )
+    .join(EmployeeRequest.type)
+    .where(
+        EmployeeRequest.requester_id == bindparam("requester_id"),
+        IS_ACTIVE_REQUEST,
+        EmployeeRequest.end >= bindparam("earliest_date"),
+    )
+    .order_by(EmployeeRequest.start)
+)
 
 
 def get_request_form(requester: User) -> RequestFormResponse:
@@ -32,14 +60,10 @@ def get_request_form(requester: User) -> RequestFormResponse:
 
 
 def list_form_types(requester: User) -> list[RequestFormType]:
-    request_types = db.session.scalars(ACTIVE_TYPES.options(selectinload(RequestType.route))).all()
+    request_types = db.session.scalars(TYPES_WITH_ROUTES).unique().all()
     named_user_ids = {step.named_user_id for item in request_types for step in item.route}
     directory = load_directory([requester.id], named_user_ids)
-    users = db.session.execute(
-        select(User.id, User.display_name)
-        .where(User.id.in_(directory.active_ids))
-        .order_by(User.display_name)
-    ).all()
+    users = db.session.execute(CANDIDATES, {"user_ids": list(directory.active_ids)}).all()
 
     def build_route_step(step: RouteStep) -> RouteStepResponse:
         assignment = resolve_step(step.role, step.named_user_id, requester.id, directory)
@@ -56,22 +80,6 @@ def list_form_types(requester: User) -> list[RequestFormType]:
 
 
 def list_booked_requests(requester: User) -> list[BookedRequest]:
-    rows = db.session.execute(
-        select(
-            EmployeeRequest.id,
-            RequestType.label,
-            EmployeeRequest.category,
-            EmployeeRequest.status,
-            EmployeeRequest.start,
-            EmployeeRequest.end,
-            EmployeeRequest.half_day_part,
-        )
-        .join(EmployeeRequest.type)
-        .where(
-            EmployeeRequest.requester_id == requester.id,
-            EmployeeRequest.status.in_(ACTIVE_STATUSES),
-            EmployeeRequest.end >= get_earliest_date(),
-        )
-        .order_by(EmployeeRequest.start)
-    )
+    parameters = {"requester_id": requester.id, "earliest_date": get_earliest_date()}
+    rows = db.session.execute(BOOKED_REQUESTS, parameters)
     return [BookedRequest.model_validate(row) for row in rows]

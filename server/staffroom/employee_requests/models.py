@@ -18,7 +18,7 @@ from staffroom.accounts.models import User
 from staffroom.approvals.models import OPEN_STATES, ApprovalStep, StepState
 from staffroom.attachments.models import Attachment
 from staffroom.calendars.day_counting import DayPart, DayParts, get_covered_parts
-from staffroom.database import CreatedAt, Model, UuidPrimaryKey
+from staffroom.database import CreatedAt, Model, UuidPrimaryKey, equals_constant
 from staffroom.request_types.models import RequestCategory, RequestType
 
 
@@ -28,9 +28,6 @@ class RequestStatus(StrEnum):
     REJECTED = auto()
     CANCELLED = auto()
 
-
-# A request with one of these occupies its dates and is charged to its balance.
-ACTIVE_STATUSES = (RequestStatus.PENDING, RequestStatus.APPROVED)
 
 # The morning of a date ends at 13:00.
 PERIOD_START = (
@@ -120,3 +117,9 @@ class EmployeeRequest(Model):
     def approver_ids(self) -> set[UUID]:
         """The users who have decided a step."""
         return {step.approver_id for step in self.steps if step.approver_id}
+
+
+# Such a request occupies its dates and is charged to its balance.
+IS_ACTIVE_REQUEST = equals_constant(
+    EmployeeRequest.status, RequestStatus.PENDING, RequestStatus.APPROVED
+)

@@ -6,7 +6,7 @@ from staffroom.accounts.models import User
 from staffroom.api.pagination import Pager
 from staffroom.approvals.permissions import can_view_request
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
-from staffroom.employee_requests.responses import load_response, load_responses
+from staffroom.employee_requests.responses import REQUEST_PAGE_SIZE, load_response, load_responses
 from staffroom.employee_requests.schemas import (
     EmployeeRequestPage,
     EmployeeRequestQuery,
@@ -19,7 +19,10 @@ OWN_REQUEST_IDS = select(EmployeeRequest.id).where(
     EmployeeRequest.status.in_(bindparam("statuses")),
 )
 OWN_REQUEST_PAGER = Pager(
-    OWN_REQUEST_IDS, order_by=[EmployeeRequest.created_at, EmployeeRequest.id], descending=True
+    OWN_REQUEST_IDS,
+    order_by=[EmployeeRequest.created_at, EmployeeRequest.id],
+    descending=True,
+    page_size=REQUEST_PAGE_SIZE,
 )
 
 

@@ -1,6 +1,6 @@
 """Keeps the day counts and return dates of requests in line with the calendars."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
@@ -15,13 +15,15 @@ from staffroom.company.queries import get_company_today
 from staffroom.database import equals_any
 from staffroom.employee_requests.locking import load_requests
 from staffroom.employee_requests.models import EmployeeRequest, RequestDay, RequestStatus
-from staffroom.employee_requests.return_dates import find_return_dates, is_current_request
+from staffroom.employee_requests.return_dates import (
+    Schedules,
+    is_current_request,
+    update_return_dates,
+)
 from staffroom.employee_requests.updates import RequestUpdate, build_update
+from staffroom.employee_requests.validation import get_earliest_date
 from staffroom.extensions import db
 from staffroom.request_types.models import RequestType
-
-# By user ID.
-Schedules = Mapping[UUID, WorkSchedule]
 
 DAY_ROWS = (
     select(
@@ -34,16 +36,6 @@ DAY_ROWS = (
     )
     .join_from(RequestDay, EmployeeRequest)
     .join(EmployeeRequest.type)
-)
-PERIODS = select(
-    EmployeeRequest.id,
-    EmployeeRequest.requester_id,
-    EmployeeRequest.category,
-    EmployeeRequest.status,
-    EmployeeRequest.start,
-    EmployeeRequest.end,
-    EmployeeRequest.half_day_part,
-    EmployeeRequest.return_date,
 )
 TOTAL_DAYS = select(func.sum(RequestDay.days)).where(RequestDay.request_id == EmployeeRequest.id)
 
@@ -58,9 +50,8 @@ def recount_requests(
     """
     lock_users(user_ids)
     schedules = get_work_schedules(list_affected_user_ids(user_ids, changed_dates))
-    request_ids = recount_days(schedules, changed_dates) | recount_return_dates(schedules)
-    employee_requests = load_requests(equals_any(EmployeeRequest.id, request_ids))
-    return [build_update(item) for item in employee_requests]
+    request_ids = recount_days(schedules, changed_dates) | update_return_dates(schedules)
+    return [build_update(item) for item in load_requests(request_ids)]
 
 
 def list_affected_user_ids(
@@ -68,7 +59,7 @@ def list_affected_user_ids(
 ) -> Sequence[UUID]:
     """List the users with a request that has a changed date from its start to its return date."""
     statement = select(EmployeeRequest.requester_id).where(
-        EmployeeRequest.requester_id.in_(user_ids), is_current_request()
+        EmployeeRequest.requester_id.in_(user_ids), is_current_request(get_earliest_date())
     )
     if changed_dates is not None:
         changed_date = func.unnest(literal(list(changed_dates), ARRAY(Date))).column_valued()
@@ -83,7 +74,7 @@ def recount_days(schedules: Schedules, changed_dates: Collection[date] | None) -
     is_pending = EmployeeRequest.status == RequestStatus.PENDING
     statement = DAY_ROWS.where(
         equals_any(EmployeeRequest.requester_id, schedules),
-        is_current_request(),
+        is_current_request(get_earliest_date()),
         is_pending | (RequestDay.date >= get_company_today()),
     )
     if changed_dates is not None:
@@ -102,17 +93,6 @@ def recount_days(schedules: Schedules, changed_dates: Collection[date] | None) -
         .where(equals_any(EmployeeRequest.id, request_ids))
         .values(days=TOTAL_DAYS.scalar_subquery())
     )
-    return request_ids
-
-
-def recount_return_dates(schedules: Schedules) -> set[UUID]:
-    """Store the changed return dates, and return the IDs of their requests."""
-    rows = db.session.execute(
-        PERIODS.where(equals_any(EmployeeRequest.requester_id, schedules), is_current_request())
-    ).all()
-    dates = find_return_dates(rows, schedules)
-    request_ids = {row.id for row in rows if dates[row.id] != row.return_date}
-    update_rows(EmployeeRequest, [{"id": key, "return_date": dates[key]} for key in request_ids])
     return request_ids
 
 

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, ScalarSelect, SQLColumnExpression, Uuid, any_, bindparam, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, Uuid, any_, bindparam, func, select
 
 from staffroom.absences.queries import load_team_overlaps
 from staffroom.accounts.models import User
@@ -20,9 +20,13 @@ from staffroom.employee_requests.schemas import BalanceAfterResponse, EmployeeRe
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 from staffroom.json_queries import build_array_subquery, build_object_subquery, select_json_text
+from staffroom.prepared_statements import bind_id_array
 from staffroom.request_types.models import RequestType
 
-REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid))
+# A phone shows about five requests at once, and each pending one needs a balance and an overlap.
+REQUEST_PAGE_SIZE = 20
+
+REQUEST_IDS = bind_id_array("request_ids")
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 USER_SUMMARIES = select(User.id, User.display_name).correlate_except(User)
 
@@ -54,7 +58,8 @@ STEPS = (
 
 OWN_STEP = (
     STEPS.with_only_columns(ApprovalStep.order, ApprovalStep.state)
-    .where(is_decided_by(VIEWER_ID) | is_decidable_by(VIEWER_ID))
+    # IS TRUE keeps the planner from reading all of the viewer's decisions for each request.
+    .where((is_decided_by(VIEWER_ID) | is_decidable_by(VIEWER_ID)).is_(True))
     .limit(1)
 )
 

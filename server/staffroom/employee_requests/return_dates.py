@@ -1,13 +1,14 @@
 """A return date skips weekends, holidays and the requester's adjoining approved leave."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row
+from sqlalchemy import ColumnElement, Row, any_, bindparam, select
 
+from staffroom.bulk_writes import update_rows
 from staffroom.calendars.day_counting import (
     NO_PARTS,
     DayParts,
@@ -15,37 +16,62 @@ from staffroom.calendars.day_counting import (
     find_return_date,
     list_covered_parts,
 )
-from staffroom.calendars.queries import get_work_schedules
-from staffroom.employee_requests.locking import load_requests
 from staffroom.employee_requests.models import EmployeeRequest, RequestStatus
 from staffroom.employee_requests.validation import get_earliest_date
+from staffroom.extensions import db
+from staffroom.prepared_statements import bind_id_array
 from staffroom.request_types.models import RequestCategory
 
-
-def update_return_dates(user_ids: Collection[UUID]) -> list[EmployeeRequest]:
-    """Update all current requests of the users, and return those whose date changed."""
-    if not user_ids:
-        return []
-    employee_requests = load_requests(
-        EmployeeRequest.requester_id.in_(user_ids) & is_current_request()
-    )
-    dates = find_return_dates(employee_requests, get_work_schedules(user_ids))
-    changed_requests = [item for item in employee_requests if item.return_date != dates[item.id]]
-    for item in changed_requests:
-        item.return_date = dates[item.id]
-    return changed_requests
+# By user ID.
+Schedules = Mapping[UUID, WorkSchedule]
+PeriodRow = Row[*tuple[Any, ...]]
 
 
-def is_current_request() -> ColumnElement[bool]:
+def is_current_request(earliest_date: date | ColumnElement[date]) -> ColumnElement[bool]:
     """Select pending requests, and the approved ones that a new request can still adjoin."""
     is_pending = EmployeeRequest.status == RequestStatus.PENDING
     is_approved = EmployeeRequest.status == RequestStatus.APPROVED
-    return is_pending | (is_approved & (EmployeeRequest.return_date >= get_earliest_date()))
+    return is_pending | (is_approved & (EmployeeRequest.return_date >= earliest_date))
+
+
+CURRENT_PERIODS = select(
+    EmployeeRequest.id,
+    EmployeeRequest.requester_id,
+    EmployeeRequest.category,
+    EmployeeRequest.status,
+    EmployeeRequest.start,
+    EmployeeRequest.end,
+    EmployeeRequest.half_day_part,
+    EmployeeRequest.return_date,
+).where(
+    EmployeeRequest.requester_id == any_(bind_id_array("user_ids")),
+    is_current_request(bindparam("earliest_date")),
+)
+
+
+def update_return_dates(schedules: Schedules) -> set[UUID]:
+    """Update the current requests of the users in `schedules`, and return the changed ones' IDs."""
+    rows = list_current_periods(schedules.keys())
+    dates = find_return_dates(rows, schedules)
+    request_ids = {row.id for row in rows if dates[row.id] != row.return_date}
+    update_rows(EmployeeRequest, [{"id": key, "return_date": dates[key]} for key in request_ids])
+    return request_ids
+
+
+def set_return_date(new_request: EmployeeRequest, schedules: Schedules) -> None:
+    rows = list_current_periods([new_request.requester_id])
+    new_request.return_date = find_return_dates([new_request, *rows], schedules)[new_request.id]
+
+
+def list_current_periods(user_ids: Collection[UUID]) -> Sequence[PeriodRow]:
+    if not user_ids:
+        return []
+    parameters = {"user_ids": list(user_ids), "earliest_date": get_earliest_date()}
+    return db.session.execute(CURRENT_PERIODS, parameters).all()
 
 
 def find_return_dates(
-    employee_requests: Collection[EmployeeRequest | Row[*tuple[Any, ...]]],
-    schedules: Mapping[UUID, WorkSchedule],
+    employee_requests: Collection[EmployeeRequest | PeriodRow], schedules: Schedules
 ) -> dict[UUID, date]:
     """Return the dates by request ID. `employee_requests` are all current ones of their users."""
     parts_by_id = {

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 
 from staffroom.absences.events import publish_absence_changes
 from staffroom.accounts.locking import lock_users
@@ -14,9 +14,14 @@ from staffroom.approvals.deciders import (
     list_notifiable_ids,
     load_absent_candidates,
 )
-from staffroom.approvals.models import ApprovalStep
 from staffroom.approvals.permissions import has_candidate, list_participant_ids
-from staffroom.employee_requests.locking import load_pending_steps
+from staffroom.calendars.queries import get_work_schedules
+from staffroom.database import equals_constant
+from staffroom.employee_requests.locking import (
+    list_pending_request_ids,
+    load_pending_steps,
+    load_requests,
+)
 from staffroom.employee_requests.models import EmployeeRequest
 from staffroom.employee_requests.notifications import (
     Notification,
@@ -33,6 +38,8 @@ from staffroom.request_types.models import RequestCategory
 
 # A phone fetches its lists again for each event.
 MAX_SEPARATE_EVENT_COUNT = 5
+
+HR_USER_IDS = select(User.id).where(equals_constant(User.role, Role.HR))
 
 
 @dataclass
@@ -64,7 +71,8 @@ def queue_updates(
     get an update too.
     """
     absent_user_ids = {item.requester_id for item in employee_requests if item.was_approved}
-    adjoining_requests = set(update_return_dates(absent_user_ids)).difference(employee_requests)
+    changed_ids = update_return_dates(get_work_schedules(absent_user_ids))
+    adjoining_requests = set(load_requests(changed_ids)).difference(employee_requests)
     absent_candidates = load_absent_candidates(employee_requests)
     # Built before `notified_ids` changes, so that whoever loses a step gets a last event.
     updates = [build_update(item) for item in employee_requests]
@@ -101,25 +109,26 @@ def commit_request_change(employee_request: EmployeeRequest, *, actor: User | No
     db.session.commit()
     publish_updates(updates)
     if employee_request.was_approved and employee_request.category is RequestCategory.LEAVE:
-        notify_changed_deciders(has_candidate(employee_request.requester_id))
+        is_requester_step = has_candidate(employee_request.requester_id)
+        notify_changed_deciders(list_pending_request_ids(is_requester_step))
 
 
-def notify_changed_deciders(*step_conditions: ColumnElement[bool]) -> None:
+def notify_changed_deciders(request_ids: Collection[UUID]) -> None:
     """Report the pending steps whose deciders changed with a leave or a delegate, and commit."""
-    employee_requests = list_requests_with_changed_deciders(*step_conditions)
+    employee_requests = list_requests_with_changed_deciders(request_ids)
     if not employee_requests:
         return
 
     # The first pass only selects whom to lock; a step can be decided until the lock is held.
     lock_users({item.requester_id for item in employee_requests})
-    is_locked = ApprovalStep.request_id.in_([item.id for item in employee_requests])
-    updates = queue_updates(list_requests_with_changed_deciders(is_locked), actor=None)
+    locked_ids = [item.id for item in employee_requests]
+    updates = queue_updates(list_requests_with_changed_deciders(locked_ids), actor=None)
     db.session.commit()
     publish_updates(updates)
 
 
-def list_requests_with_changed_deciders(*conditions: ColumnElement[bool]) -> list[EmployeeRequest]:
-    steps = load_pending_steps(*conditions)
+def list_requests_with_changed_deciders(request_ids: Collection[UUID]) -> list[EmployeeRequest]:
+    steps = load_pending_steps(request_ids)
     absent_candidates = load_absent_candidates(steps)
     return [
         item
@@ -131,7 +140,7 @@ def list_requests_with_changed_deciders(*conditions: ColumnElement[bool]) -> lis
 def publish_updates(updates: Collection[RequestUpdate]) -> None:
     if not updates:
         return
-    hr_ids = db.session.scalars(select(User.id).where(User.role == Role.HR)).all()
+    hr_ids = db.session.scalars(HR_USER_IDS).all()
     if len(updates) > MAX_SEPARATE_EVENT_COUNT:
         recipient_ids = set(hr_ids).union(*(item.recipient_ids for item in updates))
         publish_to_users("requests.invalidated", RequestsInvalidatedEvent(), recipient_ids)

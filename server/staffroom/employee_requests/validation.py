@@ -3,12 +3,12 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from staffroom.balances.history_query import load_history
 from staffroom.balances.limits import find_exceeded_limit
 from staffroom.company.queries import get_company_today
-from staffroom.employee_requests.models import ACTIVE_STATUSES, EmployeeRequest, RequestDay
+from staffroom.employee_requests.models import IS_ACTIVE_REQUEST, EmployeeRequest, RequestDay
 from staffroom.employee_requests.schemas import EmployeeRequestInput
 from staffroom.errors import (
     InsufficientBalanceError,
@@ -23,6 +23,18 @@ MAX_BACKDATING = timedelta(days=60)
 MAX_SPAN_DAYS = 366
 MAX_REASON_LENGTH = 500
 MAX_DESTINATION_LENGTH = 200
+
+BOOKED_LEAVE_DAYS = (
+    select(RequestDay)
+    .join(EmployeeRequest)
+    .where(
+        EmployeeRequest.requester_id == bindparam("requester_id"),
+        EmployeeRequest.category == RequestCategory.LEAVE,
+        IS_ACTIVE_REQUEST,
+        RequestDay.date.between(bindparam("start_date"), bindparam("end_date")),
+    )
+    .order_by(RequestDay.date)
+)
 
 
 def get_earliest_date() -> date:
@@ -101,17 +113,12 @@ def check_working_days(employee_request: EmployeeRequest) -> None:
 
 def check_no_overlap(employee_request: EmployeeRequest) -> None:
     requested_parts = {row.date: row.covered_parts for row in employee_request.day_rows}
-    booked_rows = db.session.scalars(
-        select(RequestDay)
-        .join(EmployeeRequest)
-        .where(
-            EmployeeRequest.requester_id == employee_request.requester_id,
-            EmployeeRequest.category == RequestCategory.LEAVE,
-            EmployeeRequest.status.in_(ACTIVE_STATUSES),
-            RequestDay.date.between(min(requested_parts), max(requested_parts)),
-        )
-        .order_by(RequestDay.date)
-    ).all()
+    parameters = {
+        "requester_id": employee_request.requester_id,
+        "start_date": min(requested_parts),
+        "end_date": max(requested_parts),
+    }
+    booked_rows = db.session.scalars(BOOKED_LEAVE_DAYS, parameters).all()
     for row in booked_rows:
         if row.covered_parts & requested_parts[row.date]:
             raise RequestOverlapError(

@@ -62,14 +62,14 @@ def test_request_with_two_own_steps_is_listed_once(hr_user):
 
 
 def test_pending_requests_are_paged_oldest_first_with_the_total(employee, manager_client):
-    for index in range(51):
+    for index in range(21):
         create_pending_request(employee, code="remote", reason=str(index))
     first_page = manager_client.get("/approvals").json
 
     last_page = manager_client.get(f"/approvals?cursor={quote(first_page['nextCursor'])}").json
 
-    assert [row["reason"] for row in last_page["items"]] == ["50"]
-    assert (first_page["totalCount"], last_page["totalCount"]) == (51, 51)
+    assert [row["reason"] for row in last_page["items"]] == ["20"]
+    assert (first_page["totalCount"], last_page["totalCount"]) == (21, 21)
 
 
 def test_statement_count_does_not_grow_with_the_rows(employee, manager, manager_client):

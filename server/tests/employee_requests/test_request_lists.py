@@ -13,7 +13,7 @@ def list_reasons(response):
 
 
 def test_own_requests_are_paged_newest_first(employee, employee_client):
-    for index in range(52):
+    for index in range(22):
         create_pending_request(employee, code="remote", reason=str(index))
     cursor = employee_client.get("/requests").json["nextCursor"]
 
