@@ -2,6 +2,7 @@
 
 from staffroom.gunicorn_config import (
     bind,
+    graceful_timeout,
     preload_app,
     worker_class,
     worker_connections,
@@ -9,4 +10,12 @@ from staffroom.gunicorn_config import (
     wsgi_app,
 )
 
-__all__ = ["bind", "preload_app", "worker_class", "worker_connections", "workers", "wsgi_app"]
+__all__ = [
+    "bind",
+    "graceful_timeout",
+    "preload_app",
+    "worker_class",
+    "worker_connections",
+    "workers",
+    "wsgi_app",
+]

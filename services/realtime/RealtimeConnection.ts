@@ -11,7 +11,7 @@ export interface RealtimeOptions {
   createAuth: () => Promise<RequestHeaders>;
   /** Called on each connection, including a reconnection. */
   onConnect: () => void;
-  /** Called when the connection drops or an attempt fails. */
+  /** Called when an attempt to connect fails, or the server ends the connection. */
   onFailure: () => void;
 }
 

@@ -1,5 +1,7 @@
 import { io } from 'socket.io-client';
 
+import { addJitter } from '@/utils/addJitter';
+
 import type { RealtimeConnection, RealtimeOptions } from './RealtimeConnection';
 
 const MAX_BACKOFF_MS = 30_000;
@@ -28,13 +30,17 @@ export function connectSocket(options: RealtimeOptions): RealtimeConnection {
     // Socket.IO retries after a transport failure, but not after the server refuses a handshake.
     if (!socket.active) {
       clearTimeout(retryTimer);
-      retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
+      retryTimer = setTimeout(() => socket.connect(), addJitter(HANDSHAKE_RETRY_DELAY_MS));
     }
   }
 
   socket.on('connect', options.onConnect);
   socket.on('connect_error', handleFailure);
-  socket.on('disconnect', handleFailure);
+  socket.on('disconnect', () => {
+    // After a drop, Socket.IO reconnects by itself. Reporting the drop would make every phone call
+    // a restarting server at the same moment.
+    if (!socket.active) handleFailure();
+  });
 
   return {
     on(eventName, listener) {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { hasErrorCode, isConnectionError } from '@/services/api/errors';
+import { addJitter } from '@/utils/addJitter';
 
 export type ConnectionStatus = 'online' | 'offline' | 'deviceUnknown';
 
@@ -64,7 +65,7 @@ export class ConnectionMonitor {
 
   private scheduleProbe(): void {
     if (this.isStopped || this.probeTimer) return;
-    this.probeTimer = setTimeout(() => void this.probeServer(), this.probeDelayMs);
+    this.probeTimer = setTimeout(() => void this.probeServer(), addJitter(this.probeDelayMs));
     this.probeDelayMs = Math.min(2 * this.probeDelayMs, MAX_PROBE_DELAY_MS);
   }
 

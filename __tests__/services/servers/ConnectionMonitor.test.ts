@@ -8,12 +8,14 @@ let monitor: ConnectionMonitor;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
   sendProbe.mockReset().mockRejectedValue(new NetworkError());
   monitor = new ConnectionMonitor(sendProbe);
 });
 
 afterEach(() => {
   jest.useRealTimers();
+  jest.mocked(Math.random).mockRestore();
 });
 
 test.each([
@@ -51,6 +53,15 @@ test('sends one probe after 3 s, however many calls fail', async () => {
   monitor.recordError(new NetworkError());
 
   await jest.advanceTimersByTimeAsync(3000);
+
+  expect(sendProbe).toHaveBeenCalledTimes(1);
+});
+
+test('varies the delay by a random factor', async () => {
+  jest.mocked(Math.random).mockReturnValue(0);
+  monitor.recordError(new NetworkError());
+
+  await jest.advanceTimersByTimeAsync(1500);
 
   expect(sendProbe).toHaveBeenCalledTimes(1);
 });

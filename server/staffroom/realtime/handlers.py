@@ -9,7 +9,8 @@ from staffroom.api.error_handlers import (
 )
 from staffroom.devices.authentication import authenticate_session
 from staffroom.devices.signatures import parse_signed_request
-from staffroom.errors import AuthenticationError
+from staffroom.errors import ServiceError
+from staffroom.realtime.admission import lock_handshakes
 from staffroom.realtime.publisher import get_device_room
 
 
@@ -17,8 +18,10 @@ def connect_device(auth: object) -> None:
     """Accept a socket whose `auth` holds the headers of a signed, empty `POST /socket.io/`."""
     headers = auth if isinstance(auth, dict) else {}
     try:
-        device = authenticate_session(parse_signed_request("POST", "/socket.io/", headers))
-    except AuthenticationError as error:
+        signed = parse_signed_request("POST", "/socket.io/", headers)
+        with lock_handshakes():
+            device = authenticate_session(signed)
+    except ServiceError as error:
         body, _ = handle_service_error(error)
         raise SocketRefusedError(body["message"], body) from error
     except DATABASE_OUTAGE_ERRORS as error:
