@@ -39,6 +39,7 @@ jest.mock(
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: jest.requireActual('./MockBottomSheetModal').MockBottomSheetModal,
   BottomSheetModalProvider: jest.requireActual('@gorhom/portal').PortalProvider,
 }));
 

@@ -3,7 +3,7 @@ import { PortalHost } from '@gorhom/portal';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 
 import { RevocationDialog } from '@/components/servers/RevocationDialog';
-import { DIALOG_HOST_NAME } from '@/components/ui';
+import { DIALOG_HOST_NAME, ModalBackground } from '@/components/ui';
 import { useServerProfiles } from '@/hooks/servers/useServerProfiles';
 import type { ServerProfile } from '@/services/servers/profileStore';
 import { useTheme } from '@/theme';
@@ -23,9 +23,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState} onReady={onReady}>
       <BottomSheetModalProvider>
-        <RootStack />
+        <ModalBackground>
+          <RootStack />
+          <RevocationDialog />
+        </ModalBackground>
         <NotificationEffects />
-        <RevocationDialog />
         <PortalHost name={DIALOG_HOST_NAME} />
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
+import { useHideBackground } from './ModalBackground';
 import { Text } from './Text';
 
 export const DIALOG_HOST_NAME = 'dialogs';
@@ -33,6 +34,7 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useBackHandler(onClose);
+  useHideBackground();
 
   return (
     <Portal hostName={DIALOG_HOST_NAME}>

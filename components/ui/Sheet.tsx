@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { createStylesHook, radii, spacing } from '@/theme';
 
+import { useHideBackground } from './ModalBackground';
 import { Text } from './Text';
 
 const OWN_SCROLLING_PROPS = {
@@ -42,6 +43,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useBackHandler(onClose);
+  useHideBackground();
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

@@ -13,6 +13,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
 export * from './Logo';
+export * from './ModalBackground';
 export * from './Notice';
 export * from './PagedList';
 export * from './Screen';
