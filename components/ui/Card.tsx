@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { Children, Fragment, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createStylesHook, radii } from '@/theme';
@@ -14,10 +14,10 @@ export function Divider() {
 }
 
 /** A card with a divider between its children. */
-export function RowGroup({ children }: PropsWithChildren) {
+export function RowGroup({ children, ...props }: ViewProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card>
+    <Card {...props}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

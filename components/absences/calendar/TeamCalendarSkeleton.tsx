@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card, RowsSkeleton, ScrollContent, Skeleton, SkeletonBlock } from '@/components/ui';
+import { useMonthCardStyle } from '@/hooks/calendars/useMonthCardStyle';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 const DAY_CELL_COUNT = 42;
@@ -8,7 +9,7 @@ const DAY_CELL_COUNT = 42;
 export function TeamCalendarSkeleton() {
   return (
     <ScrollContent>
-      <Card>
+      <Card style={useMonthCardStyle()}>
         <Skeleton style={styles.month}>
           <SkeletonBlock width="40%" height={18} />
           <View style={styles.grid}>

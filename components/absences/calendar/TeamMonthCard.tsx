@@ -6,6 +6,7 @@ import { MarkLegend } from '@/components/calendars/MarkLegend';
 import { MonthGrid } from '@/components/calendars/MonthGrid';
 import { Card } from '@/components/ui';
 import { useCompanyClock } from '@/hooks/calendars/useCompanyClock';
+import { useMonthCardStyle } from '@/hooks/calendars/useMonthCardStyle';
 import { listTeamDateMarks, listTeamMonthMarks } from '@/services/absences/teamMarks';
 import type { Absence } from '@/services/absences/types';
 import { getWorkingParts, type WorkSchedule } from '@/services/calendars/dayCounting';
@@ -32,7 +33,7 @@ export function TeamMonthCard({
   const selectedRange = selectedDate ? { startDate: selectedDate, endDate: selectedDate } : null;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, useMonthCardStyle()]}>
       <MonthGrid
         month={month}
         onMonthChange={onMonthChange}

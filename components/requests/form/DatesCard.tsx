@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AbsentTeammates } from '@/components/absences/AbsentTeammates';
 import { FieldError, RowGroup, Text } from '@/components/ui';
+import { useMonthCardStyle } from '@/hooks/calendars/useMonthCardStyle';
 import { describeOverlap, type DraftPreview } from '@/services/requests/draftPreview';
 import { rowPadding, spacing } from '@/theme';
 
@@ -15,7 +16,7 @@ export function DatesCard({ preview, ...props }: FormPartProps & { preview: Draf
   const overlappingRequest = preview?.overlappingRequests[0];
 
   return (
-    <RowGroup>
+    <RowGroup style={useMonthCardStyle()}>
       <View style={styles.period}>
         <View style={styles.times}>
           <TimeField

@@ -18,8 +18,7 @@ export async function captureState(
 ): Promise<void> {
   for (const phone of phones) {
     await emulatePhone(page, phone);
-    // The seven days of a week cannot each be 44 dp wide on the small phone.
-    if (phone !== PHONES.small) expect.soft(await listControlFaults(page), name).toEqual([]);
+    expect.soft(await listControlFaults(page), name).toEqual([]);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(
