@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { failOnConsoleOutput } from './failOnConsoleOutput';
@@ -11,8 +11,6 @@ configure({ asyncUtilTimeout: 30_000 });
 AppState.currentState = 'active';
 // Each call in flight listens to its session's abort signal, and Node warns above 10 listeners.
 setMaxListeners(100);
-// TanStack Query notifies components from a timer, outside any `act` scope of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 // Responses and navigator timers update the app at any moment, also outside `act`.
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
