@@ -4,15 +4,15 @@ import { Timeline } from '@/components/approvals/Timeline';
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { CancelFooter } from '@/components/requests/CancelFooter';
 import { RequestCard } from '@/components/requests/RequestCard';
+import { RequestDetailSkeleton } from '@/components/requests/RequestDetailSkeleton';
 import {
-  Card,
   ErrorState,
   Notice,
-  RowsSkeleton,
   Screen,
   ScrollContent,
   Section,
   StackHeader,
+  UnavailableState,
 } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 import { useRequest } from '@/hooks/requests/useRequest';
@@ -38,9 +38,10 @@ function RequestDetail({ requestId }: { requestId: string }) {
 
   if (!request && !error) return <RequestDetailSkeleton />;
   // After a reassignment the cache can hold a request that the user may no longer see.
-  if (!request || hasErrorCode(error, 'not_found')) {
-    return <ErrorState error={error} onRetry={refetch} />;
+  if (hasErrorCode(error, 'not_found')) {
+    return <UnavailableState message="This request may have moved to another approver." />;
   }
+  if (!request) return <ErrorState error={error} onRetry={refetch} />;
 
   const isOwnRequest = request.requesterId === userId;
   const delegation = describeDelegation(request, userId);
@@ -62,20 +63,5 @@ function RequestDetail({ requestId }: { requestId: string }) {
       {isOwnRequest && request.status === 'pending' && <CancelFooter request={request} />}
       {request.ownStep?.state === 'pending' && <DecisionFooter request={request} />}
     </>
-  );
-}
-
-function RequestDetailSkeleton() {
-  return (
-    <ScrollContent>
-      <Card>
-        <RowsSkeleton rowCount={1} leadingSize={48} leadingShape="square" />
-      </Card>
-      <Section title="Approval steps">
-        <Card>
-          <RowsSkeleton rowCount={3} leadingSize={28} />
-        </Card>
-      </Section>
-    </ScrollContent>
   );
 }

@@ -34,4 +34,5 @@ export * from './Text';
 export * from './TextField';
 export * from './TextInput';
 export * from './Touchable';
+export * from './UnavailableState';
 export * from './WheelSheet';

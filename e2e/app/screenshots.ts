@@ -21,9 +21,11 @@ const refuseReadReceipts = interceptCalls(/\/read$/, respondWithServerError);
 // A sheet ignores a resize during its animation. The `*.spec.ts` files run with motion.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-async function openScreen(openApp: OpenApp, screen: Screen, ...setup: Step[]): Promise<Page> {
-  const { user = 'Maya Chen', steps } = screen;
-  const page = await openApp(user, (newPage) => runSteps(newPage, ...setup, refuseReadReceipts));
+async function openScreen(openApp: OpenApp, screen: Screen, ...stateSetup: Step[]): Promise<Page> {
+  const { user = 'Maya Chen', setup = [], steps } = screen;
+  const page = await openApp(user, (newPage) =>
+    runSteps(newPage, ...stateSetup, ...setup, refuseReadReceipts),
+  );
   await runSteps(page, ...steps);
   return page;
 }

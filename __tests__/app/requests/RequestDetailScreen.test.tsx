@@ -152,5 +152,7 @@ test('a request that the user may no longer see is not shown from the cache', as
 
   await openApproval();
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This request may have moved to another approver.'),
+  ).toBeOnTheScreen();
 });

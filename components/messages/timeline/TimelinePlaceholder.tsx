@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ErrorState, RowsSkeleton } from '@/components/ui';
+import { ErrorState, RowsSkeleton, UnavailableState } from '@/components/ui';
 import { hasErrorCode } from '@/services/api/errors';
 
 interface TimelinePlaceholderProps {
@@ -11,18 +10,8 @@ interface TimelinePlaceholderProps {
 
 /** The loading and error states of a conversation or a thread. */
 export function TimelinePlaceholder({ error, onRetry }: TimelinePlaceholderProps) {
-  const navigation = useNavigation();
-
   if (hasErrorCode(error, 'not_found')) {
-    return (
-      <EmptyState
-        icon="lock"
-        tone="secondary"
-        title="Not available"
-        message="You are no longer a member of this conversation."
-        action={{ label: 'Go back', variant: 'secondary', onPress: navigation.goBack }}
-      />
-    );
+    return <UnavailableState message="You are no longer a member of this conversation." />;
   }
   if (error) return <ErrorState error={error} onRetry={onRetry} />;
   return (

@@ -63,6 +63,20 @@ export async function disconnectNetwork(page: Page): Promise<void> {
   await page.getByText('Offline', { exact: true }).first().waitFor({ state: 'attached' });
 }
 
+export async function denyNotificationPermission(page: Page): Promise<void> {
+  // The handle is invisible in an automated browser.
+  await findControl(page, 'Open the simulated system').dispatchEvent('click');
+  await runSteps(page, 'Notification permission', 'Back to the app');
+}
+
+export async function makeStorageUnreadable(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('The storage is locked');
+    };
+  });
+}
+
 /** Acts as the administrator on the newest phone of the demo user with `username`. */
 export function decideDevice(username: string, action: 'approve' | 'reject' | 'revoke'): Step {
   const data = { email: `${username}@harbor.example`, action };

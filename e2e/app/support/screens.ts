@@ -1,8 +1,10 @@
 import {
   decideDevice,
+  denyNotificationPermission,
   disconnectNetwork,
   fillField,
   longPressText,
+  makeStorageUnreadable,
   pickPhoto,
   scrollToText,
   type Step,
@@ -10,11 +12,13 @@ import {
   waitForText,
 } from './actions';
 import { waitUntilLoaded } from './capture';
-import { interceptCalls, respondWithError } from './responses';
+import { interceptCalls, respondWithEmptyList, respondWithError } from './responses';
 
 export interface Screen {
   /** The default is Maya Chen, a manager; null is a fresh install. */
   user?: string | null;
+  /** Runs before the app starts. */
+  setup?: Step[];
   steps: Step[];
   /** The paths that the screen loads. Adds its loading, error, offline and stress states. */
   paths?: RegExp;
@@ -30,6 +34,9 @@ const MESSAGE_MENU = [/^Messages/, /^team-leads/, longPressText('Will do')];
 const ANNUAL_LEAVE = ['New request', /^Leave/, /^Annual leave/];
 const DATES = ['Next month', /day 9 /, /day 12 /];
 const OWN_REQUEST = ['Requests', /Pending/];
+const LEDGER_REQUEST = ['Requests', 'Balance', /^Taken/];
+// A request that is in a loaded list opens with no loading or error state.
+const EMPTY_REQUEST_LIST = [interceptCalls(/^\/requests$/, respondWithEmptyList)];
 const UNAPPROVED_PHONE = ['Add server', 'Approve automatically'];
 const WAIT_FOR_APPROVAL = waitForText('Waiting for company approval');
 
@@ -80,6 +87,8 @@ export const SCREENS: Record<string, Screen> = {
 
   'requests': { steps: ['Requests'], paths: /^\/requests$/, hasEmptyState: true },
   'request': { steps: OWN_REQUEST, hasStressState: true },
+  'request-unlisted': { setup: EMPTY_REQUEST_LIST, steps: LEDGER_REQUEST, paths: /^\/requests\/[^/]+$/ },
+  'request-unavailable': { steps: [interceptCalls(/^\/requests\//, respondWithError(404, 'not_found')), ...OWN_REQUEST, waitForText(/available/)] },
   'cancel-dialog': { steps: [...OWN_REQUEST, 'Cancel request'] },
   'balance': { steps: ['Requests', 'Balance'], paths: /^\/(balance|annual-ledger)$/, hasEmptyState: true },
   'request-category': { steps: ['New request'], paths: /^\/request-form$/ },
@@ -101,7 +110,9 @@ export const SCREENS: Record<string, Screen> = {
   'delegate': { steps: ['Settings', /^Delegate/], paths: /^\/users$/ },
   'appearance-sheet': { steps: ['Settings', /^Appearance/] },
   'device-key-sheet': { steps: ['Settings', /^Device key/], hasStressState: true },
+  'notification-dialog': { steps: [denyNotificationPermission, 'Settings', /^Notifications/, waitForText('Allow notifications')], hasStressState: true },
   'sign-out-dialog': { steps: ['Settings', /^Sign out/] },
   'lock': { steps: ['Settings', 'App lock', 'Simulate a match', (page) => page.getByRole('switch', { name: 'App lock', checked: true }).waitFor(), (page) => page.reload(), 'Cancel'] },
   'revocation-dialog': { user: 'Aylin Demir', steps: [waitUntilLoaded, decideDevice('aylin', 'revoke'), waitForText('Device removed')] },
+  'crash': { user: null, setup: [makeStorageUnreadable], steps: [waitForText('Something went wrong')], hasStressState: true },
 };
