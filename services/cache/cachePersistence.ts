@@ -1,15 +1,23 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { type ManagedTimerId, type QueryClient, timeoutManager } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { onAppStateChange } from '@/utils/appState';
+import { combineSubscriptions } from '@/utils/combineSubscriptions';
 import { logError } from '@/utils/logError';
+
+import { selectStoredContent, serializeCache } from './cacheSerialization';
 
 /** Increment when a persisted response changes shape, to discard the stored cache. */
 const CACHE_VERSION = '1';
-// Android limits one AsyncStorage entry to about 2 MB, and all entries to 6 MB.
-const MAX_CACHE_BYTES = 600_000;
 const RECENT_QUERY_GC_TIME_MS = 24 * 60 * 60 * 1000;
+// A save serializes and encrypts the whole cache, so the changes of this period share one.
+const SAVE_DELAY_MS = 5000;
 
 /** Query options that keep the data for offline use. For queries with a fixed set of keys. */
 export const persistAlways = { gcTime: Infinity, meta: { persistPriority: 2 } };
@@ -17,59 +25,69 @@ export const persistAlways = { gcTime: Infinity, meta: { persistPriority: 2 } };
 /** Query options that keep the most recently fetched data, as far as the size limit allows. */
 export const persistRecent = { gcTime: RECENT_QUERY_GC_TIME_MS, meta: { persistPriority: 1 } };
 
-type PersistedQuery = DehydratedState['queries'][number];
-
-/** Restores the stored cache and saves later changes. Resolves to the function that stops saving. */
+/**
+ * Restores the stored cache, and saves it after a change and when the app leaves the foreground.
+ * Resolves to the function that saves it a last time.
+ */
 export async function restoreAndPersistCache(
   queryClient: QueryClient,
   storage: EncryptedStorage,
-): Promise<() => void> {
-  const [stopSaving, restoration] = persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'cache', serialize: serializeCache }),
-    buster: CACHE_VERSION,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persistPriority && state.data),
-    },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  });
+): Promise<() => Promise<void>> {
+  const options = createPersistOptions(queryClient, storage);
+  let saveTimer: ManagedTimerId | undefined;
+
+  function scheduleSave() {
+    saveTimer ??= timeoutManager.setTimeout(saveCache, SAVE_DELAY_MS);
+  }
+
+  function saveCache() {
+    timeoutManager.clearTimeout(saveTimer);
+    saveTimer = undefined;
+    return persistQueryClientSave(options);
+  }
+
   // An unreadable cache is discarded by the persister; the data is then fetched again.
-  await restoration.catch(logError);
-  return stopSaving;
-}
-
-function serializeCache(client: PersistedClient): string {
-  const queries: PersistedQuery[] = [];
-  let totalBytes = 0;
-  for (const query of client.clientState.queries.map(trimQuery).sort(compareByPriority)) {
-    const queryBytes = new TextEncoder().encode(JSON.stringify(query)).length;
-    if (totalBytes + queryBytes > MAX_CACHE_BYTES) continue;
-    totalBytes += queryBytes;
-    queries.push(query);
-  }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-}
-
-/** Keeps only the first page of a paged query, and drops the error of a failed refetch. */
-function trimQuery(query: PersistedQuery): PersistedQuery {
-  let { data } = query.state;
-  if (isPaged(data)) {
-    data = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-  }
-  return {
-    ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  await persistQueryClientRestore(options).catch(logError);
+  const unsubscribe = combineSubscriptions([
+    subscribeToStoredContent(queryClient, scheduleSave),
+    onAppStateChange((state) => {
+      if (state === 'background') void saveCache();
+    }),
+  ]);
+  return () => {
+    unsubscribe();
+    return saveCache();
   };
 }
 
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
+function createPersistOptions(
+  queryClient: QueryClient,
+  storage: EncryptedStorage,
+): PersistQueryClientOptions {
+  return {
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'cache',
+      serialize: serializeCache,
+      throttleTime: 0,
+    }),
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => selectStoredContent(query) !== undefined },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  };
 }
 
-function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
-  return (
-    Number(second.meta?.persistPriority) - Number(first.meta?.persistPriority) ||
-    second.state.dataUpdatedAt - first.state.dataUpdatedAt
-  );
+/** Compares by identity, which a refetch with an equal response keeps. */
+function subscribeToStoredContent(queryClient: QueryClient, listener: () => void): () => void {
+  const cache = queryClient.getQueryCache();
+  const contents = new WeakMap(cache.getAll().map((query) => [query, selectStoredContent(query)]));
+
+  return cache.subscribe(({ type, query }) => {
+    const content = type === 'removed' ? undefined : selectStoredContent(query);
+    if (content === contents.get(query)) return;
+    contents.set(query, content);
+    listener();
+  });
 }

@@ -13,10 +13,11 @@ export async function openSessionStorage(serverId: string, nativeServices: Nativ
   const queryClient = createQueryClient();
   const stopPersistingCache = await restoreAndPersistCache(queryClient, storage);
 
-  function closeStorage(): Promise<void> {
-    stopPersistingCache();
+  async function closeStorage(): Promise<void> {
+    const lastSave = stopPersistingCache();
     queryClient.clear();
-    return storage.close();
+    await lastSave;
+    await storage.close();
   }
 
   return { draftStore, outboxStore, queryClient, closeStorage };

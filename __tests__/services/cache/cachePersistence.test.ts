@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
 
 import {
   persistAlways,
@@ -9,19 +8,26 @@ import {
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 
+import { setAppState } from '../../support/appState';
+import { advanceTime, installFakeTimeouts } from '../../support/fakeTimeouts';
 import { TestPhone } from '../../support/TestPhone';
 
+const SAVE_DELAY_MS = 5000;
+
+const setItem = jest.spyOn(EncryptedStorage.prototype, 'setItem');
 let phone: TestPhone;
 let queryClient: QueryClient;
-let stopPersisting: () => void;
+let stopPersisting: () => Promise<void>;
 
 beforeEach(async () => {
   phone = new TestPhone();
   ({ queryClient, stopPersisting } = await openCache());
+  installFakeTimeouts();
+  setItem.mockClear();
 });
 
-afterEach(() => {
-  stopPersisting();
+afterEach(async () => {
+  await stopPersisting();
   queryClient.clear();
 });
 
@@ -32,23 +38,21 @@ async function openCache() {
 }
 
 async function cacheData(name: string, data: unknown, options: object = persistAlways) {
-  await queryClient.fetchQuery({ ...options, queryKey: [name], queryFn: () => data });
+  await queryClient.fetchQuery({ ...options, staleTime: 0, queryKey: [name], queryFn: () => data });
 }
 
-async function restoreCache() {
-  const restored = await openCache();
-  restored.stopPersisting();
-  return Object.fromEntries(restored.queryClient.getQueriesData({}));
+async function cacheSavedData(name: string, data: unknown) {
+  await cacheData(name, data);
+  await stopPersisting();
+  ({ queryClient, stopPersisting } = await openCache());
+  setItem.mockClear();
 }
 
-/** Writes are throttled, so this waits until a query that was cached last has been stored. */
 async function restoreAfterSave() {
-  await cacheData('sentinel', true);
-  return waitFor(async () => {
-    const { sentinel, ...dataByName } = await restoreCache();
-    expect(sentinel).toBe(true);
-    return dataByName;
-  });
+  await stopPersisting();
+  const restored = await openCache();
+  await restored.stopPersisting();
+  return Object.fromEntries(restored.queryClient.getQueriesData({}));
 }
 
 test('restores only the queries that ask to be persisted', async () => {
@@ -75,4 +79,56 @@ test('the size limit counts bytes, not characters', async () => {
   await cacheData('messages', '测'.repeat(250_000));
 
   expect(await restoreAfterSave()).toEqual({});
+});
+
+test('a history whose latest page was evicted is not restored', async () => {
+  await cacheData('history', { pages: [{ previousCursor: 'newer' }], pageParams: ['older'] });
+
+  expect(await restoreAfterSave()).toEqual({});
+});
+
+test('100 changes within four seconds share one save', async () => {
+  for (let count = 1; count <= 100; count++) {
+    await cacheData('unread', count);
+    jest.advanceTimersByTime(40);
+  }
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(setItem).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['an equal response', { pages: [{ items: [1] }], pageParams: [null] }],
+  ['a further page', { pages: [{ items: [1] }, { items: [2] }], pageParams: [null, 'cursor'] }],
+])('%s causes no save', async (_description, data) => {
+  await cacheSavedData('list', { pages: [{ items: [1] }], pageParams: [null] });
+
+  await cacheData('list', data);
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('a query that is not persisted causes no save', async () => {
+  await cacheData('search', 'results', {});
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('removing a persisted query causes a save', async () => {
+  await cacheSavedData('messages', 'Hello');
+
+  queryClient.removeQueries();
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(setItem).toHaveBeenCalledWith('cache', expect.not.stringContaining('Hello'));
+});
+
+test('leaving the foreground saves at once', async () => {
+  await cacheData('profile', 'Maya');
+
+  await setAppState('background');
+
+  expect(setItem).toHaveBeenCalledWith('cache', expect.stringContaining('Maya'));
 });
