@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { AttachmentField } from '@/components/requests/form/AttachmentField';
 import { CategoryStep } from '@/components/requests/form/CategoryStep';
 import { FlowHeader } from '@/components/requests/form/FlowHeader';
@@ -17,15 +19,19 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
   const contextQuery = useRequestFormContext();
   const { submission, progressByFileId } = useSubmitRequest();
   const flow = useRequestFlow();
-  const { step, draft, pickedFiles } = flow;
+  const { step, draft, setDraft, pickedFiles } = flow;
+  const { isError: hasSubmitFailed, reset: resetSubmission } = submission;
 
-  function changeDraft(changedDraft: RequestDraft) {
-    if (submission.isError) submission.reset();
-    flow.setDraft(changedDraft);
-  }
+  const changeDraft = useCallback(
+    (changes: Partial<RequestDraft>) => {
+      if (hasSubmitFailed) resetSubmission();
+      setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+    },
+    [hasSubmitFailed, resetSubmission, setDraft],
+  );
 
   function selectType(type: RequestFormType) {
-    if (submission.isError) submission.reset();
+    if (hasSubmitFailed) resetSubmission();
     flow.selectType(type);
   }
 

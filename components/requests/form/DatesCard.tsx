@@ -23,13 +23,13 @@ export function DatesCard({ preview, ...props }: FormPartProps & { preview: Draf
             label="Start"
             date={draft.range?.startDate}
             time={draft.startTime}
-            onChange={(startTime) => onChange({ ...draft, startTime })}
+            onChange={(startTime) => onChange({ startTime })}
           />
           <TimeField
             label="End"
             date={draft.range?.endDate}
             time={draft.endTime}
-            onChange={(endTime) => onChange({ ...draft, endTime })}
+            onChange={(endTime) => onChange({ endTime })}
           />
         </View>
         <FieldError message={errors.times} />

@@ -23,7 +23,7 @@ export function DetailsCard({
           autoCapitalize="words"
           returnKeyType="done"
           value={draft.destination}
-          onChangeText={(destination) => onChange({ ...draft, destination })}
+          onChangeText={(destination) => onChange({ destination })}
           error={errors.destination}
         />
       )}
@@ -33,7 +33,7 @@ export function DetailsCard({
         multiline
         counter={`${countCharacters(draft.reason)}/${MAX_REASON_LENGTH}`}
         value={draft.reason}
-        onChangeText={(reason) => onChange({ ...draft, reason })}
+        onChangeText={(reason) => onChange({ reason })}
         error={errors.reason}
       />
       {children}

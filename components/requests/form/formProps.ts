@@ -8,5 +8,5 @@ export interface FormPartProps {
   type: RequestFormType;
   context: RequestFormContext;
   errors: FieldErrors;
-  onChange: (draft: RequestDraft) => void;
+  onChange: (changes: Partial<RequestDraft>) => void;
 }
