@@ -1,6 +1,13 @@
 import dayjs, { type ConfigType } from 'dayjs';
 import { getCalendars } from 'expo-localization';
 
+import { onForeground } from './appState';
+
+// `getCalendars` is a synchronous native call, which is too slow to repeat for each row of a list.
+let timeFormat: string | undefined;
+// The user has to leave the app to change the setting.
+onForeground(() => (timeFormat = undefined));
+
 /** Compares two ISO 8601 instants. A null `instant` is after nothing. */
 export function isInstantAfter(instant: string | null, reference: string): boolean {
   return instant !== null && Date.parse(instant) > Date.parse(reference);
@@ -8,7 +15,8 @@ export function isInstantAfter(instant: string | null, reference: string): boole
 
 /** Formats a time of day by the phone's 12 or 24 hour setting. */
 export function formatTime(value: ConfigType): string {
-  return dayjs(value).format(getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm A');
+  timeFormat ??= getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm A';
+  return dayjs(value).format(timeFormat);
 }
 
 /** Formats a date as "4 Jan", with its year when that is not the current one. */

@@ -6,7 +6,8 @@ const TICK_INTERVAL_MS = 15 * 60 * 1000;
 
 const DATE_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
-const dateFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+// Each row of a list asks for the same date, and `Intl` is a slow native call under Hermes.
+let lastZonedDate: { timeMs: number; timeZone?: string; date: string } | undefined;
 
 export function getLastTickMs(): number {
   return Math.floor(Date.now() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS;
@@ -36,16 +37,16 @@ export function subscribeToTicks(listener: () => void): () => void {
 
 /** Returns the `YYYY-MM-DD` date at `timeMs` in `timeZone`, which defaults to the phone's. */
 export function getZonedDate(timeMs: number, timeZone?: string): string {
-  const parts = getDateFormat(timeZone).formatToParts(timeMs);
-  const { year, month, day } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  return `${year}-${month}-${day}`;
+  if (lastZonedDate?.timeMs !== timeMs || lastZonedDate.timeZone !== timeZone) {
+    lastZonedDate = { timeMs, timeZone, date: formatZonedDate(timeMs, timeZone) };
+  }
+  return lastZonedDate.date;
 }
 
-/** Creating a format is too slow to repeat for each row of a list. */
-function getDateFormat(timeZone?: string): Intl.DateTimeFormat {
-  const format = dateFormats.get(timeZone) ?? createDateFormat(timeZone);
-  dateFormats.set(timeZone, format);
-  return format;
+function formatZonedDate(timeMs: number, timeZone?: string): string {
+  const parts = createDateFormat(timeZone).formatToParts(timeMs);
+  const { year, month, day } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  return `${year}-${month}-${day}`;
 }
 
 /** Uses the phone's zone when its system lacks `timeZone`, as older systems lack Europe/Kyiv. */

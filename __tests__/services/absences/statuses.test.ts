@@ -15,6 +15,15 @@ test.each([
   expect(findCurrentStatus([LEAVE], OMAR.id, Date.parse(instant))).toBe(expectedStatus);
 });
 
+test('looking up 100 users reads the list of statuses once', () => {
+  const getUserId = jest.fn(() => OMAR.id);
+  const statuses = [Object.defineProperty(buildStatus(), 'userId', { get: getUserId })];
+
+  for (let index = 0; index < 100; index++) findCurrentStatus(statuses, `user-${index}`, 0);
+
+  expect(getUserId).toHaveBeenCalledTimes(1);
+});
+
 test('leave takes precedence over duty', () => {
   expect(findCurrentStatus([DUTY, LEAVE], OMAR.id, Date.parse(LEAVE.startsAt))).toBe(LEAVE);
 });

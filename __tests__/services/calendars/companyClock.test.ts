@@ -12,3 +12,11 @@ test("a time zone that the system lacks gives the phone's date", () => {
 
   expect(getZonedDate(Date.parse('2021-12-31T12:00'), 'Europe/Unknown')).toBe('2021-12-31');
 });
+
+test('100 rows share one formatting of the date', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+  for (let index = 0; index < 100; index++) getZonedDate(0, 'Europe/Berlin');
+
+  expect(formatToParts).toHaveBeenCalledTimes(1);
+});
