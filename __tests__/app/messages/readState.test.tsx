@@ -7,6 +7,7 @@ import {
   launchIntoConversation,
   MESSAGES_PATH,
 } from '../../support/conversationScreen';
+import { createDeferred } from '../../support/createDeferred';
 import { buildMessage } from '../../support/fixtures/conversations';
 import { buildMessagePage, buildMessageRange } from '../../support/fixtures/timelines';
 import type { StubServer } from '../../support/StubServer';
@@ -30,6 +31,19 @@ test('opening a conversation marks it as read up to its newest message', async (
   await launchIntoConversation(server);
 
   await waitFor(() => expect(listReadPositions(markRead)).toEqual([3]));
+});
+
+test('the messages that arrive during one read call share the next call', async () => {
+  const { server, conversation, markRead } = createChannelServer(buildMessageRange(1, 1));
+  const response = createDeferred<typeof conversation>();
+  markRead.mockReturnValueOnce(response.promise);
+  await launchIntoConversation(server);
+  await screen.findByText('Message 1');
+
+  for (const sequenceNumber of [2, 3, 4, 5]) await receiveMessage(server, sequenceNumber);
+  response.resolve(conversation);
+
+  await waitFor(() => expect(listReadPositions(markRead)).toEqual([2, 5]));
 });
 
 test('the New divider precedes the first unread message', async () => {
