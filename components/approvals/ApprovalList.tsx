@@ -1,6 +1,9 @@
+import { useCallback } from 'react';
+
 import { Card, EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
 import { useApprovals } from '@/hooks/approvals/useApprovals';
 import type { ApprovalFilter } from '@/services/approvals/types';
+import type { EmployeeRequest } from '@/services/requests/types';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { ApprovalRow } from './ApprovalRow';
@@ -21,13 +24,18 @@ export function ApprovalList({ filter, onClearCategory }: ApprovalListProps) {
   const approvalsQuery = useApprovals(filter);
   const { icon, title, predicate } = EMPTY_STATES[filter.status];
   const hasCategory = filter.category !== 'all';
+  // FlashList re-renders every row when `renderItem` changes.
+  const renderApproval = useCallback(
+    ({ item }: { item: EmployeeRequest }) => (
+      <ApprovalRow key={item.id} request={item} isDetailed style={styles.card} />
+    ),
+    [styles],
+  );
 
   return (
     <PagedList
       query={approvalsQuery}
-      renderItem={({ item }) => (
-        <ApprovalRow key={item.id} request={item} isDetailed style={styles.card} />
-      )}
+      renderItem={renderApproval}
       skeleton={
         <Card style={styles.card}>
           <RowsSkeleton rowCount={4} />

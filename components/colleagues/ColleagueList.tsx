@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
@@ -29,22 +30,28 @@ export function ColleagueList({
   pendingUserId,
   onSelect,
 }: ColleagueListProps) {
+  // FlashList re-renders every row when `renderItem` changes.
+  const renderColleague = useCallback(
+    ({ item }: { item: Colleague }) => (
+      <View style={styles.row}>
+        <ColleagueRow
+          colleague={item}
+          isChecked={selectedUserIds?.includes(item.id)}
+          isLoading={item.id === pendingUserId}
+          onPress={() => onSelect(item)}
+        />
+      </View>
+    ),
+    [selectedUserIds, pendingUserId, onSelect],
+  );
+
   return (
     <PagedList
       query={query}
       scrollResetKey={searchText}
       skeleton={<RowsSkeleton rowCount={6} />}
       emptyState={<EmptyState icon="users" title="No one found" message={emptyMessage} />}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <ColleagueRow
-            colleague={item}
-            isChecked={selectedUserIds?.includes(item.id)}
-            isLoading={item.id === pendingUserId}
-            onPress={() => onSelect(item)}
-          />
-        </View>
-      )}
+      renderItem={renderColleague}
     />
   );
 }

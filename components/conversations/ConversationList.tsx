@@ -2,7 +2,10 @@ import dayjs from 'dayjs';
 import { StyleSheet } from 'react-native';
 
 import { PagedList, RowsSkeleton } from '@/components/ui';
+import { useSession } from '@/context/SessionContext';
 import { useConversationList } from '@/hooks/conversations/useConversationList';
+import { dropLaterPages } from '@/services/cache/pagination';
+import { queryKeys } from '@/services/cache/queryKeys';
 import type { Conversation, ConversationFilter } from '@/services/conversations/types';
 import { spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
@@ -16,6 +19,7 @@ interface ConversationListProps {
 }
 
 export function ConversationList({ filter, searchText }: ConversationListProps) {
+  const { queryClient } = useSession();
   const conversationsQuery = useConversationList(filter, searchText);
   const isSearching = searchText.trim() !== '';
 
@@ -23,6 +27,8 @@ export function ConversationList({ filter, searchText }: ConversationListProps) 
     <PagedList
       query={conversationsQuery}
       scrollResetKey={`${filter}.${searchText}`}
+      // This tab is never unmounted, so its pages are dropped when the user returns to the top.
+      onStartReached={() => dropLaterPages(queryClient, queryKeys.conversationList('all', ''))}
       style={styles.list}
       renderItem={renderConversation}
       // The time labels depend on the current day.

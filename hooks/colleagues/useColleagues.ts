@@ -12,11 +12,11 @@ export function useColleagues(searchText: string, excludedChannelId?: string) {
   const { api } = useSession();
   const query = useSearchQuery(searchText);
 
-  function fetchPage(cursor: string | null) {
+  function fetchPage(cursor: string | null, signal: AbortSignal) {
     if (!excludedChannelId)
-      return readData(api.GET('/users', { params: { query: { query, cursor } } }));
+      return readData(api.GET('/users', { params: { query: { query, cursor } }, signal }));
     const params = { path: { conversation_id: excludedChannelId }, query: { query, cursor } };
-    return readData(api.GET('/conversations/{conversation_id}/non-members', { params }));
+    return readData(api.GET('/conversations/{conversation_id}/non-members', { params, signal }));
   }
 
   return useInfiniteQuery({
@@ -25,7 +25,7 @@ export function useColleagues(searchText: string, excludedChannelId?: string) {
     queryKey: excludedChannelId
       ? queryKeys.nonMemberList(excludedChannelId, query)
       : queryKeys.colleagueList(query),
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     select: flattenPages,
     placeholderData: keepPreviousData,
   });

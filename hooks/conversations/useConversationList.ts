@@ -29,6 +29,8 @@ export function useConversationList(
   return {
     ...matchList,
     data: fullList.data || matchList.data ? conversations : undefined,
+    // While the user types, the short list of matches would page through every conversation.
+    hasNextPage: matchList.hasNextPage && !isSearching,
     isPending: conversations.length === 0 && isSearching && !isCacheComplete,
     refetch: () => queryClient.invalidateQueries({ queryKey: queryKeys.conversationLists }),
   };

@@ -16,10 +16,11 @@ export function useConversationMembers(conversationId: string, searchText = '') 
     ...cursorPagination,
     ...(query === '' && persistRecent),
     queryKey: queryKeys.memberList(conversationId, query),
-    queryFn: ({ pageParam: cursor }) =>
+    queryFn: ({ pageParam: cursor, signal }) =>
       readData(
         api.GET('/conversations/{conversation_id}/members', {
           params: { path: { conversation_id: conversationId }, query: { query, cursor } },
+          signal,
         }),
       ),
     select: flattenPages,

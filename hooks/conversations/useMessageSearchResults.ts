@@ -11,9 +11,12 @@ export function useMessageSearchResults(query: string, conversationId?: string) 
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.messageSearch(query, conversationId),
-    queryFn: ({ pageParam: cursor }) =>
+    queryFn: ({ pageParam: cursor, signal }) =>
       readData(
-        api.GET('/messages/search', { params: { query: { query, conversationId, cursor } } }),
+        api.GET('/messages/search', {
+          params: { query: { query, conversationId, cursor } },
+          signal,
+        }),
       ),
     select: flattenPages,
     placeholderData: keepPreviousData,

@@ -16,8 +16,8 @@ export function usePublicChannels(searchText: string) {
     ...cursorPagination,
     ...(query === '' && persistRecent),
     queryKey: queryKeys.channelList(query),
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/channels', { params: { query: { query, cursor } } })),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readData(api.GET('/channels', { params: { query: { query, cursor } }, signal })),
     select: flattenPages,
     placeholderData: keepPreviousData,
   });

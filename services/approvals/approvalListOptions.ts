@@ -17,7 +17,7 @@ export function getApprovalListOptions(api: ApiClient, filter: ApprovalFilter) {
     ...(isShownOnHome ? persistAlways : persistRecent),
     ...cursorPagination,
     queryKey: queryKeys.approvalList(filter),
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/approvals', { params: { query: { status, category, cursor } } })),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readData(api.GET('/approvals', { params: { query: { status, category, cursor } }, signal })),
   });
 }

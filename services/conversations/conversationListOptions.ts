@@ -18,7 +18,7 @@ export function getConversationListOptions(api: ApiClient, filter: ConversationF
     // Each event updates every cached list, so one that is no longer shown is dropped at once.
     ...(isPersisted ? persistAlways : { gcTime: 0 }),
     queryKey: queryKeys.conversationList(filter, query),
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/conversations', { params: { query: { filter, query, cursor } } })),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readData(api.GET('/conversations', { params: { query: { filter, query, cursor } }, signal })),
   });
 }
