@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { defineDemoServer, getOrigin, PORTS } from './e2e/servers';
+import { defineDemoServer, definePreviewServer, getOrigin, PORTS } from './e2e/servers';
 import portalConfig from './playwright.config';
 
 const appProject = {
@@ -34,12 +34,6 @@ export default defineConfig({
     defineDemoServer('live', PORTS.portal),
     defineDemoServer('live', PORTS.live),
     defineDemoServer('test', PORTS.test),
-    {
-      // http.server logs each request to stderr.
-      command: `expo export --platform web dev && python3 -m http.server --bind 127.0.0.1 --directory dev/dist ${PORTS.preview} 2>/dev/null`,
-      env: { EXPO_OFFLINE: '1' },
-      url: getOrigin(PORTS.preview),
-      timeout: 600_000,
-    },
+    definePreviewServer(),
   ],
 });
