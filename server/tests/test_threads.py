@@ -1,3 +1,4 @@
+import time
 from threading import Event
 
 import gevent
@@ -5,6 +6,7 @@ import pytest
 
 from staffroom.context import get_settings
 from staffroom.threads import run_in_thread
+from tests.support.concurrency import run_concurrently
 
 
 def test_other_greenlets_run_during_the_call():
@@ -12,6 +14,20 @@ def test_other_greenlets_run_during_the_call():
     gevent.spawn_later(0.01, has_greenlet_run.set)
 
     assert run_in_thread(has_greenlet_run.wait)(timeout=30)
+
+
+def test_functions_run_one_at_a_time():
+    events = []
+
+    @run_in_thread
+    def record_events():
+        events.append("start")
+        time.sleep(0.05)
+        events.append("end")
+
+    run_concurrently(record_events, record_events)
+
+    assert events == ["start", "end", "start", "end"]
 
 
 def test_function_can_read_the_settings():

@@ -1,7 +1,5 @@
 """Portal passwords, stored as Argon2id hashes."""
 
-from threading import BoundedSemaphore
-
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
@@ -11,12 +9,11 @@ from staffroom.accounts.schemas import NewPasswordInput, PasswordChangeInput, Si
 from staffroom.audit.service import record_audit_event
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
-from staffroom.threads import run_in_thread
+from staffroom.threads import ThreadRunner
 from staffroom.transactions import end_read_transaction
 
 hasher = PasswordHasher()
-# Hashing takes 64 MiB and up to four cores, so each worker hashes one password at a time.
-hasher_semaphore = BoundedSemaphore(1)
+run_in_hasher_thread = ThreadRunner()
 
 
 def authenticate_user(credentials: SignInInput) -> User:
@@ -52,18 +49,18 @@ def change_password(user: User, password_input: PasswordChangeInput) -> None:
     set_password(user, password_input)
 
 
+@run_in_hasher_thread
 def hash_password(password: str) -> str:
-    with hasher_semaphore:
-        return run_in_thread(hasher.hash)(password)
+    return hasher.hash(password)
 
 
+@run_in_hasher_thread
 def verify_password(password_hash: str | None, password: str) -> bool:
     if password_hash is None:
         # Takes as long as a verification, so that the response time does not reveal accounts.
-        hash_password(password)
+        hasher.hash(password)
         return False
     try:
-        with hasher_semaphore:
-            return run_in_thread(hasher.verify)(password_hash, password)
+        return hasher.verify(password_hash, password)
     except VerifyMismatchError:
         return False

@@ -1,13 +1,12 @@
 """Verifies an uploaded image, turns it upright, strips its metadata and writes its thumbnail."""
 
 from pathlib import Path
-from threading import BoundedSemaphore
 from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
 from staffroom.errors import ValidationFailedError
-from staffroom.threads import run_in_thread
+from staffroom.threads import ThreadRunner
 
 MIMES_BY_FORMAT = {
     "AVIF": "image/avif",
@@ -24,8 +23,8 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_IMAGE_EDGE_PIXELS = 2048
 MAX_THUMBNAIL_EDGE_PIXELS = 720
 
-# A decoded image takes up to 200 MB, so each worker decodes only a few at a time.
-decoder_semaphore = BoundedSemaphore(2)
+# A decoded image takes up to 200 MB, and each worker decodes one at a time.
+run_in_image_thread = ThreadRunner()
 
 
 class ImageProperties(NamedTuple):
@@ -34,13 +33,8 @@ class ImageProperties(NamedTuple):
     height: int
 
 
+@run_in_image_thread
 def normalize_image(path: Path, thumbnail_path: Path) -> ImageProperties:
-    with decoder_semaphore:
-        return write_image_files(path, thumbnail_path)
-
-
-@run_in_thread
-def write_image_files(path: Path, thumbnail_path: Path) -> ImageProperties:
     image, image_format = decode_image(path)
     icc_profile = image.info.get("icc_profile")
     image.info.clear()

@@ -9,7 +9,6 @@ from holidays.registry import COUNTRIES
 from staffroom.calendars.models import CalendarExceptionKind
 from staffroom.calendars.schemas import MAX_EXCEPTION_NAME_LENGTH, CalendarExceptionInput
 from staffroom.errors import ValidationFailedError
-from staffroom.threads import run_in_thread
 
 LANGUAGE = "en_US"
 LOWERCASE_WORDS = {"And", "Da", "Of", "The"}
@@ -17,7 +16,6 @@ WORKING_DAY_NAME = "Working day in exchange for a holiday"
 
 
 @cache
-@run_in_thread
 def get_region_names() -> dict[str, str]:
     """Return the names of all countries and their regions by code, such as `DE` and `DE-BY`."""
     names = {}
