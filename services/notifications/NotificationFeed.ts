@@ -15,7 +15,12 @@ import { findNotifyingProfile } from './findNotifyingProfile';
 import { fetchMissedMessages } from './missedMessages';
 import type { NotificationCenter } from './NotificationCenter';
 import { advanceLastMessageAt, findRegistration, updateRegistration } from './registrationStore';
-import { fetchRequestEvents, getRequestEventKey } from './requestEvents';
+import {
+  appendRequestEventKeys,
+  fetchRequestEvents,
+  getRequestEventKey,
+  summarizeApprovals,
+} from './requestEvents';
 
 /** The route without a gateway: the socket's envelopes, and a periodic check for missed ones. */
 export class NotificationFeed {
@@ -74,12 +79,12 @@ export class NotificationFeed {
     const previews = await fetchRequestEvents(this.serverManager.clients.getClient(profile), since);
 
     // Read after the fetch, during which the socket may have delivered some of these events.
-    const notifiedKeys = findRegistration(registrationStore, profile.id)?.requestEventKeys;
-    for (const preview of previews) {
-      if (notifiedKeys?.includes(getRequestEventKey(preview))) continue;
+    const notifiedKeys = findRegistration(registrationStore, profile.id)?.requestEventKeys ?? [];
+    const newPreviews = previews.filter((item) => !notifiedKeys.includes(getRequestEventKey(item)));
+    for (const preview of summarizeApprovals(newPreviews)) {
       await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
     }
-    const requestEventKeys = previews.map(getRequestEventKey);
+    const requestEventKeys = appendRequestEventKeys(notifiedKeys, previews);
     await updateRegistration(registrationStore, profile.id, { requestEventKeys });
   }
 
@@ -107,7 +112,7 @@ export class NotificationFeed {
     const preview = await this.notificationCenter.handleEnvelope(envelope);
     const registration = findRegistration(this.stores.registrationStore, serverId);
     if (registration && preview?.requestId) {
-      const requestEventKeys = [...registration.requestEventKeys, getRequestEventKey(preview)];
+      const requestEventKeys = appendRequestEventKeys(registration.requestEventKeys, [preview]);
       await updateRegistration(this.stores.registrationStore, serverId, { requestEventKeys });
     }
     await this.updateBadge();

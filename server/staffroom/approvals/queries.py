@@ -27,7 +27,8 @@ class ApprovalStatements(NamedTuple):
 
 
 def list_approvals(query: ApprovalQuery, *, approver: User) -> ApprovalPage:
-    statements = build_statements(StepState(query.status), query.category)
+    descending = query.newest_first or query.status != "pending"
+    statements = build_statements(StepState(query.status), query.category, descending=descending)
     parameters = {"approver_id": approver.id}
     page = statements.pager.fetch_page(query.cursor, **parameters)
     total_count = len(page.rows)
@@ -41,7 +42,9 @@ def list_approvals(query: ApprovalQuery, *, approver: User) -> ApprovalPage:
 
 
 @cache
-def build_statements(state: StepState, category: RequestCategory | None) -> ApprovalStatements:
+def build_statements(
+    state: StepState, category: RequestCategory | None, *, descending: bool
+) -> ApprovalStatements:
     statement = select(ApprovalStep.request_id)
     if state is StepState.PENDING:
         sort_column = ApprovalStep.pending_since
@@ -58,7 +61,7 @@ def build_statements(state: StepState, category: RequestCategory | None) -> Appr
         pager=Pager(
             statement,
             order_by=order_by,
-            descending=state is not StepState.PENDING,
+            descending=descending,
             page_size=REQUEST_PAGE_SIZE,
         ),
         total_count=select(func.count()).select_from(counted_steps),

@@ -16,6 +16,7 @@ MAX_COMMENT_LENGTH = 500
 class ApprovalQuery(PageQuery):
     category: RequestCategory | None = None
     status: Literal["pending", "approved", "rejected"] = "pending"
+    newest_first: bool = Field(default=False, description="Reverses the pending list.")
 
 
 class DecisionInput(ApiInput):

@@ -72,6 +72,15 @@ def test_pending_requests_are_paged_oldest_first_with_the_total(employee, manage
     assert (first_page["totalCount"], last_page["totalCount"]) == (21, 21)
 
 
+def test_newest_first_reverses_the_pending_list(employee, manager_client):
+    for reason in ["First", "Second"]:
+        create_pending_request(employee, code="remote", reason=reason)
+
+    page = manager_client.get("/approvals?newestFirst=true").json
+
+    assert [row["reason"] for row in page["items"]] == ["Second", "First"]
+
+
 def test_statement_count_does_not_grow_with_the_rows(employee, manager, manager_client):
     create_pending_request(employee)
     expected_count = count_statements(lambda: manager_client.get("/approvals"))
