@@ -6,7 +6,7 @@ import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useActiveProfile } from '@/hooks/servers/useActiveProfile';
 import { useIsNarrowScreen } from '@/hooks/ui/useIsNarrowScreen';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
 export function HomeHeader() {
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  heading: { flex: 1 },
+  heading: { flex: 1, minHeight: MIN_TOUCH_SIZE },
   server: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   serverName: { flexShrink: 1 },
   avatar: { padding: spacing.xs },
