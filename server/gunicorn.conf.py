@@ -1,6 +1,7 @@
 """Lets `gunicorn` run from this directory with no argument."""
 
 from staffroom.gunicorn_config import (
+    backlog,
     bind,
     graceful_timeout,
     preload_app,
@@ -11,6 +12,7 @@ from staffroom.gunicorn_config import (
 )
 
 __all__ = [
+    "backlog",
     "bind",
     "graceful_timeout",
     "preload_app",

@@ -16,15 +16,18 @@ COMPRESSION_OFFER = {"Sec-WebSocket-Extensions": "permessage-deflate"}
 EventHandler = Callable[[str, dict[str, Any]], None]
 
 
-def connect_socket(base_url: str, auth: dict[str, str]) -> websocket.WebSocket:
+def connect_socket(
+    base_url: str, auth: dict[str, str], connect_timeout_seconds: int = WAIT_TIMEOUT_SECONDS
+) -> websocket.WebSocket:
     connection = websocket.create_connection(
         f"{base_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket",
-        timeout=WAIT_TIMEOUT_SECONDS,
+        timeout=connect_timeout_seconds,
         header=COMPRESSION_OFFER,
         http_no_proxy=[HOST],
         skip_utf8_validation=True,
     )
     connection.recv()
+    connection.settimeout(WAIT_TIMEOUT_SECONDS)
     connection.send(CONNECT + json.dumps(auth))
     if not (packet := receive_packet(connection)).startswith(CONNECT):
         connection.shutdown()

@@ -16,6 +16,7 @@ from staffroom.messaging.conversations.schemas import ConversationUpdatedEvent
 from staffroom.messaging.messages.schemas import MessageResponse
 from staffroom.messaging.typing_indicators.schemas import TypingEvent
 from staffroom.notifications.schemas import NotificationEnvelope, NotificationPreview
+from staffroom.realtime.schemas import ConnectionReadyEvent
 
 SCHEMA_REFERENCE = "#/components/schemas/{model}"
 ERROR_RESPONSE = {
@@ -34,6 +35,7 @@ UPLOAD_BODY = {
 class ServerEvents(BaseModel):
     """The payload of each Socket.IO event that the server sends, by event name."""
 
+    connection_ready: ConnectionReadyEvent = Field(alias="connection.ready")
     conversation_updated: ConversationUpdatedEvent = Field(alias="conversation.updated")
     message_created: MessageResponse = Field(alias="message.created")
     message_updated: MessageResponse = Field(alias="message.updated")

@@ -9,7 +9,7 @@ export interface RealtimeOptions {
   host: string;
   /** Signs the handshake. Called for each connection attempt. */
   createAuth: () => Promise<RequestHeaders>;
-  /** Called on each connection, including a reconnection. */
+  /** Called after each connection, once the server has the capacity for a refetch. */
   onConnect: () => void;
   /** Called when an attempt to connect fails, or the server ends the connection. */
   onFailure: () => void;

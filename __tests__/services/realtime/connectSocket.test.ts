@@ -14,15 +14,21 @@ afterEach(() => jest.useRealTimers());
 function connectFakeSocket({ active }: { active: boolean }) {
   const socket = Object.assign(new EventEmitter(), { active, connect: jest.fn() });
   jest.mocked(io).mockReturnValue(socket as unknown as Socket);
-  const onFailure = jest.fn();
-  connectSocket({
-    host: 'https://acme.example',
-    createAuth: jest.fn(),
-    onConnect: jest.fn(),
-    onFailure,
-  });
-  return { socket, onFailure };
+  const [onConnect, onFailure] = [jest.fn(), jest.fn()];
+  connectSocket({ host: 'https://acme.example', createAuth: jest.fn(), onConnect, onFailure });
+  return { socket, onConnect, onFailure };
 }
+
+test.each([
+  ['connect', 0],
+  ['connection.ready', 1],
+])('the event %s starts %d refetches', (eventName, expectedCount) => {
+  const { socket, onConnect } = connectFakeSocket({ active: true });
+
+  socket.emit(eventName);
+
+  expect(onConnect).toHaveBeenCalledTimes(expectedCount);
+});
 
 test('a drop that Socket.IO retries is not reported', () => {
   const { socket, onFailure } = connectFakeSocket({ active: true });

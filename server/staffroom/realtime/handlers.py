@@ -9,8 +9,9 @@ from staffroom.api.error_handlers import (
 )
 from staffroom.devices.authentication import authenticate_session
 from staffroom.devices.signatures import parse_signed_request
-from staffroom.errors import ServiceError
-from staffroom.realtime.admission import lock_handshakes
+from staffroom.errors import AuthenticationError
+from staffroom.extensions import socketio
+from staffroom.realtime.pacing import send_ready_event
 from staffroom.realtime.publisher import get_device_room
 
 
@@ -18,10 +19,8 @@ def connect_device(auth: object) -> None:
     """Accept a socket whose `auth` holds the headers of a signed, empty `POST /socket.io/`."""
     headers = auth if isinstance(auth, dict) else {}
     try:
-        signed = parse_signed_request("POST", "/socket.io/", headers)
-        with lock_handshakes():
-            device = authenticate_session(signed)
-    except ServiceError as error:
+        device = authenticate_session(parse_signed_request("POST", "/socket.io/", headers))
+    except AuthenticationError as error:
         body, _ = handle_service_error(error)
         raise SocketRefusedError(body["message"], body) from error
     except DATABASE_OUTAGE_ERRORS as error:
@@ -31,3 +30,4 @@ def connect_device(auth: object) -> None:
     # Flask-SocketIO keeps one `session` per socket, for the handlers of inbound events.
     session["device_id"] = device.id
     join_room(get_device_room(device.id))
+    socketio.start_background_task(send_ready_event, device.id)

@@ -35,6 +35,15 @@ def test_readiness_check_names_redis_url(installation, redis_proxy, outage):
 
 
 @for_each_outage
+def test_socket_that_connects_in_an_outage_is_told_to_refetch(redis_proxy, manager_client, outage):
+    redis_proxy.set_state(outage)
+
+    socket = manager_client.connect_socket()
+
+    assert wait_until(lambda: socket.get_payloads("connection.ready")) == [{}]
+
+
+@for_each_outage
 def test_message_sent_in_an_outage_arrives_by_refetch(
     redis_proxy, employee_client, manager_client, dm_id, outage
 ):
