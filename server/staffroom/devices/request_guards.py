@@ -75,4 +75,4 @@ def verify_body_digest(body_digest: str) -> None:
 def read_signed_request() -> SignedRequest:
     query_string = request.query_string.decode("latin-1")
     target = f"{request.path}?{query_string}" if query_string else request.path
-    return parse_signed_request(request.method, target, dict(request.headers))
+    return parse_signed_request(request.method, target, dict(request.headers.items()))

@@ -21,9 +21,10 @@ def send_to_devices(plaintext: str, device_ids: Sequence[UUID]) -> list[UUID]:
     is_revocation = NotificationPreview.model_validate_json(plaintext).type == "revocation"
     device_status = DeviceStatus.REVOKED if is_revocation else DeviceStatus.ACTIVE
 
+    registrations = list_registrations(device_ids, device_status)
+    envelopes = [create_envelope(plaintext, registration) for registration in registrations]
     pushes, failed_device_ids = [], []
-    for registration in list_registrations(device_ids, device_status):
-        envelope = create_envelope(plaintext, registration)
+    for registration, envelope in zip(registrations, envelopes, strict=True):
         if get_settings().push_gateway_url and registration.token:
             pushes.append(Push(registration.token, registration.platform, envelope, is_revocation))
         elif not publish_envelope(envelope):
