@@ -16,7 +16,7 @@ export default defineConfig({
   ],
   webServer: [
     definePythonServer('-m gevent.monkey --module benchmarks.app_server', PORTS.live),
-    // Keeps the function names for the CPU profiles.
-    definePreviewServer('--no-minify'),
+    // For readable CPU profiles. In the other order, Expo would not read the directory after them.
+    definePreviewServer('--no-minify --source-maps'),
   ],
 });
