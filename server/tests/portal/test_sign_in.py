@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import time_machine
@@ -10,6 +11,7 @@ from staffroom.accounts import passwords
 from staffroom.accounts.service import deactivate_user, reactivate_user
 from staffroom.context import get_settings
 from staffroom.portal.registration import register_portal
+from tests.support.concurrency import run_concurrently
 from tests.support.portal import PASSWORD, PortalClient, store_password
 
 SIGN_IN_ERROR = "The email or password is incorrect."
@@ -50,6 +52,14 @@ def test_sign_in_is_rate_limited_after_ten_failures(anonymous_portal, email):
         anonymous_portal.sign_in(email, "wrong")
 
     assert anonymous_portal.sign_in(email.upper(), PASSWORD).status_code == 429
+
+
+def test_concurrent_failures_are_rate_limited(email):
+    attempts = [partial(PortalClient().sign_in, email, "wrong") for _ in range(12)]
+
+    responses = run_concurrently(*attempts)
+
+    assert sorted(response.status_code for response in responses) == [422] * 10 + [429] * 2
 
 
 def test_successful_sign_ins_are_not_rate_limited(email):

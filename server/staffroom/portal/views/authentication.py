@@ -12,13 +12,15 @@ blueprint = PortalBlueprint("authentication", __name__, roles=None)
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@rate_limits.limit_failures_by_email
+@rate_limits.limit_attempts_by_email
 @rate_limits.limit_failures_by_address
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()
     if form.is_submitted():
         with form.capture_errors():
-            start_portal_session(passwords.authenticate_user(form.parse_input()))
+            user = passwords.authenticate_user(form.parse_input())
+            rate_limits.clear_attempts(user.email)
+            start_portal_session(user)
             return redirect(get_next_path())
     return render_form_page("authentication/sign_in.html", form)
 

@@ -43,13 +43,14 @@ def remove_device(device_id: UUID) -> ResponseReturnValue:
 
 
 @blueprint.route("/security/password", methods=["GET", "POST"])
-@rate_limits.limit_failures_by_user
+@rate_limits.limit_attempts_by_user
 def change_password() -> ResponseReturnValue:
     user = get_portal_user()
     form = PasswordChangeForm()
     if form.is_submitted():
         with form.capture_errors():
             passwords.change_password(user, form.parse_input())
+            rate_limits.clear_attempts(user.email)
             start_portal_session(user)
             return redirect_with_message("Password changed.", url_for(".change_password"))
     return render_form_page("security/password.html", form)
