@@ -1,4 +1,3 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type ManagedTimerId, type QueryClient, timeoutManager } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
@@ -15,6 +14,7 @@ import { selectStoredContent, serializeCache } from './cacheSerialization';
 
 /** Increment when a persisted response changes shape, to discard the stored cache. */
 const CACHE_VERSION = '1';
+const STORAGE_KEY = 'cache';
 const RECENT_QUERY_GC_TIME_MS = 24 * 60 * 60 * 1000;
 // A save serializes and encrypts the whole cache, so the changes of this period share one.
 const SAVE_DELAY_MS = 5000;
@@ -66,12 +66,16 @@ function createPersistOptions(
 ): PersistQueryClientOptions {
   return {
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      key: 'cache',
-      serialize: serializeCache,
-      throttleTime: 0,
-    }),
+    // TanStack's storage persister waits on the wall clock, so setting it back would delay a wipe.
+    persister: {
+      persistClient: (client) =>
+        storage.setItem(STORAGE_KEY, serializeCache(client)).catch(logError),
+      async restoreClient() {
+        const json = await storage.getItem(STORAGE_KEY);
+        return json === null ? undefined : JSON.parse(json);
+      },
+      removeClient: () => storage.removeItem(STORAGE_KEY),
+    },
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: (query) => selectStoredContent(query) !== undefined },

@@ -62,6 +62,17 @@ test('restores only the queries that ask to be persisted', async () => {
   expect(await restoreAfterSave()).toEqual({ profile: 'Maya' });
 });
 
+test('the last save does not wait for a clock that was set back', async () => {
+  await cacheData('profile', 'Maya');
+  await advanceTime(SAVE_DELAY_MS);
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+
+  await stopPersisting();
+
+  getTime.mockRestore();
+  expect(setItem).toHaveBeenCalledTimes(2);
+});
+
 test('restores only the first page of a paged query', async () => {
   await cacheData('list', { pages: ['first', 'second'], pageParams: [null, 'cursor'] });
 
