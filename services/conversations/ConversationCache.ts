@@ -73,8 +73,12 @@ export class ConversationCache {
     const cached = this.findConversation(message.conversationId);
     if (cached) this.storeConversation(applyMessage(cached, message, this.userId));
     // After a deletion or a missed revision, only the server knows the preview and the count.
-    if (!cached || message.deletedAt || message.revision > cached.revision + 1) {
+    const hasMissedRevision = cached !== undefined && message.revision > cached.revision + 1;
+    if (!cached || message.deletedAt || hasMissedRevision) {
       void this.refreshConversation(message.conversationId);
+    }
+    if (hasMissedRevision) {
+      void refreshQueries(this.queryClient, queryKeys.messages(message.conversationId));
     }
   }
 

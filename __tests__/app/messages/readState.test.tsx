@@ -46,6 +46,17 @@ test('the messages that arrive during one read call share the next call', async 
   await waitFor(() => expect(listReadPositions(markRead)).toEqual([2, 5]));
 });
 
+test('a message that follows missed ones fetches them', async () => {
+  const { server } = createChannelServer(buildMessageRange(1, 1));
+  await launchIntoConversation(server);
+  await screen.findByText('Message 1');
+  server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage(buildMessageRange(1, 3)));
+
+  await receiveMessage(server, 3);
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
 test('the New divider precedes the first unread message', async () => {
   const { server } = createChannelServer(buildMessageRange(1, 3), {
     unreadCount: 2,
