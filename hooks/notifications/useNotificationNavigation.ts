@@ -30,7 +30,9 @@ export function useNotificationNavigation(): void {
       pendingPressStore.setState(null);
       const route = getTargetRoute(press.target);
       const visibleTarget = getVisibleTarget();
-      const isOpen = visibleTarget !== null && isSameTarget(press.target, visibleTarget);
+      const isOpen = visibleTarget
+        ? isSameTarget(press.target, visibleTarget)
+        : route?.name === navigation.getCurrentRoute()?.name;
       if (route && !isOpen) navigation.dispatch(StackActions.push(route.name, route.params));
     };
 

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { logUnexpectedError } from '@/services/api/logUnexpectedError';
 import { readData } from '@/services/api/readData';
-import type { PushEnvelope, PushService } from '@/services/native/PushService';
+import type { NotificationPreview, PushEnvelope, PushService } from '@/services/native/PushService';
 import type { ServerProfile } from '@/services/servers/profileStore';
 import type { ServerManager } from '@/services/servers/ServerManager';
 import type { ServerSession } from '@/services/servers/ServerSession';
@@ -84,8 +84,7 @@ export class NotificationFeed {
     for (const preview of summarizeApprovals(newPreviews)) {
       await this.notificationCenter.showNotification({ deviceId: profile.deviceId, preview });
     }
-    const requestEventKeys = appendRequestEventKeys(notifiedKeys, previews);
-    await updateRegistration(registrationStore, profile.id, { requestEventKeys });
+    await this.recordRequestEvents(profile.id, previews);
   }
 
   private async fetchBadgeCount(profile: ServerProfile): Promise<number> {
@@ -98,23 +97,42 @@ export class NotificationFeed {
   }
 
   /** The listeners end when the session closes its socket. */
-  private listenToSession({ serverId, realtime }: ServerSession): void {
+  private listenToSession(session: ServerSession): void {
+    const { serverId, realtime } = session;
     const { registrationStore } = this.stores;
     realtime.on('message.created', ({ sentAt }) => {
       advanceLastMessageAt(registrationStore, serverId, sentAt).catch(logError);
     });
     realtime.on('notification.created', (envelope) => {
-      this.handleSocketEnvelope(serverId, envelope).catch(logUnexpectedError);
+      this.handleSocketEnvelope(session, envelope).catch(logUnexpectedError);
     });
   }
 
-  private async handleSocketEnvelope(serverId: string, envelope: PushEnvelope): Promise<void> {
+  private async handleSocketEnvelope(
+    { serverId, api }: ServerSession,
+    envelope: PushEnvelope,
+  ): Promise<void> {
     const preview = await this.notificationCenter.handleEnvelope(envelope);
     const registration = findRegistration(this.stores.registrationStore, serverId);
-    if (registration && preview?.requestId) {
-      const requestEventKeys = appendRequestEventKeys(registration.requestEventKeys, [preview]);
-      await updateRegistration(this.stores.registrationStore, serverId, { requestEventKeys });
+    if (preview?.requestId) {
+      await this.recordRequestEvents(serverId, [preview]);
+    } else if (registration && preview?.type === 'approval') {
+      // A summary does not name the requests that it announces.
+      const previews = await fetchRequestEvents(api, registration.registeredAt);
+      const approvals = previews.filter(({ type }) => type === 'approval');
+      await this.recordRequestEvents(serverId, approvals);
     }
     await this.updateBadge();
+  }
+
+  /** Keeps the periodic check from announcing `previews` again. */
+  private async recordRequestEvents(
+    serverId: string,
+    previews: NotificationPreview[],
+  ): Promise<void> {
+    const { registrationStore } = this.stores;
+    const keys = findRegistration(registrationStore, serverId)?.requestEventKeys ?? [];
+    const requestEventKeys = appendRequestEventKeys(keys, previews);
+    await updateRegistration(registrationStore, serverId, { requestEventKeys });
   }
 }
