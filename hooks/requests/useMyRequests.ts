@@ -12,8 +12,8 @@ export function useMyRequests() {
     ...persistAlways,
     ...cursorPagination,
     queryKey: queryKeys.myRequests,
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/requests', { params: { query: { cursor } } })),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readData(api.GET('/requests', { params: { query: { cursor } }, signal })),
     select: flattenPages,
   });
 }

@@ -15,7 +15,7 @@ export type PagedQuery<Item> = Omit<UseInfiniteQueryResult, 'data' | 'refetch'> 
 
 /**
  * The `useInfiniteQuery` options of any `{items, nextCursor}` endpoint. Unless its `queryFn` reads
- * `signal`, a cancelled refetch goes on through every loaded page.
+ * `signal`, a cancelled refetch goes on through every loaded page. The call in flight still ends.
  */
 export const cursorPagination = {
   initialPageParam: null as string | null,
