@@ -38,5 +38,6 @@ export class FakeRealtime {
 
   simulateReconnection(): void {
     this.options?.onConnect();
+    this.options?.onReady();
   }
 }

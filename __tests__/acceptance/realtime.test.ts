@@ -20,15 +20,21 @@ test('a socket that reconnects while its handshake is being signed receives even
   const sendMessage = await createMessageSender(user);
   const signing = createDeferred();
   const createAuth = jest.fn(() => signing.promise.then(() => api.createHeaders(HANDSHAKE)));
-  const [onConnect, onFailure, onMessage] = [jest.fn(), jest.fn(), jest.fn()];
-  connection = connectSocket({ host: user.host, createAuth, onConnect, onFailure });
+  const [onReady, onFailure, onMessage] = [jest.fn(), jest.fn(), jest.fn()];
+  connection = connectSocket({
+    host: user.host,
+    createAuth,
+    onConnect: jest.fn(),
+    onReady,
+    onFailure,
+  });
   connection.on('message.created', onMessage);
   await waitFor(() => expect(createAuth).toHaveBeenCalledTimes(1));
 
   connection.reconnect();
   await waitFor(() => expect(createAuth).toHaveBeenCalledTimes(2));
   signing.resolve();
-  await waitFor(() => expect(onConnect).toHaveBeenCalled());
+  await waitFor(() => expect(onReady).toHaveBeenCalled());
   await sendMessage('Hello');
 
   await waitFor(() => expect(onMessage).toHaveBeenCalled());

@@ -9,8 +9,10 @@ export interface RealtimeOptions {
   host: string;
   /** Signs the handshake. Called for each connection attempt. */
   createAuth: () => Promise<RequestHeaders>;
-  /** Called after each connection, once the server has the capacity for a refetch. */
+  /** Called on each connection, including a reconnection. */
   onConnect: () => void;
+  /** Called after each connection, once the server has the capacity for a refetch. */
+  onReady: () => void;
   /** Called when an attempt to connect fails, or the server ends the connection. */
   onFailure: () => void;
 }

@@ -34,7 +34,8 @@ export function connectSocket(options: RealtimeOptions): RealtimeConnection {
     }
   }
 
-  socket.on('connection.ready', options.onConnect);
+  socket.on('connect', options.onConnect);
+  socket.on('connection.ready', options.onReady);
   socket.on('connect_error', handleFailure);
   socket.on('disconnect', () => {
     // After a drop, Socket.IO reconnects by itself. Reporting the drop would make every phone call

@@ -28,11 +28,9 @@ export function connectSessionSocket(
   return network.connectRealtime({
     host,
     createAuth: () => api.createHeaders(SOCKET_HANDSHAKE),
-    onConnect() {
-      connection.probeIfOffline();
-      // Events are not replayed, so whatever happened while disconnected is fetched.
-      void refreshQueries(queryClient);
-    },
+    onConnect: () => connection.probeIfOffline(),
+    // Events are not replayed, so whatever happened while disconnected is fetched.
+    onReady: () => void refreshQueries(queryClient),
     async onFailure() {
       // The probe finds the cause: it corrects the clock and the token, or reports a revocation.
       const isReachable = await connection.probeServer();

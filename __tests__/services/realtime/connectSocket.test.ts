@@ -14,20 +14,20 @@ afterEach(() => jest.useRealTimers());
 function connectFakeSocket({ active }: { active: boolean }) {
   const socket = Object.assign(new EventEmitter(), { active, connect: jest.fn() });
   jest.mocked(io).mockReturnValue(socket as unknown as Socket);
-  const [onConnect, onFailure] = [jest.fn(), jest.fn()];
-  connectSocket({ host: 'https://acme.example', createAuth: jest.fn(), onConnect, onFailure });
-  return { socket, onConnect, onFailure };
+  const listeners = { onConnect: jest.fn(), onReady: jest.fn(), onFailure: jest.fn() };
+  connectSocket({ host: 'https://acme.example', createAuth: jest.fn(), ...listeners });
+  return { socket, ...listeners };
 }
 
 test.each([
   ['connect', 0],
   ['connection.ready', 1],
 ])('the event %s starts %d refetches', (eventName, expectedCount) => {
-  const { socket, onConnect } = connectFakeSocket({ active: true });
+  const { socket, onReady } = connectFakeSocket({ active: true });
 
   socket.emit(eventName);
 
-  expect(onConnect).toHaveBeenCalledTimes(expectedCount);
+  expect(onReady).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('a drop that Socket.IO retries is not reported', () => {

@@ -14,6 +14,8 @@ from staffroom.realtime.schemas import ConnectionReadyEvent
 
 # Limits how many phones are released before the calls of the first one arrive.
 MIN_INTERVAL_SECONDS = 0.02
+# A worker that is never idle still releases a few phones a second.
+IDLE_TIMEOUT_SECONDS = 0.25
 
 pacing_lock = Semaphore()
 
@@ -22,7 +24,8 @@ def send_ready_event(device_id: UUID) -> None:
     """Send the event after those of the earlier sockets, once the worker has nothing else to do."""
     with pacing_lock:
         gevent.sleep(MIN_INTERVAL_SECONDS)
-        gevent.idle()
+        with gevent.Timeout(IDLE_TIMEOUT_SECONDS, exception=False):
+            gevent.idle()
     payload = ConnectionReadyEvent().model_dump()
     # The socket is on this worker, so the event also arrives during a Redis outage.
     socketio.emit("connection.ready", payload, to=get_device_room(device_id), ignore_queue=True)

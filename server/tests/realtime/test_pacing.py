@@ -1,5 +1,6 @@
 import gevent
 import pytest
+from gevent.event import Event
 from gevent.lock import Semaphore
 
 from staffroom.realtime import pacing
@@ -15,11 +16,20 @@ def separate_pacing_lock(monkeypatch):
 def wait_for_ready_event(socket):
     with gevent.Timeout(60):
         while not socket.get_payloads("connection.ready"):
-            gevent.idle()
+            gevent.sleep(0.001)
 
 
 def test_socket_receives_one_ready_event(employee_client):
     socket = employee_client.connect_socket()
+
+    wait_for_ready_event(socket)
+
+    assert socket.get_payloads("connection.ready") == [{}]
+
+
+def test_worker_that_is_never_idle_still_sends_the_event(employee_client, monkeypatch):
+    socket = employee_client.connect_socket()
+    monkeypatch.setattr(gevent, "idle", Event().wait)
 
     wait_for_ready_event(socket)
 
