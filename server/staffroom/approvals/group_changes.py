@@ -66,7 +66,7 @@ def build_group_update(
     )
     return RequestUpdate(
         event,
-        recipient_ids={*step.candidate_ids, *assignment.candidate_ids},
+        recipient_ids={*step.candidate_ids, *step.notified_ids, *assignment.candidate_ids},
         changes_absence=False,
         notification_ids=notification_ids,
     )

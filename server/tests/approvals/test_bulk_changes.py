@@ -7,6 +7,7 @@ from staffroom.approvals.tasks import notify_deciders
 from staffroom.extensions import db
 from tests.support.absences import parse_company_time
 from tests.support.audit import list_audit_events
+from tests.support.clients import DeviceClient
 from tests.support.factories import UserFactory
 from tests.support.leave import (
     approve_pending_step,
@@ -127,3 +128,15 @@ def test_new_hr_user_causes_no_event_for_a_requester(employee_client):
     UserFactory(role=Role.HR)
 
     assert socket.get_payloads("requests.invalidated") == []
+
+
+def test_delegate_of_a_user_who_leaves_hr_gets_an_event(employee):
+    delegate = UserFactory()
+    absent_hr_user = UserFactory(role=Role.HR, manager_id=delegate.id)
+    create_approved_request(absent_hr_user, "2027-01-04", code="sick")
+    approve_pending_step(create_pending_request(employee))
+    socket = DeviceClient(delegate).connect_socket()
+
+    change_user(absent_hr_user, role=Role.EMPLOYEE)
+
+    assert len(socket.get_payloads("request.updated")) == 1
