@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staffroom.accounts.models import User
+from staffroom.clock import get_utc_now
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
 from staffroom.messaging.access import IS_MEMBER
@@ -55,9 +56,11 @@ def allocate_message(
 
 
 def insert_message(
-    conversation: Conversation, message_input: MessageInput, author: User, sent_at: datetime
+    conversation: Conversation, message_input: MessageInput, author: User
 ) -> Message | None:
     """Store the message that was last allocated. Return None for a used idempotency key."""
+    # `last_message_at` never decreases, so the times keep the order of the sequence numbers.
+    sent_at = get_utc_now() if message_input.thread_root_id else conversation.last_message_at
     values = {
         "conversation_id": conversation.id,
         "thread_root_id": message_input.thread_root_id,

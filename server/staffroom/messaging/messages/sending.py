@@ -27,11 +27,11 @@ def send_message(
     conversation_id: UUID, message_input: MessageInput, *, author: User
 ) -> MessageResponse:
     check_not_empty(message_input.body, has_attachments=bool(message_input.attachment_ids))
-    root_id, sent_at = message_input.thread_root_id, get_utc_now()
-    conversation = allocate_message(conversation_id, author, None if root_id else sent_at)
+    root_id = message_input.thread_root_id
+    conversation = allocate_message(conversation_id, author, None if root_id else get_utc_now())
     thread_root = get_thread_root(conversation, root_id) if root_id else None
 
-    message = insert_message(conversation, message_input, author, sent_at)
+    message = insert_message(conversation, message_input, author)
     if message is None:
         db.session.rollback()
         # Published again, because the first call can have failed between its commit and its event.
