@@ -19,8 +19,8 @@ def bind_id_array(name: str) -> ColumnElement[Sequence[UUID]]:
     return cast(select(bindparam(name, type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
 
 
-def disable_generic_plans() -> None:
-    """Plan the next reads for their parameter values, when no one plan suits all."""
+def start_custom_plan_transaction() -> None:
+    """Commit, and plan the next reads for their parameter values, when no one plan suits all."""
     # Ends the autocommit of a GET call, in which SET LOCAL has no effect.
     end_read_transaction()
     db.session.execute(FORCE_CUSTOM_PLANS)

@@ -18,7 +18,7 @@ class ThreadRunner:
 
     Two native threads that contend for a lock that gevent has patched, such as that of a lazy
     import, can hang. So a function uses neither the database nor Redis, and no library with a lock
-    that other code takes. It can read the settings.
+    that other code takes. It calls no function of the same runner. It can read the settings.
     """
 
     def __init__(self) -> None:

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import event, text
 
 from staffroom.extensions import db
-from staffroom.prepared_statements import disable_generic_plans
+from staffroom.prepared_statements import start_custom_plan_transaction
 from staffroom.transactions import start_autocommit
 
 
@@ -42,10 +42,10 @@ def test_successful_write_ends_without_a_rollback(employee_client):
     assert rolled_back_connections == []
 
 
-def test_disable_generic_plans_takes_effect_during_autocommit():
+def test_start_custom_plan_transaction_takes_effect_during_autocommit():
     db.session.commit()
     start_autocommit()
 
-    disable_generic_plans()
+    start_custom_plan_transaction()
 
     assert db.session.scalar(text("SHOW plan_cache_mode")) == "force_custom_plan"

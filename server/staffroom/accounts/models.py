@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from staffroom.calendars.models import Calendar
 from staffroom.database import (
     UNICODE_COLLATION,
     CreatedAt,
@@ -53,4 +52,3 @@ class User(Model):
     created_at: Mapped[CreatedAt]
 
     manager: Mapped["User | None"] = relationship(remote_side="User.id", foreign_keys=manager_id)
-    calendar: Mapped[Calendar | None] = relationship()

@@ -1,6 +1,6 @@
 from collections.abc import Callable
 from functools import wraps
-from typing import Any
+from typing import Any, cast
 
 from apiflask import APIBlueprint
 from flask import Response
@@ -15,15 +15,16 @@ class PydanticBlueprint(APIBlueprint):
 
     def output(self, *args: object, **kwargs: object) -> Callable[[Any], Any]:
         declare_output: Callable[..., Callable[[View], View]] = super().output
-        return lambda view: declare_output(*args, **kwargs)(serialize_result(view))
+        status_code = cast(int, kwargs.get("status_code", 200))
+        return lambda view: declare_output(*args, **kwargs)(serialize_result(view, status_code))
 
 
-def serialize_result(view: View) -> View:
+def serialize_result(view: View, status_code: int) -> View:
     @wraps(view)
     def call_view(**arguments: object) -> object:
         result = view(**arguments)
         if isinstance(result, BaseModel):
-            return Response(to_json(result), mimetype="application/json")
+            return Response(to_json(result), status_code, mimetype="application/json")
         return result
 
     return call_view

@@ -38,7 +38,7 @@ def authenticate_session(signed: SignedRequest) -> Device:
 def authenticate_device(
     signed: SignedRequest, *, allowed_statuses: Collection[DeviceStatus]
 ) -> Device:
-    # Lasts for the whole of a GET call. For any other, the commit of its nonce ends it.
+    # A GET call stays in autocommit. For any other, the commit of its nonce ends it.
     start_autocommit()
     device = load_device(signed.device_id)
     verify_signature(signed, device.public_key_pem)

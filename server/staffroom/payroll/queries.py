@@ -12,7 +12,7 @@ from staffroom.employee_requests.redaction import REDACTED_LEAVE_TYPE, is_type_v
 from staffroom.extensions import db
 from staffroom.json_queries import AnySelect
 from staffroom.payroll.schemas import MonthSummary, PayrollLine, PayrollPeriod
-from staffroom.prepared_statements import disable_generic_plans
+from staffroom.prepared_statements import start_custom_plan_transaction
 from staffroom.request_types.models import RequestCategory, RequestType
 
 MONTH_START = cast(func.date_trunc("month", cast(RequestDay.date, DateTime)), Date)
@@ -50,7 +50,7 @@ def list_payroll_lines(period: PayrollPeriod, *, viewer: User) -> list[PayrollLi
 
 
 def list_month_summaries(year: int) -> list[MonthSummary]:
-    disable_generic_plans()
+    start_custom_plan_transaction()
     rows = db.session.execute(
         select(
             MONTH_START.label("month_start"),

@@ -12,7 +12,7 @@ from staffroom.extensions import db
 from staffroom.messaging.access import can_leave, get_joined_conversation, select_member_ids
 from staffroom.messaging.channels.schemas import ChannelPage, ChannelQuery, ChannelResponse
 from staffroom.messaging.models import Conversation, ConversationKind, Membership
-from staffroom.prepared_statements import disable_generic_plans
+from staffroom.prepared_statements import start_custom_plan_transaction
 
 
 def list_public_channels(query: ChannelQuery, *, user: User) -> ChannelPage:
@@ -48,7 +48,7 @@ def list_public_channels(query: ChannelQuery, *, user: User) -> ChannelPage:
 
 def list_members(conversation_id: UUID, query: ColleagueQuery, *, user: User) -> UserPage:
     conversation = get_joined_conversation(conversation_id, user)
-    disable_generic_plans()
+    start_custom_plan_transaction()
     return list_active_users(query, User.id.in_(select_member_ids(conversation.id)))
 
 

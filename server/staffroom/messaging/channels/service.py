@@ -9,7 +9,10 @@ from staffroom.extensions import db
 from staffroom.messaging.access import can_leave, check_not_archived, get_joined_conversation
 from staffroom.messaging.channels.administration import add_channel_members
 from staffroom.messaging.channels.queries import get_channel_for_update
-from staffroom.messaging.conversations.events import commit_membership_change, publish_invalidation
+from staffroom.messaging.conversations.events import (
+    commit_and_publish_conversation,
+    publish_invalidation,
+)
 from staffroom.messaging.conversations.schemas import ConversationResponse
 from staffroom.messaging.memberships import add_memberships, delete_membership
 
@@ -21,7 +24,7 @@ def join_channel(channel_id: UUID, *, user: User) -> ConversationResponse:
     check_not_archived(channel)
 
     add_memberships(channel.id, [user.id])
-    return commit_membership_change(channel.id, user)
+    return commit_and_publish_conversation(channel.id, user)
 
 
 def leave_channel(channel_id: UUID, *, user: User) -> None:
@@ -41,4 +44,4 @@ def add_members(
 ) -> ConversationResponse:
     channel = get_joined_conversation(channel_id, user)
     add_channel_members(channel.id, member_ids, actor=user)
-    return commit_membership_change(channel.id, user)
+    return commit_and_publish_conversation(channel.id, user)

@@ -12,7 +12,7 @@ from staffroom.realtime.publisher import Event, publish_events
 EVENT_NAME = "conversation.updated"
 
 
-def commit_membership_change(conversation_id: UUID, user: User) -> ConversationResponse:
+def commit_and_publish_conversation(conversation_id: UUID, user: User) -> ConversationResponse:
     """Commit, send the conversation as `user` sees it to that user's devices, and return it."""
     conversation = get_conversation(conversation_id, user=user)
     payload = ConversationUpdatedEvent(

@@ -9,7 +9,7 @@ from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
 from staffroom.messaging.channels.administration import create_channel
 from staffroom.messaging.channels.schemas import ChannelInput
-from staffroom.messaging.conversations.events import commit_membership_change
+from staffroom.messaging.conversations.events import commit_and_publish_conversation
 from staffroom.messaging.conversations.queries import get_conversation
 from staffroom.messaging.conversations.schemas import ConversationInput, ConversationResponse
 from staffroom.messaging.memberships import check_members_active, insert_memberships
@@ -67,7 +67,7 @@ def open_dm(member_ids: Collection[UUID], *, creator: User) -> ConversationRespo
         )
         conversation_id = db.session.scalars(id_statement).one()
         insert_memberships([conversation_id], User.id.in_(user_ids))
-    return commit_membership_change(conversation_id, creator)
+    return commit_and_publish_conversation(conversation_id, creator)
 
 
 def mark_conversation_read(
@@ -81,7 +81,7 @@ def mark_conversation_read(
             "sequence_number": sequence_number,
         },
     )
-    return commit_membership_change(conversation_id, user)
+    return commit_and_publish_conversation(conversation_id, user)
 
 
 def set_notification_level(
@@ -92,4 +92,4 @@ def set_notification_level(
         .filter_by(conversation_id=conversation_id, user_id=user.id)
         .values(notification_level=notification_level)
     )
-    return commit_membership_change(conversation_id, user)
+    return commit_and_publish_conversation(conversation_id, user)

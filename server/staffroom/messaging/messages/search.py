@@ -16,7 +16,7 @@ from staffroom.messaging.text_search import (
     list_unspaced_words,
     separate_unspaced_characters,
 )
-from staffroom.prepared_statements import disable_generic_plans
+from staffroom.prepared_statements import start_custom_plan_transaction
 
 SEARCHED_CONVERSATIONS = (
     select(
@@ -46,7 +46,7 @@ RESULT_PAGER = Pager(MATCHING_MESSAGES, order_by=[Message.sent_at, Message.id], 
 
 def search_messages(query: MessageSearchQuery, *, user: User) -> MessageSearchPage:
     conversations = get_searched_conversations(query.conversation_id, user)
-    disable_generic_plans()
+    start_custom_plan_transaction()
     page = RESULT_PAGER.fetch_dicts(
         query.cursor,
         conversation_ids=list(conversations),

@@ -4,7 +4,7 @@ from staffroom.accounts.models import User
 from staffroom.errors import ValidationFailedError
 from staffroom.extensions import db
 from staffroom.messaging.access import get_conversation_of_message
-from staffroom.messaging.conversations.events import commit_membership_change
+from staffroom.messaging.conversations.events import commit_and_publish_conversation
 from staffroom.messaging.conversations.schemas import ConversationResponse
 from staffroom.messaging.messages.mentions import get_mentioned_user_ids
 from staffroom.messaging.models import Conversation, ConversationKind, Message
@@ -22,7 +22,7 @@ def mark_thread_read(
     connection = db.session.connection()
     connection.execute(statements.MARK_READ, {**subscription, "sequence_number": sequence_number})
     connection.execute(statements.UPDATE_READER_UNREAD_COUNT, subscription)
-    return commit_membership_change(conversation.id, user)
+    return commit_and_publish_conversation(conversation.id, user)
 
 
 def get_thread_root(conversation: Conversation, thread_root_id: UUID) -> Message:
