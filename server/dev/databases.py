@@ -27,9 +27,18 @@ def create_temporary_database(template_url: URL | None = None) -> Iterator[URL]:
     try:
         yield url
     finally:
-        with connect_to_server() as connection:
-            statement = SQL("DROP DATABASE {} WITH (FORCE)")
-            connection.execute(statement.format(Identifier(str(url.database))))
+        drop_database(url)
+
+
+def drop_database(url: URL) -> None:
+    with connect_to_server() as connection:
+        # WITH (FORCE) would fail for an ordinary role while autovacuum works on the database.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [url.database],
+        )
+        connection.execute(SQL("DROP DATABASE {}").format(Identifier(str(url.database))))
 
 
 def create_missing_database(url: URL, template_url: URL | None = None) -> None:
