@@ -1,7 +1,8 @@
 import type { ScreenProps } from '@/app/navigation/types';
 import { ConversationDetails } from '@/components/conversations/ConversationDetails';
+import { ConversationError } from '@/components/conversations/ConversationError';
 import { ConversationProfileSkeleton } from '@/components/conversations/ConversationProfile';
-import { ErrorState, Screen, ScrollContent, StackHeader } from '@/components/ui';
+import { Screen, ScrollContent, StackHeader } from '@/components/ui';
 import { useConversation } from '@/hooks/conversations/useConversation';
 
 export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDetails'>) {
@@ -18,7 +19,7 @@ export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDe
       <StackHeader title="Details" />
       <ScrollContent onRefresh={refetch}>
         {isPending && <ConversationProfileSkeleton />}
-        {isLoadingError && <ErrorState error={error} onRetry={refetch} />}
+        {isLoadingError && <ConversationError error={error} onRetry={refetch} />}
         {conversation && <ConversationDetails conversation={conversation} />}
       </ScrollContent>
     </Screen>

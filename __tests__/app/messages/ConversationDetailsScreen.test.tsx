@@ -96,5 +96,5 @@ test('a member who is removed no longer sees the details', async () => {
 
   act(() => server.realtime.emitServerEvent('conversation.updated', event));
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(await screen.findByText(/no longer a member/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, RowsSkeleton, UnavailableState } from '@/components/ui';
-import { hasErrorCode } from '@/services/api/errors';
+import { ConversationError } from '@/components/conversations/ConversationError';
+import { RowsSkeleton } from '@/components/ui';
 
 interface TimelinePlaceholderProps {
   error: Error | null;
@@ -10,10 +10,7 @@ interface TimelinePlaceholderProps {
 
 /** The loading and error states of a conversation or a thread. */
 export function TimelinePlaceholder({ error, onRetry }: TimelinePlaceholderProps) {
-  if (hasErrorCode(error, 'not_found')) {
-    return <UnavailableState message="You are no longer a member of this conversation." />;
-  }
-  if (error) return <ErrorState error={error} onRetry={onRetry} />;
+  if (error) return <ConversationError error={error} onRetry={onRetry} />;
   return (
     <View style={styles.skeleton}>
       <RowsSkeleton rowCount={6} />
