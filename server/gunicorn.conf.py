@@ -1,7 +1,6 @@
 """Lets `gunicorn` run from this directory with no argument."""
 
 from staffroom.gunicorn_config import (
-    backlog,
     bind,
     graceful_timeout,
     preload_app,
@@ -12,7 +11,6 @@ from staffroom.gunicorn_config import (
 )
 
 __all__ = [
-    "backlog",
     "bind",
     "graceful_timeout",
     "preload_app",

@@ -8,8 +8,6 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gevent"
 # Each open socket holds a connection; the default of 1,000 would block HTTP calls.
 worker_connections = 10_000
-# After a restart, every phone connects at once. The kernel caps this at `net.core.somaxconn`.
-backlog = worker_connections
 # A stopping worker waits this long, because its sockets never end. The default is 30 s.
 graceful_timeout = 5
 # psycopg blocks the whole worker on each query if it is imported before gevent's monkey patch.

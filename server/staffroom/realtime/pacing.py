@@ -14,8 +14,8 @@ from staffroom.realtime.schemas import ConnectionReadyEvent
 
 # Limits how many phones are released before the calls of the first one arrive.
 MIN_INTERVAL_SECONDS = 0.02
-# A worker that is never idle still releases a few phones a second.
-IDLE_TIMEOUT_SECONDS = 0.25
+# A worker that is never idle still releases phones, too slowly to sustain its overload.
+IDLE_TIMEOUT_SECONDS = 2
 
 pacing_lock = Semaphore()
 
