@@ -29,13 +29,18 @@ export function createChannelServer(messages: Message[], fields: Partial<Convers
   server.stubRoute('get', '/conversations/{conversation_id}', () => conversation);
   server.stubRoute('get', '/conversations/unread-count', () => ({ totalUnreadCount: 0 }));
   server.stubRoute('get', '/conversations', () => ({ items: [conversation], nextCursor: null }));
-  server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage(messages));
+  const sentMessages: Message[] = [];
+  server.stubRoute('get', MESSAGES_PATH, () => buildMessagePage([...messages, ...sentMessages]));
   const markRead = server.stubRoute(
     'post',
     '/conversations/{conversation_id}/read',
     () => conversation,
   );
-  const postMessage = server.stubRoute('post', MESSAGES_PATH, ({ body }) => buildSentMessage(body));
+  const postMessage = server.stubRoute('post', MESSAGES_PATH, ({ body }) => {
+    const message = buildSentMessage(body);
+    sentMessages.push(message);
+    return message;
+  });
   return { server, conversation, markRead, postMessage };
 }
 
