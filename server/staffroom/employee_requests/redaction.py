@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ColumnElement, Select, any_, select
 
 from staffroom.accounts.models import Role, User
 from staffroom.approvals.permissions import USER_ID, build_visibility_condition, is_visible_to
 from staffroom.employee_requests.models import EmployeeRequest
-from staffroom.employee_requests.responses import load_basic_responses
+from staffroom.employee_requests.responses import REQUEST_IDS, load_basic_responses
 from staffroom.employee_requests.schemas import EmployeeRequestResponse
 from staffroom.errors import NotFoundError
 from staffroom.extensions import db
@@ -48,7 +48,7 @@ def load_redacted_responses(
 @cache
 def select_visible_ids(role: Role) -> Select[UUID]:
     return select(EmployeeRequest.id).where(
-        EmployeeRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))),
+        EmployeeRequest.id == any_(REQUEST_IDS),
         build_visibility_condition(USER_ID, role),
     )
 
